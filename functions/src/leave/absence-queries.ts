@@ -1,0 +1,112 @@
+import { sortBy } from '@shiftlark/domain/common';
+import {
+  toLeaveAbsence,
+  toSicknessAbsence,
+  type Absence,
+  type LeaveRequest,
+  type LeaveStatus,
+  type SicknessReport,
+} from '@shiftlark/domain/leave';
+import type { DateRange } from '@shiftlark/domain/time';
+import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { OrgContext } from '../context';
+import { listRecords } from '../db/read';
+
+export type AbsenceScope = { userId: string } | { siteIds: string[] };
+
+/** Reads the records of `scope` that match `query` and start on or before `range.endDate`. */
+async function listStartedRecords<StoredRecord extends object>(
+  query: Query<StoredRecord, StoredRecord>,
+  scope: AbsenceScope,
+  range: DateRange,
+  transaction?: Transaction,
+): Promise<StoredRecord[]> {
+  if ('siteIds' in scope && scope.siteIds.length === 0) return [];
+  const scopedQuery =
+    'userId' in scope
+      ? query.where('userId', '==', scope.userId)
+      : query.where('siteIds', 'array-contains-any', scope.siteIds);
+  return listRecords(
+    scopedQuery.where('startDate', '<=', range.endDate),
+    transaction,
+  );
+}
+
+/** Returns the requests with `status` that overlap `range`. */
+export function listLeaveRequests(
+  { db }: OrgContext,
+  scope: AbsenceScope,
+  status: LeaveStatus,
+  range: DateRange,
+  transaction?: Transaction,
+): Promise<LeaveRequest[]> {
+  const query = db.leaveRequests
+    .where('status', '==', status)
+    .where('endDate', '>=', range.startDate);
+  return listStartedRecords(query, scope, range, transaction);
+}
+
+/** Returns the closed reports that overlap `range` and the open ones that start by its end. */
+export async function listSicknessReports(
+  { db }: OrgContext,
+  scope: AbsenceScope,
+  range: DateRange,
+  transaction?: Transaction,
+): Promise<SicknessReport[]> {
+  const queries = [
+    db.sicknessReports.where('status', '==', 'open'),
+    db.sicknessReports.where('endDate', '>=', range.startDate),
+  ];
+  return (
+    await Promise.all(
+      queries.map((query) =>
+        listStartedRecords(query, scope, range, transaction),
+      ),
+    )
+  ).flat();
+}
+
+async function listAbsences(
+  context: OrgContext,
+  scope: AbsenceScope,
+  range: DateRange,
+  transaction?: Transaction,
+): Promise<Absence[]> {
+  const [requests, reports] = await Promise.all([
+    listLeaveRequests(context, scope, 'approved', range, transaction),
+    listSicknessReports(context, scope, range, transaction),
+  ]);
+  const absences = [
+    ...requests.map(toLeaveAbsence),
+    ...reports.map((report) => toSicknessAbsence(report, context.today)),
+  ];
+  return sortBy(
+    // A report closed with a return on its first date has endDate < startDate and covers nothing.
+    absences.filter(
+      ({ startDate, endDate }) =>
+        endDate === null ||
+        (endDate >= range.startDate && endDate >= startDate),
+    ),
+    ({ startDate }) => startDate,
+  );
+}
+
+/** Returns the approved leave and the sickness of one user that overlap `range`, by start date. */
+export function listUserAbsences(
+  context: OrgContext,
+  userId: string,
+  range: DateRange,
+  transaction?: Transaction,
+): Promise<Absence[]> {
+  return listAbsences(context, { userId }, range, transaction);
+}
+
+/** Returns the approved leave and the sickness of the users of `siteIds` that overlap `range`, by start date. */
+export function listSiteAbsences(
+  context: OrgContext,
+  siteIds: string[],
+  range: DateRange,
+  transaction?: Transaction,
+): Promise<Absence[]> {
+  return listAbsences(context, { siteIds }, range, transaction);
+}

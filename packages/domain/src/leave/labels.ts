@@ -1,0 +1,59 @@
+import { formatCount } from '../common';
+import { formatDate, type LocalDate } from '../time';
+import type {
+  AbsenceType,
+  LeaveBalance,
+  LeavePeriod,
+  SicknessReason,
+} from './types';
+
+export const ABSENCE_TYPE_LABELS: Record<AbsenceType, string> = {
+  holiday: 'Holiday',
+  unpaid: 'Unpaid leave',
+  other: 'Other leave',
+  sickness: 'Off sick',
+};
+
+export const SICKNESS_REASON_LABELS: Record<SicknessReason, string> = {
+  cold_flu: 'Cold or flu',
+  stomach: 'Stomach upset',
+  headache: 'Headache or migraine',
+  musculoskeletal: 'Back or joint pain',
+  injury: 'Injury',
+  mental_health: 'Stress or mental health',
+  pregnancy: 'Pregnancy-related',
+  treatment: 'Operation or treatment',
+  other: 'Something else',
+  undisclosed: 'Prefer not to say',
+};
+
+/** `1 day`, `2.5 days` */
+export function formatDays(dayCount: number): string {
+  return formatCount(dayCount, 'day');
+}
+
+/** `2027`, or `2027/28` for a leave year that spans two calendar years. */
+export function formatLeaveYear({
+  year,
+  endDate,
+}: Pick<LeaveBalance, 'year' | 'endDate'>): string {
+  return endDate.startsWith(String(year))
+    ? String(year)
+    : `${year}/${endDate.slice(2, 4)}`;
+}
+
+/** `Mon 1 Feb (pm) – Wed 3 Feb`. With `today`, an end date in another calendar year includes its year. */
+export function formatLeavePeriod(
+  { startDate, endDate, halfStart, halfEnd }: LeavePeriod,
+  today = endDate,
+): string {
+  const year = endDate.slice(0, 4);
+  const endText = today.startsWith(year)
+    ? formatDate(endDate)
+    : `${formatDate(endDate)} ${year}`;
+  const startSuffix = halfStart ? ' (pm)' : '';
+  const endSuffix = halfEnd ? ' (am)' : '';
+  return startDate === endDate
+    ? `${endText}${startSuffix}${endSuffix}`
+    : `${formatDate(startDate)}${startSuffix} – ${endText}${endSuffix}`;
+}

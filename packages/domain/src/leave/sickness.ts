@@ -1,0 +1,141 @@
+import {
+  addDays,
+  isDateInRange,
+  type DateRange,
+  type LocalDate,
+} from '../time';
+import { getSicknessEndDate } from './absence';
+import { countChargedDays } from './leave-days';
+import type { LeaveRequest, SicknessReport } from './types';
+
+/** Calendar days of sickness that need no fit note. */
+export const SELF_CERTIFICATION_DAY_COUNT = 7;
+const MAX_BACKDATED_DAY_COUNT = 365;
+const MAX_EXPECTED_RETURN_DAY_COUNT = 366;
+
+export type SicknessViolation =
+  | { code: 'sickness_already_open'; details?: undefined }
+  | { code: 'sickness_overlap'; details: { endDate: LocalDate } }
+  | {
+      code:
+        | 'sickness_start_invalid'
+        | 'sickness_expected_return_invalid'
+        | 'sickness_return_invalid';
+      details: DateRange;
+    };
+
+/** Approved holiday that falls inside a period of sickness. */
+export interface HolidayOverlap {
+  requestId: string;
+  dates: LocalDate[];
+  days: number;
+}
+
+export function getFitNoteDueDate({
+  startDate,
+}: Pick<SicknessReport, 'startDate'>): LocalDate {
+  return addDays(startDate, SELF_CERTIFICATION_DAY_COUNT);
+}
+
+/** Returns whether the sickness has reached calendar day 8 and has no fit note. */
+export function isFitNoteDue(
+  report: SicknessReport,
+  today: LocalDate,
+): boolean {
+  return (
+    report.fitNote === null &&
+    (report.endDate ?? today) >= getFitNoteDueDate(report)
+  );
+}
+
+/** The range ends tomorrow, so that a user can report on the evening before a shift. */
+export function getSicknessStartRange(today: LocalDate): DateRange {
+  return {
+    startDate: addDays(today, -MAX_BACKDATED_DAY_COUNT),
+    endDate: addDays(today, 1),
+  };
+}
+
+export function getExpectedReturnRange(
+  startDate: LocalDate,
+  today: LocalDate,
+): DateRange {
+  return {
+    startDate: addDays(startDate, 1),
+    endDate: addDays(today, MAX_EXPECTED_RETURN_DAY_COUNT),
+  };
+}
+
+/** A return on `startDate` closes the report with no days of sickness. */
+export function getReturnRange(
+  startDate: LocalDate,
+  today: LocalDate,
+): DateRange {
+  return { startDate, endDate: addDays(today, 1) };
+}
+
+export function findExpectedReturnViolation(
+  {
+    startDate,
+    expectedReturn,
+  }: Pick<SicknessReport, 'startDate' | 'expectedReturn'>,
+  today: LocalDate,
+): SicknessViolation | null {
+  const details = getExpectedReturnRange(startDate, today);
+  return expectedReturn === null || isDateInRange(expectedReturn, details)
+    ? null
+    : { code: 'sickness_expected_return_invalid', details };
+}
+
+export function findReturnViolation(
+  { startDate }: Pick<SicknessReport, 'startDate'>,
+  returnDate: LocalDate,
+  today: LocalDate,
+): SicknessViolation | null {
+  const details = getReturnRange(startDate, today);
+  return isDateInRange(returnDate, details)
+    ? null
+    : { code: 'sickness_return_invalid', details };
+}
+
+/** Checks a new report against the user's existing `reports`. */
+export function findSicknessViolation(
+  draft: Pick<SicknessReport, 'startDate' | 'expectedReturn'>,
+  reports: readonly SicknessReport[],
+  today: LocalDate,
+): SicknessViolation | null {
+  const startRange = getSicknessStartRange(today);
+  if (!isDateInRange(draft.startDate, startRange))
+    return { code: 'sickness_start_invalid', details: startRange };
+  for (const { startDate, endDate } of reports) {
+    if (endDate === null) return { code: 'sickness_already_open' };
+    if (endDate >= startDate && endDate >= draft.startDate)
+      return { code: 'sickness_overlap', details: { endDate } };
+  }
+  return findExpectedReturnViolation(draft, today);
+}
+
+/** Sickness with no known end overlaps holiday only up to `today`. */
+export function listHolidayOverlaps(
+  report: SicknessReport,
+  requests: readonly LeaveRequest[],
+  today: LocalDate,
+): HolidayOverlap[] {
+  const range = {
+    startDate: report.startDate,
+    endDate: getSicknessEndDate(report, today) ?? today,
+  };
+  return requests
+    .filter(({ type, status }) => type === 'holiday' && status === 'approved')
+    .map((request) => {
+      const dates = request.chargedDates.filter((date) =>
+        isDateInRange(date, range),
+      );
+      return {
+        requestId: request.id,
+        dates,
+        days: countChargedDays(request, dates),
+      };
+    })
+    .filter(({ days }) => days > 0);
+}
