@@ -1,0 +1,5 @@
+export * from './eligibility';
+export * from './format';
+export * from './shift';
+export * from './shift-change';
+export * from './types';
