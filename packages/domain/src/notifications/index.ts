@@ -1,0 +1,3 @@
+export * from './changes';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,4 @@
+export * from './labels';
+export * from './rules';
+export * from './schemas';
+export * from './types';
