@@ -1,0 +1,3 @@
+import type { HandlerTable } from '../http/handler';
+
+export const assistantHandlers = {} satisfies HandlerTable;

@@ -1,0 +1,28 @@
+import { assistantCollections } from './assistant';
+import { clockCollections } from './clock';
+import { complianceCollections } from './compliance';
+import { coreCollections } from './core';
+import { documentsCollections } from './documents';
+import { leaveCollections } from './leave';
+import { messagesCollections } from './messages';
+import { notificationsCollections } from './notifications';
+import { orgCollections } from './org';
+import { reportsCollections } from './reports';
+import { rotaCollections } from './rota';
+import { timesheetCollections } from './timesheet';
+
+/** Every collection under `orgs/{orgId}/`. */
+export const collections = {
+  ...assistantCollections,
+  ...clockCollections,
+  ...complianceCollections,
+  ...coreCollections,
+  ...documentsCollections,
+  ...leaveCollections,
+  ...messagesCollections,
+  ...notificationsCollections,
+  ...orgCollections,
+  ...reportsCollections,
+  ...rotaCollections,
+  ...timesheetCollections,
+};

@@ -1,0 +1,56 @@
+import { hasJsonBody, type RouteTable } from '@shiftlark/api';
+import { Router } from 'express';
+import type { Dependencies, RequestContext } from '../context';
+import { authenticateCaller } from './authenticate';
+import { authorizeCaller } from './authorize';
+import { enforceRateLimit } from './rate-limit';
+import { validateInput } from './validate';
+
+type UntypedHandler = (
+  context: RequestContext,
+  input: never,
+  bytes?: Buffer,
+) => Promise<unknown>;
+
+export function createApiRouter<Routes extends RouteTable>(
+  getDependencies: () => Dependencies,
+  routes: Routes,
+  handlers: Record<keyof Routes, UntypedHandler>,
+): Router {
+  const router = Router();
+  for (const [name, route] of Object.entries(routes)) {
+    const method = route.method.toLowerCase() as Lowercase<typeof route.method>;
+    router[method](
+      `/v1/orgs/:orgId${route.path}`,
+      async (request, response) => {
+        const caller = await authenticateCaller(getDependencies(), request);
+        authorizeCaller(caller, route);
+
+        const { orgId: _orgId, ...pathParameters } = request.params as Record<
+          string,
+          string
+        >;
+        const body: unknown = request.body;
+        const bytes = Buffer.isBuffer(body) ? body : undefined;
+        const fields =
+          hasJsonBody(route) && !bytes ? (body as object) : request.query;
+        const input: unknown = validateInput(
+          route.input,
+          { ...fields, ...pathParameters },
+          hasJsonBody(route),
+        );
+
+        if (route.hourlyRateLimit)
+          await enforceRateLimit(caller.context, name, route.hourlyRateLimit);
+        response.json(
+          (await handlers[name as keyof Routes](
+            caller.context,
+            input as never,
+            bytes,
+          )) ?? null,
+        );
+      },
+    );
+  }
+  return router;
+}

@@ -1,0 +1,5 @@
+import { clockTasks } from './clock/tasks';
+import { documentsTasks } from './documents/tasks';
+import { rotaTasks } from './rota/tasks';
+
+export const taskDefinitions = [...clockTasks, ...documentsTasks, ...rotaTasks];

@@ -1,0 +1,3 @@
+export * from './manager-code';
+export * from './schemas';
+export * from './types';

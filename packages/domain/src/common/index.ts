@@ -1,0 +1,5 @@
+export * from './arrays';
+export * from './links';
+export * from './schemas';
+export * from './text';
+export * from './types';
