@@ -1,0 +1,46 @@
+import { recordQuery } from './index-coverage';
+
+/** Counts the billed operations of a Firestore client at the gRPC layer, and records each query's shape. */
+export function observeFirestore(firestore) {
+  const totals = { readCount: 0, writeCount: 0 };
+
+  function observeCall({ methodDefinition, argument, call }) {
+    const method = methodDefinition.path.split('/').at(-1);
+    if (method === 'Commit' || method === 'BatchWrite')
+      totals.writeCount += argument.writes?.length ?? 0;
+    if (method === 'BatchGetDocuments')
+      totals.readCount += argument.documents.length;
+    if (method === 'RunAggregationQuery') {
+      const { structuredQuery, aggregations } =
+        argument.structuredAggregationQuery;
+      recordQuery(structuredQuery, aggregations);
+      totals.readCount += 1;
+    }
+    if (method === 'RunQuery') {
+      recordQuery(argument.structuredQuery);
+      // An empty query is billed as one read.
+      totals.readCount += 1;
+      let documentCount = 0;
+      call.on('data', ({ document }) => {
+        if (document && ++documentCount > 1) totals.readCount += 1;
+      });
+    }
+  }
+
+  firestore.settings({
+    'grpc.callInvocationTransformer': (callProperties) => {
+      observeCall(callProperties);
+      return callProperties;
+    },
+  });
+
+  return async function countOperations(operation) {
+    const initialTotals = { ...totals };
+    const result = await operation();
+    return {
+      result,
+      readCount: totals.readCount - initialTotals.readCount,
+      writeCount: totals.writeCount - initialTotals.writeCount,
+    };
+  };
+}

@@ -1,0 +1,29 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: {
+    alias: { '@/': fileURLToPath(new URL('app/src/', import.meta.url)) },
+  },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: [
+            '{app,admin,functions,packages/*}/src/**/*.test.ts',
+            'dev/**/*.test.ts',
+            'test/{config,support}/**/*.test.ts',
+          ],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'api', include: ['test/{api,rules}/**/*.test.ts'] },
+      },
+    ],
+  },
+});
