@@ -39,7 +39,8 @@ export const clockErrorTexts = {
   location_unavailable: 'Your phone couldn’t find your location',
   nfc_unsupported: 'This phone can’t read plates',
   nfc_disabled: 'NFC is switched off',
-  plate_timeout: 'No plate found',
+  plate_not_found: 'No plate found',
   plate_read_failed: 'Your phone couldn’t read the plate',
+  plate_read_repeated: 'That tap has already been counted',
   clock_storage_failed: 'That wasn’t saved',
 } satisfies ErrorTextTable;
