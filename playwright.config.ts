@@ -4,6 +4,10 @@ import { testProfile } from './test/support/profile';
 
 export default defineConfig({
   testDir: 'test/e2e',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts' },
+  ],
   forbidOnly: true,
   fullyParallel: true,
   workers: 2,

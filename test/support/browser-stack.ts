@@ -1,0 +1,38 @@
+import path from 'node:path';
+import express from 'express';
+import { runCommand } from '../../dev/runner/processes';
+import { ROOT_DIRECTORY } from '../../dev/runner/profile';
+import { startGateway } from '../../dev/server/gateway';
+import { testProfile } from './profile';
+
+const previewDirectory = path.join(testProfile.directory, 'preview');
+const consoleDirectory = path.join(testProfile.directory, 'console');
+
+/** Builds the dev entries of the app and the console in production mode, and serves them through the gateway. */
+export async function startBrowserStack(gatewayOptions = {}) {
+  await runCommand(
+    'expo',
+    ['export', '--platform', 'web', '--output-dir', previewDirectory],
+    { cwd: path.join(ROOT_DIRECTORY, 'dev') },
+  );
+  await runCommand('vite', [
+    'build',
+    '--config',
+    'dev/console/vite.config.mts',
+    '--outDir',
+    consoleDirectory,
+    '--emptyOutDir',
+    '--logLevel',
+    'error',
+  ]);
+  await startGateway(testProfile, {
+    consoleHandler: express.static(consoleDirectory),
+    previewHandler: express
+      .Router()
+      .use(express.static(previewDirectory, { index: false, maxAge: '1h' }))
+      .use((_request, response) =>
+        response.sendFile('index.html', { root: previewDirectory }),
+      ),
+    ...gatewayOptions,
+  });
+}
