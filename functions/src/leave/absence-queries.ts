@@ -1,11 +1,11 @@
-import { sortBy } from '@shiftlark/domain/common';
 import {
+  toAbsences,
   toLeaveAbsence,
-  toSicknessAbsence,
   type Absence,
   type LeaveRequest,
   type LeaveStatus,
   type SicknessReport,
+  type TeamAbsence,
 } from '@shiftlark/domain/leave';
 import type { DateRange } from '@shiftlark/domain/time';
 import type { Query, Transaction } from 'firebase-admin/firestore';
@@ -76,18 +76,8 @@ async function listAbsences(
     listLeaveRequests(context, scope, 'approved', range, transaction),
     listSicknessReports(context, scope, range, transaction),
   ]);
-  const absences = [
-    ...requests.map(toLeaveAbsence),
-    ...reports.map((report) => toSicknessAbsence(report, context.today)),
-  ];
-  return sortBy(
-    // A report closed with a return on its first date has endDate < startDate and covers nothing.
-    absences.filter(
-      ({ startDate, endDate }) =>
-        endDate === null ||
-        (endDate >= range.startDate && endDate >= startDate),
-    ),
-    ({ startDate }) => startDate,
+  return toAbsences(requests, reports, context.today).filter(
+    ({ endDate }) => endDate === null || endDate >= range.startDate,
   );
 }
 
@@ -109,4 +99,23 @@ export function listSiteAbsences(
   transaction?: Transaction,
 ): Promise<Absence[]> {
   return listAbsences(context, { siteIds }, range, transaction);
+}
+
+/** `listSiteAbsences`, followed by the pending requests. */
+export async function listTeamAbsences(
+  context: OrgContext,
+  siteIds: string[],
+  range: DateRange,
+): Promise<TeamAbsence[]> {
+  const [absences, pendingRequests] = await Promise.all([
+    listSiteAbsences(context, siteIds, range),
+    listLeaveRequests(context, { siteIds }, 'pending', range),
+  ]);
+  return [
+    ...absences.map((absence) => ({ ...absence, isPending: false })),
+    ...pendingRequests.map((request) => ({
+      ...toLeaveAbsence(request),
+      isPending: true,
+    })),
+  ];
 }

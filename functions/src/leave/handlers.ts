@@ -1,3 +1,57 @@
+import { toShiftSummary } from '@shiftlark/domain/rota';
+import { toInterval } from '@shiftlark/domain/time';
 import type { HandlerTable } from '../http/handler';
+import { listSiteUsers, resolveSiteIds } from '../org/team';
+import { listUserShifts } from '../rota/shift-queries';
+import { resolveOwner } from './absence-access';
+import { listTeamAbsences } from './absence-queries';
+import { recordLeave, requestLeave } from './create-leave';
+import { cancelLeaveRequest, decideLeaveRequest } from './decide-leave';
+import { attachFitNote, getFitNoteUrl } from './fit-notes';
+import {
+  getSicknessReport,
+  openSicknessShifts,
+  restoreHolidayDays,
+} from './manage-sickness';
+import { getLeave, getLeaveRequest, listLeaveApprovals } from './read-leave';
+import {
+  closeSicknessReport,
+  reportSickness,
+  updateExpectedReturn,
+} from './report-sickness';
 
-export const leaveHandlers = {} satisfies HandlerTable;
+export const leaveHandlers = {
+  attachFitNote,
+  cancelLeaveRequest,
+  closeSicknessReport,
+  decideLeaveRequest,
+  getFitNoteUrl,
+  getLeave,
+  getLeaveRequest,
+  getSicknessReport,
+  listLeaveApprovals,
+  openSicknessShifts,
+  recordLeave,
+  reportSickness,
+  requestLeave,
+  restoreHolidayDays,
+  updateExpectedReturn,
+
+  async listLeaveShifts(context, { userId, ...range }) {
+    const owner = await resolveOwner(context, userId);
+    const shifts = await listUserShifts(
+      context,
+      owner.id,
+      toInterval(range, context.org.timezone),
+    );
+    return shifts.map(toShiftSummary);
+  },
+
+  async listLeaveUsers(context) {
+    const users = await listSiteUsers(context, context.user.siteIds);
+    return users.map(({ id, name }) => ({ id, name }));
+  },
+
+  listTeamAbsences: (context, { siteId, ...range }) =>
+    listTeamAbsences(context, resolveSiteIds(context, siteId), range),
+} satisfies HandlerTable;

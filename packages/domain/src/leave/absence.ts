@@ -1,3 +1,4 @@
+import { sortBy } from '../common';
 import {
   addDays,
   hasOverlap,
@@ -82,6 +83,33 @@ export function toSicknessAbsence(
     halfEnd: false,
     restoredDates: [],
   };
+}
+
+/** A return on the first date leaves a report with no days of sickness. */
+export function isSicknessWithdrawn({
+  startDate,
+  endDate,
+}: SicknessReport): boolean {
+  return endDate !== null && endDate < startDate;
+}
+
+/** Returns the approved leave and the sickness in the records, by start date. */
+export function toAbsences(
+  requests: readonly LeaveRequest[],
+  reports: readonly SicknessReport[],
+  today: LocalDate,
+): Absence[] {
+  return sortBy(
+    [
+      ...requests
+        .filter(({ status }) => status === 'approved')
+        .map(toLeaveAbsence),
+      ...reports
+        .filter((report) => !isSicknessWithdrawn(report))
+        .map((report) => toSicknessAbsence(report, today)),
+    ],
+    ({ startDate }) => startDate,
+  );
 }
 
 /** Returns the part of `date` that `period` covers, or `null` if it covers none. */

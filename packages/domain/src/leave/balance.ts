@@ -1,10 +1,10 @@
 import { sumBy } from '../common';
 import { getUserRegion } from '../org';
-import { isDateInRange, type DateRange, type LocalDate } from '../time';
+import { addDays, type DateRange, type LocalDate } from '../time';
 import { clipRange } from './clip-range';
 import { calculateEntitlementDays, getYearRange } from './entitlement';
 import {
-  countChargedDays,
+  countDaysInRange,
   listWorkingBankHolidays,
   type WorkingPattern,
 } from './leave-days';
@@ -102,30 +102,22 @@ export function calculateLeaveBalance(
     sumBy(adjustments, (adjustment) => adjustment.takenDays),
   );
 
-  const sumHolidayDays = (
-    status: LeaveStatus,
-    isIncluded: (date: LocalDate) => boolean,
-  ) =>
+  const sumHolidayDays = (status: LeaveStatus, countedRange: DateRange) =>
     sumBy(
       requests.filter(
         (request) => request.type === 'holiday' && request.status === status,
       ),
-      (request) =>
-        countChargedDays(
-          request,
-          request.chargedDates.filter(
-            (date) => isDateInRange(date, range) && isIncluded(date),
-          ),
-        ),
+      (request) => countDaysInRange(request, countedRange),
     );
 
   const entitlementDays = roundDays(
     allowanceDays + carryOverDays - bankHolidayDays,
   );
   const takenDays = roundDays(
-    priorTakenDays + sumHolidayDays('approved', (date) => date < today),
+    priorTakenDays +
+      sumHolidayDays('approved', clipRange(range, null, addDays(today, -1))),
   );
-  const bookedDays = sumHolidayDays('approved', (date) => date >= today);
+  const bookedDays = sumHolidayDays('approved', clipRange(range, today, null));
   return {
     ...range,
     userId: profile.id,
@@ -137,7 +129,7 @@ export function calculateLeaveBalance(
     priorTakenDays,
     takenDays,
     bookedDays,
-    pendingDays: sumHolidayDays('pending', () => true),
+    pendingDays: sumHolidayDays('pending', range),
     remainingDays: roundDays(entitlementDays - takenDays - bookedDays),
   };
 }

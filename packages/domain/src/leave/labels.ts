@@ -1,10 +1,11 @@
 import { formatCount } from '../common';
-import { formatDate, type LocalDate } from '../time';
+import { formatDate } from '../time';
 import type {
   AbsenceType,
   LeaveBalance,
   LeavePeriod,
   SicknessReason,
+  SicknessReport,
 } from './types';
 
 export const ABSENCE_TYPE_LABELS: Record<AbsenceType, string> = {
@@ -56,4 +57,13 @@ export function formatLeavePeriod(
   return startDate === endDate
     ? `${endText}${startSuffix}${endSuffix}`
     : `${formatDate(startDate)}${startSuffix} – ${endText}${endSuffix}`;
+}
+
+/** `Expected back Mon 11 Jan` */
+export function formatExpectedReturn({
+  expectedReturn,
+}: Pick<SicknessReport, 'expectedReturn'>): string {
+  return expectedReturn
+    ? `Expected back ${formatDate(expectedReturn)}`
+    : 'No return date yet';
 }

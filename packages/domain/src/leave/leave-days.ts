@@ -1,6 +1,7 @@
 import { sumBy } from '../common';
 import {
   getWeekday,
+  isDateInRange,
   listBankHolidays,
   listDates,
   type BankHoliday,
@@ -50,6 +51,17 @@ export function countChargedDays(
     if (part === null) return 0;
     return part === 'full' ? 1 : 0.5;
   });
+}
+
+/** Counts the days that `leave` charges inside `range`. */
+export function countDaysInRange(
+  leave: LeavePeriod & { chargedDates: readonly LocalDate[] },
+  range: DateRange,
+): number {
+  return countChargedDays(
+    leave,
+    leave.chargedDates.filter((date) => isDateInRange(date, range)),
+  );
 }
 
 /** Counts the days that a period charges to a user with a fixed working pattern. */

@@ -1,3 +1,4 @@
+import { removeDuplicates, sumBy } from '../common';
 import {
   addDays,
   isDateInRange,
@@ -5,11 +6,12 @@ import {
   type LocalDate,
 } from '../time';
 import { getSicknessEndDate } from './absence';
-import { countChargedDays } from './leave-days';
+import { countChargedDays, countDaysInRange } from './leave-days';
 import type { LeaveRequest, SicknessReport } from './types';
 
 /** Calendar days of sickness that need no fit note. */
 export const SELF_CERTIFICATION_DAY_COUNT = 7;
+export const MAX_FIT_NOTE_COUNT = 20;
 const MAX_BACKDATED_DAY_COUNT = 365;
 const MAX_EXPECTED_RETURN_DAY_COUNT = 366;
 
@@ -26,7 +28,6 @@ export type SicknessViolation =
 
 /** Approved holiday that falls inside a period of sickness. */
 export interface HolidayOverlap {
-  requestId: string;
   dates: LocalDate[];
   days: number;
 }
@@ -43,7 +44,7 @@ export function isFitNoteDue(
   today: LocalDate,
 ): boolean {
   return (
-    report.fitNote === null &&
+    report.fitNotes.length === 0 &&
     (report.endDate ?? today) >= getFitNoteDueDate(report)
   );
 }
@@ -115,27 +116,45 @@ export function findSicknessViolation(
   return findExpectedReturnViolation(draft, today);
 }
 
+export function isApprovedHoliday({ type, status }: LeaveRequest): boolean {
+  return type === 'holiday' && status === 'approved';
+}
+
 /** Sickness with no known end overlaps holiday only up to `today`. */
-export function listHolidayOverlaps(
+export function findHolidayOverlap(
   report: SicknessReport,
   requests: readonly LeaveRequest[],
   today: LocalDate,
-): HolidayOverlap[] {
+): HolidayOverlap {
   const range = {
     startDate: report.startDate,
     endDate: getSicknessEndDate(report, today) ?? today,
   };
-  return requests
-    .filter(({ type, status }) => type === 'holiday' && status === 'approved')
-    .map((request) => {
-      const dates = request.chargedDates.filter((date) =>
-        isDateInRange(date, range),
-      );
-      return {
-        requestId: request.id,
-        dates,
-        days: countChargedDays(request, dates),
-      };
-    })
-    .filter(({ days }) => days > 0);
+  const holidays = requests.filter(isApprovedHoliday);
+  const chargedDates = removeDuplicates(
+    holidays.flatMap((request) => request.chargedDates),
+  );
+  return {
+    dates: chargedDates.filter((date) => isDateInRange(date, range)).sort(),
+    days: sumBy(holidays, (request) => countDaysInRange(request, range)),
+  };
+}
+
+/** Moves those of `dates` that `request` charges to its `restoredDates`. */
+export function restoreDates(
+  request: LeaveRequest,
+  dates: readonly LocalDate[],
+): LeaveRequest {
+  const restoredDates = request.chargedDates.filter((date) =>
+    dates.includes(date),
+  );
+  const chargedDates = request.chargedDates.filter(
+    (date) => !dates.includes(date),
+  );
+  return {
+    ...request,
+    chargedDates,
+    restoredDates: [...request.restoredDates, ...restoredDates].sort(),
+    days: countChargedDays(request, chargedDates),
+  };
 }

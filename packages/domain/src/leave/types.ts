@@ -1,3 +1,4 @@
+import type { StoredFile } from '../files';
 import type { OrgSettings, User } from '../org';
 import type { DateRange, Instant, LocalDate } from '../time';
 
@@ -117,7 +118,8 @@ export interface SicknessReport extends AbsenceOwner {
   reason: SicknessReason;
   /** The name of the manager who recorded it; `null` if the user reported it. */
   recorderName: string | null;
-  fitNote: object | null;
+  /** Oldest first; a long absence has several. */
+  fitNotes: StoredFile[];
   createdAt: Instant;
 }
 
@@ -136,13 +138,4 @@ export interface Absence extends AbsenceOwner {
   halfEnd: boolean;
   /** Dates inside the range that the absence does not cover. */
   restoredDates: LocalDate[];
-}
-
-export interface LeaveSummary {
-  openSickness: {
-    reportId: string;
-    startDate: LocalDate;
-    expectedReturn: LocalDate | null;
-    isFitNoteDue: boolean;
-  } | null;
 }

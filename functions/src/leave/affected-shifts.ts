@@ -1,0 +1,61 @@
+import {
+  clipRange,
+  hasAbsenceOverlap,
+  type Absence,
+} from '@shiftlark/domain/leave';
+import type { Shift } from '@shiftlark/domain/rota';
+import { addDays, toInterval } from '@shiftlark/domain/time';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { OrgContext, RequestContext } from '../context';
+import { releaseShifts } from '../rota/release-shifts';
+import { listUserShifts } from '../rota/shift-queries';
+
+/** Days after today that are searched for sickness with no known end. */
+const OPEN_ENDED_DAY_COUNT = 14;
+
+/** Returns the user's published shifts that overlap `absence` and have not ended. */
+export async function listAffectedShifts(
+  context: OrgContext,
+  absence: Absence,
+  transaction?: Transaction,
+): Promise<Shift[]> {
+  const { org, now, today } = context;
+  const endDate = absence.endDate ?? addDays(today, OPEN_ENDED_DAY_COUNT);
+  const range = clipRange(
+    { startDate: absence.startDate, endDate },
+    today,
+    null,
+  );
+  if (range.startDate > range.endDate) return [];
+  const shifts = await listUserShifts(
+    context,
+    absence.userId,
+    toInterval(range, org.timezone),
+    transaction,
+  );
+  return shifts.filter(
+    (shift) =>
+      shift.end > now && hasAbsenceOverlap(absence, shift, org.timezone),
+  );
+}
+
+/**
+ * Opens those of `shiftIds` that `absence` affects at the caller's sites, and returns their count.
+ * Call it after the transaction's last read and before its first write.
+ */
+export async function openAffectedShifts(
+  context: RequestContext,
+  transaction: Transaction,
+  absence: Absence,
+  shiftIds: readonly string[] = [],
+): Promise<number> {
+  if (shiftIds.length === 0) return 0;
+  const shifts = (
+    await listAffectedShifts(context, absence, transaction)
+  ).filter(
+    ({ id, siteId }) =>
+      shiftIds.includes(id) && context.user.siteIds.includes(siteId),
+  );
+  return (await releaseShifts(context, transaction, absence.userId, shifts))
+    .length;
+}

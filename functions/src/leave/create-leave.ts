@@ -1,0 +1,82 @@
+import type { RouteInput } from '@shiftlark/api';
+import {
+  calculateLeaveCharge,
+  findRequestViolation,
+  type LeaveRequest,
+} from '@shiftlark/domain/leave';
+import type { User } from '@shiftlark/domain/org';
+import { authorizeDecision } from '../approvals/authorize-decision';
+import type { RequestContext } from '../context';
+import type { Handler } from '../http/handler';
+import {
+  findCreatedRecord,
+  resolveOwner,
+  toAbsenceOwner,
+} from './absence-access';
+import { notifyManagers } from './absence-notifications';
+import { assertNoViolation } from './assert-no-violation';
+import { getLeaveAccount } from './leave-account';
+import { describeLeave, writeLeaveEvent } from './write-leave-event';
+
+function createLeave(
+  context: RequestContext,
+  owner: User,
+  { workDates, note = '', ...fields }: RouteInput<'requestLeave'>,
+  event: { action: 'requested' | 'recorded'; isSelfDecision?: boolean },
+): Promise<LeaveRequest> {
+  const { db, now } = context;
+  const draft = { ...fields, workDates };
+  const isRecorded = event.action === 'recorded';
+  return db.runTransaction(async (transaction) => {
+    const existingRequest = await findCreatedRecord(
+      db.leaveRequests.doc(fields.id),
+      owner,
+      transaction,
+    );
+    if (existingRequest) return existingRequest;
+    const account = await getLeaveAccount(
+      context,
+      owner,
+      draft.startDate,
+      transaction,
+    );
+    assertNoViolation(
+      findRequestViolation(draft, account, { allowsPastDates: isRecorded }),
+    );
+
+    const request = writeLeaveEvent(
+      context,
+      transaction,
+      {
+        ...fields,
+        ...toAbsenceOwner(owner),
+        ...calculateLeaveCharge(draft, account),
+        note,
+        restoredDates: [],
+        events: [],
+        createdAt: now,
+      },
+      { ...event, note },
+    );
+    if (!isRecorded) {
+      await notifyManagers(context, transaction, request, {
+        category: 'approvals',
+        title: `${owner.name} has asked for leave`,
+        body: describeLeave(context, request),
+      });
+    }
+    return request;
+  });
+}
+
+export const requestLeave: Handler<'requestLeave'> = (context, input) =>
+  createLeave(context, context.user, input, { action: 'requested' });
+
+export const recordLeave: Handler<'recordLeave'> = async (
+  context,
+  { userId, ...input },
+) =>
+  createLeave(context, await resolveOwner(context, userId), input, {
+    action: 'recorded',
+    ...(await authorizeDecision(context, [userId])),
+  });

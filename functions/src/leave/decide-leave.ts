@@ -1,0 +1,98 @@
+import { ApiError } from '@shiftlark/api';
+import {
+  calculateApprovalCharge,
+  findApprovalViolation,
+  toLeaveAbsence,
+  type LeaveRequest,
+} from '@shiftlark/domain/leave';
+import { authorizeDecision } from '../approvals/authorize-decision';
+import type { Handler } from '../http/handler';
+import { runRecordTransaction } from './absence-access';
+import { openAffectedShifts } from './affected-shifts';
+import { assertNoViolation } from './assert-no-violation';
+import { getLeaveAccount } from './leave-account';
+import { writeLeaveEvent } from './write-leave-event';
+
+function assertPending({ status, events }: LeaveRequest): void {
+  if (status === 'pending') return;
+  const message = `request.status is ${status}; expected pending`;
+  if (status === 'cancelled') {
+    throw new ApiError('leave_already_cancelled', message, {
+      actorName: events.at(-1)?.actorName,
+    });
+  }
+  const decision = events.find(({ action }) => action !== 'requested');
+  throw new ApiError('already_decided', message, {
+    deciderName: decision?.actorName,
+  });
+}
+
+export const decideLeaveRequest: Handler<'decideLeaveRequest'> = (
+  context,
+  { requestId, decision, note, workDates, openShiftIds },
+) =>
+  runRecordTransaction(
+    context,
+    context.db.leaveRequests.doc(requestId),
+    async (transaction, request, owner) => {
+      const event = {
+        action: decision,
+        note,
+        ...(await authorizeDecision(context, [owner.id])),
+      };
+      assertPending(request);
+      if (decision === 'rejected')
+        return writeLeaveEvent(context, transaction, request, event);
+
+      const account = await getLeaveAccount(
+        context,
+        owner,
+        request.startDate,
+        transaction,
+      );
+      assertNoViolation(findApprovalViolation(request, account, workDates));
+      const openedShiftCount = await openAffectedShifts(
+        context,
+        transaction,
+        toLeaveAbsence(request),
+        openShiftIds,
+      );
+      const charge = calculateApprovalCharge(request, account, workDates);
+      return writeLeaveEvent(
+        context,
+        transaction,
+        { ...request, ...charge },
+        { ...event, openedShiftCount },
+      );
+    },
+  );
+
+/** A user cancels their own pending request. Cancelling approved leave is a manager's decision. */
+export const cancelLeaveRequest: Handler<'cancelLeaveRequest'> = (
+  context,
+  { requestId, note },
+) => {
+  const { db, user } = context;
+  const event = { action: 'cancelled', note } as const;
+  return runRecordTransaction(
+    context,
+    db.leaveRequests.doc(requestId),
+    async (transaction, request) => {
+      if (request.status === 'cancelled') return request;
+      if (request.status !== 'approved') {
+        assertPending(request);
+        return writeLeaveEvent(context, transaction, request, event);
+      }
+      if (user.role !== 'manager') {
+        throw new ApiError(
+          'leave_already_approved',
+          'Cancelling a request with status approved requires role manager',
+        );
+      }
+      return writeLeaveEvent(context, transaction, request, {
+        ...event,
+        ...(await authorizeDecision(context, [request.userId])),
+      });
+    },
+  );
+};
