@@ -12,7 +12,26 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import { listRecords } from '../db/read';
 
-export type AbsenceScope = { userId: string } | { siteIds: string[] };
+/** `userIds` has at most 30 elements. */
+export type AbsenceScope =
+  | { userId: string }
+  | { userIds: readonly string[] }
+  | { siteIds: readonly string[] };
+
+/** Returns `null` for an empty scope, which Firestore cannot query. */
+function filterByScope<StoredRecord extends object>(
+  query: Query<StoredRecord, StoredRecord>,
+  scope: AbsenceScope,
+): Query<StoredRecord, StoredRecord> | null {
+  if ('userId' in scope) return query.where('userId', '==', scope.userId);
+  if ('userIds' in scope)
+    return scope.userIds.length > 0
+      ? query.where('userId', 'in', scope.userIds)
+      : null;
+  return scope.siteIds.length > 0
+    ? query.where('siteIds', 'array-contains-any', scope.siteIds)
+    : null;
+}
 
 /** Reads the records of `scope` that match `query` and start on or before `range.endDate`. */
 async function listStartedRecords<StoredRecord extends object>(
@@ -21,15 +40,13 @@ async function listStartedRecords<StoredRecord extends object>(
   range: DateRange,
   transaction?: Transaction,
 ): Promise<StoredRecord[]> {
-  if ('siteIds' in scope && scope.siteIds.length === 0) return [];
-  const scopedQuery =
-    'userId' in scope
-      ? query.where('userId', '==', scope.userId)
-      : query.where('siteIds', 'array-contains-any', scope.siteIds);
-  return listRecords(
-    scopedQuery.where('startDate', '<=', range.endDate),
-    transaction,
-  );
+  const scopedQuery = filterByScope(query, scope);
+  return scopedQuery
+    ? listRecords(
+        scopedQuery.where('startDate', '<=', range.endDate),
+        transaction,
+      )
+    : [];
 }
 
 /** Returns the requests with `status` that overlap `range`. */
@@ -89,6 +106,16 @@ export function listUserAbsences(
   transaction?: Transaction,
 ): Promise<Absence[]> {
   return listAbsences(context, { userId }, range, transaction);
+}
+
+/** `listUserAbsences` for up to 30 users. */
+export function listAbsencesOfUsers(
+  context: OrgContext,
+  userIds: readonly string[],
+  range: DateRange,
+  transaction?: Transaction,
+): Promise<Absence[]> {
+  return listAbsences(context, { userIds }, range, transaction);
 }
 
 /** Returns the approved leave and the sickness of the users of `siteIds` that overlap `range`, by start date. */

@@ -1,6 +1,7 @@
 import {
   formatDays,
   formatLeavePeriod,
+  MAX_FIT_NOTE_COUNT,
   type LeaveViolation,
   type SicknessViolation,
 } from '@shiftlark/domain/leave';
@@ -44,6 +45,7 @@ export const leaveErrorTexts = {
     `${actorName} has cancelled this request.`,
   leave_already_approved:
     'This has been approved. Ask your manager to cancel it.',
+  fit_note_limit_reached: `One report can hold up to ${MAX_FIT_NOTE_COUNT} fit notes.`,
   sickness_already_open:
     'There’s already an open sickness report. Record the return to work first.',
   sickness_already_closed: 'The return to work has already been recorded.',
