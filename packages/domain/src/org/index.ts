@@ -1,0 +1,5 @@
+export * from './access';
+export * from './defaults';
+export * from './profile-rules';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_USER_PROFILE } from '@shiftlark/domain/org';
+import { callAuthEmulator } from './test-org';
+
+/** Returns an element of the `users` input of `inviteUsers`. */
+export function createInvitee(org, fields = {}) {
+  const id = randomUUID();
+  return {
+    ...DEFAULT_USER_PROFILE,
+    id,
+    name: 'Amy Lee',
+    email: `${id}@staff.example`,
+    siteIds: [org.site.id],
+    ...fields,
+  };
+}
+
+export async function inviteOneUser(admin, invitee) {
+  const [result] = await admin.api.inviteUsers({ users: [invitee] });
+  return result;
+}
+
+export function listMailTo(server, email) {
+  return server.mailer.sentMessages.filter(({ to }) => to === email);
+}
+
+/** Sets a password through the newest invitation to `email`, and signs in with it. */
+export async function acceptInvitation(server, email) {
+  const [, oobCode] = /oobCode=([^&]+)/.exec(
+    listMailTo(server, email).at(-1).text,
+  );
+  const password = randomUUID();
+  await callAuthEmulator('resetPassword', { oobCode, newPassword: password });
+  const { idToken } = await callAuthEmulator('signInWithPassword', {
+    email,
+    password,
+  });
+  return { password, idToken };
+}
