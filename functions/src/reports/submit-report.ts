@@ -1,0 +1,119 @@
+import { ApiError } from '@shiftlark/api';
+import {
+  describeRefusal,
+  isFutureOccurrence,
+  type Report,
+} from '@shiftlark/domain/reports';
+import type { Instant } from '@shiftlark/domain/time';
+import type { RequestContext } from '../context';
+import { createNotFoundError, findRecord, getRecord } from '../db/read';
+import { attachUploads } from '../files/attachments';
+import type { Handler } from '../http/handler';
+import { notifyUsers } from '../notifications/notify-users';
+import { publishChange } from '../notifications/publish-change';
+import { listSiteManagers } from '../org/team';
+import { writeAuditRecord } from '../org/write-audit-record';
+
+type Submission = Pick<Report, 'id' | 'siteId' | 'kind' | 'description'> &
+  Partial<
+    Pick<
+      Report,
+      | 'location'
+      | 'peopleInvolved'
+      | 'productCategory'
+      | 'refusalReason'
+      | 'customerDescription'
+    >
+  > & {
+    occurredAt?: Instant | undefined;
+    uploadIds?: string[] | undefined;
+  };
+
+const SUBMISSION_TEXTS = {
+  incident: { title: 'Incident reported', action: 'reported an incident' },
+  refused_sale: { title: 'Sale refused', action: 'recorded a refused sale' },
+};
+
+async function submitReport(
+  context: RequestContext,
+  { occurredAt = context.now, uploadIds = [], ...fields }: Submission,
+): Promise<Report> {
+  const { db, user, now } = context;
+  if (isFutureOccurrence(occurredAt, now)) {
+    throw new ApiError(
+      'report_in_future',
+      `occurredAt ${occurredAt} is after the server time ${now}`,
+    );
+  }
+  const site = await getRecord(db.sites.doc(fields.siteId), ({ id }) =>
+    user.siteIds.includes(id),
+  );
+  const managers = await listSiteManagers(context, [site.id]);
+  const reference = db.reports.doc(fields.id);
+
+  return db.runTransaction(async (transaction) => {
+    const existing = await findRecord(reference, transaction);
+    if (existing) {
+      if (existing.userId !== user.id || existing.kind !== fields.kind)
+        throw createNotFoundError();
+      return existing;
+    }
+    const report: Report = {
+      location: site.name,
+      peopleInvolved: null,
+      productCategory: null,
+      refusalReason: null,
+      customerDescription: null,
+      ...fields,
+      userId: user.id,
+      userName: user.name,
+      siteName: site.name,
+      occurredAt,
+      photos: await attachUploads(context, transaction, uploadIds, 'photo'),
+      status: 'submitted',
+      reviews: [],
+      createdAt: now,
+    };
+    const { title, action } = SUBMISSION_TEXTS[report.kind];
+    const summary = `${user.name} ${action} at ${site.name}`;
+    transaction.create(reference, report);
+    writeAuditRecord(context, transaction, {
+      action: 'report_submitted',
+      recordId: report.id,
+      summary,
+      userIds: [],
+    });
+    notifyUsers(
+      context,
+      transaction,
+      managers.map(({ id }) => id),
+      {
+        category: 'reports',
+        title,
+        body: summary,
+        link: { screen: 'Report', params: { reportId: report.id } },
+        areas: ['reports'],
+      },
+    );
+    publishChange(context, transaction, ['reports'], { userIds: [user.id] });
+    return report;
+  });
+}
+
+export const submitIncident: Handler<'submitIncident'> = (context, input) =>
+  submitReport(context, {
+    ...input,
+    kind: 'incident',
+    peopleInvolved: input.peopleInvolved || null,
+  });
+
+export const submitRefusedSale: Handler<'submitRefusedSale'> = (
+  context,
+  input,
+) =>
+  submitReport(context, {
+    ...input,
+    kind: 'refused_sale',
+    description: describeRefusal(input.productCategory, input.refusalReason),
+    customerDescription: input.customerDescription || null,
+  });
