@@ -1,3 +1,56 @@
+import type { TeamSummary } from '@shiftlark/domain/home';
+import { getClockStatus } from '../clock/get-clock-status';
+import type { RequestContext } from '../context';
+import { getDocumentsSummary } from '../documents/home-summary';
 import type { HandlerTable } from '../http/handler';
+import { getLeaveSummary } from '../leave/home-summary';
+import { getMessagesSummary } from '../messages/home-summary';
+import { countUnreadNotifications } from '../notifications/home-summary';
+import { getRotaSummary } from '../rota/home-summary';
+import {
+  getAttendanceSummary,
+  getTimesheetSummary,
+} from '../timesheet/home-summary';
+import { getApprovalCounts } from './approval-counts';
 
-export const homeHandlers = {} satisfies HandlerTable;
+async function getTeamSummary(context: RequestContext): Promise<TeamSummary> {
+  const [attendance, approvalCounts] = await Promise.all([
+    getAttendanceSummary(context),
+    getApprovalCounts(context),
+  ]);
+  return { attendance, approvalCounts };
+}
+
+export const homeHandlers = {
+  async getHome(context) {
+    const [
+      rota,
+      clock,
+      timesheet,
+      leave,
+      messages,
+      documents,
+      unreadNotificationCount,
+      team,
+    ] = await Promise.all([
+      getRotaSummary(context),
+      getClockStatus(context),
+      getTimesheetSummary(context),
+      getLeaveSummary(context),
+      getMessagesSummary(context),
+      getDocumentsSummary(context),
+      countUnreadNotifications(context),
+      context.user.role === 'manager' ? getTeamSummary(context) : null,
+    ]);
+    return {
+      rota,
+      clock,
+      timesheet,
+      leave,
+      messages,
+      documents,
+      unreadNotificationCount,
+      team,
+    };
+  },
+} satisfies HandlerTable;

@@ -1,3 +1,13 @@
-import type { RouteTable } from '../route';
+import type { HomeSummary } from '@shiftlark/domain/home';
+import { object } from 'yup';
+import { declareResponse, type RouteTable } from '../route';
 
-export const homeRoutes = {} satisfies RouteTable;
+export const homeRoutes = {
+  getHome: {
+    method: 'GET',
+    path: '/home',
+    role: 'employee',
+    input: object({}),
+    response: declareResponse<HomeSummary>(),
+  },
+} satisfies RouteTable;
