@@ -3,13 +3,12 @@ import {
   removeDuplicates,
   type ScreenLink,
 } from '@shiftlark/domain/common';
-import { hasEmploymentEnded } from '@shiftlark/domain/org';
 import { formatShift, type Shift } from '@shiftlark/domain/rota';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import { notifyUsers } from '../notifications/notify-users';
 import { publishChange } from '../notifications/publish-change';
-import { listSiteUsers } from '../org/team';
+import { listCurrentStaff } from './site-staff';
 
 export const SWAPS_LINK: ScreenLink = {
   screen: 'Rota',
@@ -40,14 +39,9 @@ export async function listOpenShiftRecipientIds(
   excludedIds: (string | null)[],
 ): Promise<string[]> {
   if (!context.org.features.openShifts) return [];
-  const users = await listSiteUsers(context, [siteId]);
-  const excludedIdSet = new Set(excludedIds);
-  return users
-    .filter(
-      (user) =>
-        !excludedIdSet.has(user.id) && !hasEmploymentEnded(user, context.today),
-    )
-    .map(({ id }) => id);
+  return (await listCurrentStaff(context, siteId, excludedIds)).map(
+    ({ id }) => id,
+  );
 }
 
 /** Sends one notification per user for those of `shifts` that can be picked up. */

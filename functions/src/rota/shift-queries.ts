@@ -1,6 +1,16 @@
 import { sortBy, splitIntoChunks } from '@shiftlark/domain/common';
-import { MAX_SHIFT_MIN, type Shift } from '@shiftlark/domain/rota';
-import { addMinutes, hasOverlap, type Interval } from '@shiftlark/domain/time';
+import {
+  MAX_SHIFT_MIN,
+  type Shift,
+  type SiteWeek,
+} from '@shiftlark/domain/rota';
+import {
+  addMinutes,
+  getWeekRange,
+  toInterval,
+  type DateRange,
+  type Interval,
+} from '@shiftlark/domain/time';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import type { ShiftRecord } from '../db/collections/rota';
@@ -8,7 +18,7 @@ import { listRecords } from '../db/read';
 
 type ShiftQuery = Query<ShiftRecord, ShiftRecord>;
 
-const MAX_DISJUNCTION_COUNT = 30;
+export const MAX_DISJUNCTION_COUNT = 30;
 
 /** Restricts `query` to the shifts that start in `interval`. */
 export function filterByStart(
@@ -18,19 +28,20 @@ export function filterByStart(
   return query.where('start', '>=', start).where('start', '<', end);
 }
 
-async function listOverlappingShifts(
+/** The lower bound on `start` keeps the index scan independent of history. */
+function listOverlappingShifts(
   query: ShiftQuery,
-  interval: Interval,
+  { start, end }: Interval,
   transaction?: Transaction,
 ): Promise<Shift[]> {
-  const earliestStart = addMinutes(interval.start, -MAX_SHIFT_MIN);
-  const shifts = await listRecords(
-    filterByStart(query, { start: earliestStart, end: interval.end }).orderBy(
-      'start',
-    ),
+  const boundedQuery = filterByStart(query, {
+    start: addMinutes(start, -MAX_SHIFT_MIN),
+    end,
+  });
+  return listRecords(
+    boundedQuery.where('end', '>', start).orderBy('start').orderBy('end'),
     transaction,
   );
-  return shifts.filter((shift) => hasOverlap(shift, interval));
 }
 
 async function listShiftsByField(
@@ -122,16 +133,27 @@ export async function listAssignedShifts(
   return shifts.filter(({ status }) => status !== 'cancelled');
 }
 
-/** Matches the drafts, published shifts and open shifts of `siteId` that start in `interval`. */
+/** Matches the drafts, published shifts and open shifts of `siteId` that start in `range`. */
 export function querySiteRota(
-  { db }: OrgContext,
+  { db, org }: OrgContext,
   siteId: string,
-  interval: Interval,
+  range: DateRange,
 ): ShiftQuery {
+  const query = db.shifts
+    .where('siteId', '==', siteId)
+    .where('status', 'in', ['draft', 'published', 'open']);
+  return filterByStart(query, toInterval(range, org.timezone));
+}
+
+export function queryWeekDrafts(
+  { db, org }: OrgContext,
+  { siteId, weekStart }: SiteWeek,
+): ShiftQuery {
+  const query = db.shifts
+    .where('siteId', '==', siteId)
+    .where('status', '==', 'draft');
   return filterByStart(
-    db.shifts
-      .where('siteId', '==', siteId)
-      .where('status', 'in', ['draft', 'published', 'open']),
-    interval,
+    query,
+    toInterval(getWeekRange(weekStart), org.timezone),
   );
 }

@@ -2,27 +2,20 @@ import { hasEmploymentEnded, type User } from '../org';
 import { toLocalDate } from '../time';
 import type { ShiftSummary } from './types';
 
-export interface EligibilityViolation {
-  code: 'shift_user_not_at_site' | 'shift_outside_employment';
-  details: { userName: string };
-}
+export type EligibilityCode =
+  'shift_user_not_at_site' | 'shift_outside_employment';
 
 /** Staff work only at their own sites, and only between their employment dates. */
 export function findEligibilityViolation(
   user: User,
   shift: Pick<ShiftSummary, 'siteId' | 'start'>,
   timezone: string,
-): EligibilityViolation | null {
-  const details = { userName: user.name };
-  if (user.status !== 'active' || !user.siteIds.includes(shift.siteId)) {
-    return { code: 'shift_user_not_at_site', details };
-  }
+): EligibilityCode | null {
+  if (user.status !== 'active' || !user.siteIds.includes(shift.siteId))
+    return 'shift_user_not_at_site';
   const date = toLocalDate(shift.start, timezone);
-  if (
-    hasEmploymentEnded(user, date) ||
+  return hasEmploymentEnded(user, date) ||
     date < (user.employmentStartDate ?? date)
-  ) {
-    return { code: 'shift_outside_employment', details };
-  }
-  return null;
+    ? 'shift_outside_employment'
+    : null;
 }

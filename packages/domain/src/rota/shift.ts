@@ -114,3 +114,37 @@ export function findCurrentOrNextShift<Item extends Interval>(
 ): Item | undefined {
   return shifts.find(({ end }) => end > now);
 }
+
+export function filterShiftsByStart<Item extends Interval>(
+  shifts: readonly Item[],
+  interval: Interval,
+): Item[] {
+  return shifts.filter(
+    ({ start }) => interval.start <= start && start < interval.end,
+  );
+}
+
+export function hasSameSlot(
+  first: ShiftSummary,
+  second: ShiftSummary,
+): boolean {
+  return (
+    first.siteId === second.siteId &&
+    first.start === second.start &&
+    first.end === second.end
+  );
+}
+
+/** A clock change can make valid wall-clock times span 25 hours, or none. */
+export function findShiftTimesViolation(
+  shift: ShiftTimes,
+): {
+  code: 'shift_too_long' | 'shift_times_skipped' | 'shift_break_too_long';
+} | null {
+  const durationMin = diffMinutes(shift.start, shift.end);
+  if (durationMin > MAX_SHIFT_MIN) return { code: 'shift_too_long' };
+  if (durationMin <= 0) return { code: 'shift_times_skipped' };
+  return shift.breakMin >= durationMin
+    ? { code: 'shift_break_too_long' }
+    : null;
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createDraftShift,
+  createShiftInterval,
+  publishDraftShift,
+  type Shift,
+  type ShiftPattern,
+} from '@shiftlark/domain/rota';
+import {
+  addDays,
+  getWeekday,
+  getWeekStart,
+  listDates,
+  toInstant,
+  type LocalDate,
+} from '@shiftlark/domain/time';
+import { writeShift } from '@shiftlark/functions/rota/write-shift';
+import type { SeededOrg, SeededStaffMember } from './org';
+import type { ShiftPattern as PatternName } from './organisations';
+import { seedSwaps } from './swaps';
+
+const CARE_PATTERNS: Record<PatternName, ShiftPattern> = {
+  early: { startTime: '07:00', endTime: '14:30', breakMin: 30 },
+  day: { startTime: '09:00', endTime: '17:00', breakMin: 30 },
+  late: { startTime: '14:00', endTime: '22:00', breakMin: 30 },
+  night: { startTime: '21:45', endTime: '07:15', breakMin: 60 },
+};
+
+const SHOP_PATTERNS = {
+  ...CARE_PATTERNS,
+  early: { startTime: '06:30', endTime: '12:30', breakMin: 0 },
+  late: { startTime: '16:00', endTime: '21:00', breakMin: 0 },
+};
+
+const NOTES_BY_WEEKDAY: Record<number, string> = {
+  2: 'Team meeting at 10:00 in the staff room.',
+  4: 'Delivery due before lunch. Please check it against the order sheet.',
+};
+
+export async function seedRota(seededOrg: SeededOrg): Promise<void> {
+  const { context, sites, staff } = seededOrg;
+  const { db, org, now, today } = context;
+  const { timezone } = org;
+  const patterns = staff.some(({ shiftPattern }) => shiftPattern === 'night')
+    ? CARE_PATTERNS
+    : SHOP_PATTERNS;
+  const weekStart = getWeekStart(today);
+  const draftWeekStart = addDays(weekStart, 14);
+
+  function buildShift(
+    date: LocalDate,
+    patternName: PatternName,
+    fields: Pick<Shift, 'userId' | 'siteId' | 'note'>,
+  ): Shift {
+    const pattern = patterns[patternName];
+    const draft = createDraftShift(
+      {
+        ...pattern,
+        ...fields,
+        ...createShiftInterval({ ...pattern, date, timezone }),
+        id: randomUUID(),
+      },
+      now,
+    );
+    if (date >= draftWeekStart) return draft;
+    return publishDraftShift(
+      draft,
+      toInstant({
+        date: addDays(getWeekStart(date), -11),
+        time: '15:20',
+        timezone,
+      }),
+    );
+  }
+
+  function buildStaffShift(
+    date: LocalDate,
+    { user, shiftPattern, isTestLogin }: SeededStaffMember,
+  ): Shift[] {
+    const weekday = getWeekday(date);
+    const siteId =
+      weekday === 5 && date !== today ? user.siteIds.at(-1) : user.siteIds[0];
+    const isWorkingDay =
+      user.workingDays.includes(weekday) || (isTestLogin && date === today);
+    if (!siteId || !isWorkingDay) return [];
+    // A late shift before an early one gives the draft week a daily rest warning.
+    const isLateCover =
+      date === draftWeekStart &&
+      shiftPattern === 'early' &&
+      user.workingDays.length === 5;
+    const note =
+      shiftPattern === 'day' ? (NOTES_BY_WEEKDAY[weekday] ?? '') : '';
+    return [
+      buildShift(date, isLateCover ? 'late' : shiftPattern, {
+        userId: user.id,
+        siteId,
+        note,
+      }),
+    ];
+  }
+
+  const dates = listDates({
+    startDate: addDays(weekStart, -21),
+    endDate: addDays(draftWeekStart, 2),
+  });
+  const shifts = dates.flatMap((date) =>
+    staff.flatMap((member) => buildStaffShift(date, member)),
+  );
+  const openShifts = (org.features.openShifts ? sites : []).flatMap(
+    ({ id: siteId }) => [
+      buildShift(addDays(weekStart, 9), 'early', {
+        userId: null,
+        siteId,
+        note: 'Cover for a training day.',
+      }),
+      buildShift(addDays(weekStart, 12), 'day', {
+        userId: null,
+        siteId,
+        note: 'Extra help for the residents’ outing.',
+      }),
+      buildShift(addDays(weekStart, 11), 'night', {
+        userId: null,
+        siteId,
+        note: '',
+      }),
+    ],
+  );
+
+  await db.runTransaction((transaction) =>
+    Promise.resolve(
+      [...shifts, ...openShifts].map((shift) =>
+        writeShift(context, transaction, shift),
+      ),
+    ),
+  );
+  if (org.features.swaps) await seedSwaps(seededOrg, shifts);
+}

@@ -1,0 +1,127 @@
+import { createHash } from 'node:crypto';
+import {
+  formatCount,
+  groupBy,
+  indexById,
+  splitIntoChunks,
+} from '@shiftlark/domain/common';
+import {
+  createDraftShift,
+  moveShiftByDays,
+  planCopies,
+  type Shift,
+  type SiteWeek,
+  type WeekCopyResult,
+} from '@shiftlark/domain/rota';
+import { diffDays, formatDayMonth, getWeekRange } from '@shiftlark/domain/time';
+import type { RequestContext } from '../context';
+import { listRecords, listRecordsByIds } from '../db/read';
+import type { Handler } from '../http/handler';
+import { resolveSiteIds } from '../org/team';
+import { writeAuditRecord } from '../org/write-audit-record';
+import { publishShiftChange } from './rota-notifications';
+import { loadSchedules } from './schedules';
+import { listShiftUsers } from './shift-access';
+import { MAX_DISJUNCTION_COUNT, querySiteRota } from './shift-queries';
+import { writeShift } from './write-shift';
+
+/** A deterministic id identifies an earlier copy even after it was edited or reassigned. */
+function createCopyId(source: Shift, weekStart: string): string {
+  return createHash('sha256')
+    .update(`${source.id}/${weekStart}`)
+    .digest('hex')
+    .slice(0, 32);
+}
+
+function storeCopies(
+  context: RequestContext,
+  { siteId, weekStart }: SiteWeek,
+  copies: Shift[],
+): Promise<WeekCopyResult['skippedShifts']> {
+  const { db, org } = context;
+  const week = getWeekRange(weekStart);
+  return db.runTransaction(async (transaction) => {
+    const users = await listShiftUsers(context, copies);
+    const [schedules, earlierCopies, unassignedShifts] = await Promise.all([
+      loadSchedules(context, users, week, transaction),
+      listRecordsByIds(
+        db.shifts,
+        copies.map(({ id }) => id),
+        transaction,
+      ),
+      copies.some(({ userId }) => !userId)
+        ? listRecords(
+            querySiteRota(context, siteId, week).where('userId', '==', null),
+            transaction,
+          )
+        : [],
+    ]);
+    const plan = planCopies(copies, {
+      existingShifts: [
+        ...earlierCopies,
+        ...unassignedShifts,
+        ...schedules.flatMap(({ shifts }) => shifts),
+      ],
+      schedules,
+      allowsOpenShifts: org.features.openShifts,
+    });
+
+    const drafts = plan.flatMap(({ copy, skipReason }) =>
+      skipReason ? [] : copy,
+    );
+    if (drafts.length > 0) {
+      for (const draft of drafts) writeShift(context, transaction, draft);
+      publishShiftChange(context, transaction, drafts);
+      writeAuditRecord(context, transaction, {
+        action: 'shifts_copied',
+        recordId: siteId,
+        userIds: drafts.flatMap(({ userId }) => userId ?? []),
+        summary: `Copied ${formatCount(drafts.length, 'shift')} to the draft rota for the week of ${formatDayMonth(weekStart)}.`,
+      });
+    }
+    const usersById = indexById(users);
+    return plan.flatMap(({ copy: { start, end, userId }, skipReason }) =>
+      skipReason
+        ? {
+            start,
+            end,
+            userName: usersById.get(userId ?? '')?.name ?? null,
+            reason: skipReason,
+          }
+        : [],
+    );
+  });
+}
+
+/** Copies in one idempotent transaction per batch of users. */
+export const copyRotaWeek: Handler<'copyRotaWeek'> = async (
+  context,
+  { sourceWeekStart, ...siteWeek },
+) => {
+  const { siteId, weekStart } = siteWeek;
+  resolveSiteIds(context, siteId);
+  const sources = await listRecords(
+    querySiteRota(context, siteId, getWeekRange(sourceWeekStart)),
+  );
+  const copies = sources.map((source) =>
+    createDraftShift(
+      {
+        ...moveShiftByDays(
+          source,
+          diffDays(sourceWeekStart, weekStart),
+          context.org.timezone,
+        ),
+        id: createCopyId(source, weekStart),
+      },
+      context.now,
+    ),
+  );
+  const skippedShifts = [];
+  for (const batch of splitIntoChunks(
+    [...groupBy(copies, ({ userId }) => userId).values()],
+    MAX_DISJUNCTION_COUNT,
+  )) {
+    skippedShifts.push(...(await storeCopies(context, siteWeek, batch.flat())));
+  }
+  return { copiedCount: copies.length - skippedShifts.length, skippedShifts };
+};

@@ -1,0 +1,220 @@
+import { ApiError } from '@shiftlark/api';
+import {
+  applyShiftChange,
+  assessAssignment,
+  cancelShift,
+  createDraftShift,
+  createShiftInterval,
+  excludeShift,
+  findShiftTimesViolation,
+  formatShift,
+  hasSameContent,
+  toShiftContent,
+  type Shift,
+  type ShiftAssessment,
+  type ShiftChange,
+  type ShiftFormValues,
+} from '@shiftlark/domain/rota';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { RequestContext } from '../context';
+import { createNotFoundError, listRecordsByIds } from '../db/read';
+import { assertFeatureEnabled } from '../http/authorize';
+import type { Handler } from '../http/handler';
+import { getTeamUser, resolveSiteIds } from '../org/team';
+import { writeAuditRecord } from '../org/write-audit-record';
+import { propagateShiftChange } from './propagate-shift-change';
+import { publishShiftChange } from './rota-notifications';
+import { loadSchedule } from './schedules';
+import {
+  assertNoViolation,
+  assertShiftVersion,
+  getManagedShift,
+} from './shift-access';
+import { writeShift } from './write-shift';
+
+interface ShiftVersion {
+  shiftId: string;
+  version: number;
+}
+
+/** Each id derives from the request's `id`, so that a retry addresses the same records. */
+function buildDrafts(
+  context: RequestContext,
+  { id, dates, ...fields }: ShiftFormValues & { id: string; siteId: string },
+): Shift[] {
+  resolveSiteIds(context, fields.siteId);
+  const { timezone } = context.org;
+  return dates.map((date) =>
+    createDraftShift(
+      {
+        ...fields,
+        ...createShiftInterval({ ...fields, date, timezone }),
+        id: `${id}_${date}`,
+      },
+      context.now,
+    ),
+  );
+}
+
+/** Throws if the times of `shifts` are invalid. All of `shifts` have the same `userId`. */
+async function assessShifts(
+  context: RequestContext,
+  shifts: Shift[],
+  replacedShiftId?: string,
+  transaction?: Transaction,
+): Promise<ShiftAssessment> {
+  for (const shift of shifts) assertNoViolation(findShiftTimesViolation(shift));
+  const userId = shifts[0]?.userId;
+  if (!userId) return { blocker: null, warnings: [] };
+  const schedule = await loadSchedule(
+    context,
+    await getTeamUser(context, userId, transaction),
+    shifts,
+    transaction,
+  );
+  return assessAssignment(excludeShift(schedule, replacedShiftId), shifts);
+}
+
+export const checkShifts: Handler<'checkShifts'> = (
+  context,
+  { shiftId, ...values },
+) =>
+  assessShifts(
+    context,
+    buildDrafts(context, { ...values, id: 'preview', note: '' }),
+    shiftId,
+  );
+
+export const createShifts: Handler<'createShifts'> = (context, input) =>
+  context.db.runTransaction(async (transaction) => {
+    const { db, org } = context;
+    const drafts = buildDrafts(context, input);
+    const storedShifts = await listRecordsByIds(
+      db.shifts,
+      drafts.map(({ id }) => id),
+      transaction,
+    );
+    if (storedShifts.some(({ siteId }) => siteId !== input.siteId))
+      throw createNotFoundError();
+    const newDrafts = drafts.filter(
+      ({ id }) => !storedShifts.some((shift) => shift.id === id),
+    );
+    if (newDrafts.length === 0) return storedShifts;
+
+    if (!input.userId) assertFeatureEnabled(org, 'openShifts');
+    const { blocker, warnings } = await assessShifts(
+      context,
+      newDrafts,
+      undefined,
+      transaction,
+    );
+    assertNoViolation(blocker);
+    for (const draft of newDrafts) writeShift(context, transaction, draft);
+    publishShiftChange(context, transaction, newDrafts);
+    writeAuditRecord(context, transaction, {
+      action: 'shifts_created',
+      recordId: input.id,
+      userIds: input.userId ? [input.userId] : [],
+      summary: `Added to the draft rota: ${newDrafts.map((draft) => formatShift(draft, org.timezone)).join('; ')}.`,
+      details: { overriddenWarnings: warnings },
+    });
+    return [...storedShifts, ...newDrafts];
+  });
+
+function auditShiftEdit(
+  context: RequestContext,
+  transaction: Transaction,
+  verb: string,
+  previous: Shift,
+  next: Shift,
+  details: object = {},
+): void {
+  const [before, after] = [previous, next].map((shift) => ({
+    ...toShiftContent(shift),
+    userId: shift.userId,
+  }));
+  writeAuditRecord(context, transaction, {
+    action: `shift_${verb.toLowerCase()}`,
+    recordId: previous.id,
+    userIds: [previous, next].flatMap(({ userId }) => userId ?? []),
+    summary: `${verb} the ${previous.status} shift on ${formatShift(previous, context.org.timezone)}.`,
+    details: { before, after, ...details },
+  });
+}
+
+function changeShift(
+  context: RequestContext,
+  { shiftId, version }: ShiftVersion,
+  change: ShiftChange,
+): Promise<Shift> {
+  const { db, org, now } = context;
+  return db.runTransaction(async (transaction) => {
+    const previous = await getManagedShift(context, shiftId, transaction);
+    if (previous.status === 'cancelled')
+      throw new ApiError('shift_cancelled', 'shift.status is cancelled');
+    const next = applyShiftChange(previous, change, now, org.timezone);
+    // A retry, or a save without changes, succeeds and notifies nobody.
+    if (next.userId === previous.userId && hasSameContent(next, previous))
+      return previous;
+    assertShiftVersion(previous, version);
+    if (previous.userId && !next.userId)
+      assertFeatureEnabled(org, 'openShifts');
+    const { blocker, warnings } = await assessShifts(
+      context,
+      [next],
+      shiftId,
+      transaction,
+    );
+    assertNoViolation(blocker);
+
+    await propagateShiftChange(context, transaction, previous, next);
+    auditShiftEdit(
+      context,
+      transaction,
+      next.userId === previous.userId ? 'Changed' : 'Reassigned',
+      previous,
+      next,
+      { overriddenWarnings: warnings },
+    );
+    return writeShift(context, transaction, next);
+  });
+}
+
+export const updateShift: Handler<'updateShift'> = (
+  context,
+  { userId, breakMin, note, ...input },
+) =>
+  changeShift(context, input, {
+    ...createShiftInterval({ ...input, timezone: context.org.timezone }),
+    userId,
+    breakMin,
+    note,
+  });
+
+export const assignShift: Handler<'assignShift'> = (
+  context,
+  { userId, ...input },
+) => changeShift(context, input, { userId });
+
+export const deleteShift: Handler<'deleteShift'> = (
+  context,
+  { shiftId, version },
+) =>
+  context.db.runTransaction(async (transaction) => {
+    const previous = await getManagedShift(context, shiftId, transaction);
+    if (previous.status === 'cancelled') return;
+    assertShiftVersion(previous, version);
+    const next = cancelShift(previous, context.now);
+    const isDraft = previous.status === 'draft';
+
+    await propagateShiftChange(context, transaction, previous, next);
+    if (isDraft) transaction.delete(context.db.shifts.doc(shiftId));
+    else writeShift(context, transaction, next);
+    auditShiftEdit(
+      context,
+      transaction,
+      isDraft ? 'Deleted' : 'Cancelled',
+      previous,
+      next,
+    );
+  });

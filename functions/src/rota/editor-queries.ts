@@ -1,0 +1,142 @@
+import { hasEmploymentEnded } from '@shiftlark/domain/org';
+import {
+  filterShiftsByStart,
+  listRecentPatterns,
+  listShiftWarnings,
+  toShiftSummary,
+} from '@shiftlark/domain/rota';
+import {
+  getWeekRange,
+  listDates,
+  toInterval,
+  type LocalDate,
+} from '@shiftlark/domain/time';
+import { AggregateField } from 'firebase-admin/firestore';
+import type { RequestContext } from '../context';
+import { listPage } from '../db/pagination';
+import { countRecords, listRecords } from '../db/read';
+import type { Handler } from '../http/handler';
+import { resolveSiteIds } from '../org/team';
+import { loadSchedules } from './schedules';
+import { listShiftUsers } from './shift-access';
+import { querySiteRota, queryWeekDrafts } from './shift-queries';
+
+const EDITOR_PAGE_SIZE = 20;
+const PATTERN_SAMPLE_SIZE = 30;
+
+function querySiteDay(
+  context: RequestContext,
+  siteId: string,
+  date: LocalDate,
+) {
+  return querySiteRota(context, siteId, { startDate: date, endDate: date });
+}
+
+/** Returns one page of the grid. Its reads do not depend on the site's staff count. */
+export const listRotaRows: Handler<'listRotaRows'> = async (
+  context,
+  { siteId, weekStart, cursor },
+) => {
+  const { db, org } = context;
+  const week = getWeekRange(weekStart);
+  const interval = toInterval(week, org.timezone);
+  const { items: users, nextCursor } = await listPage(
+    db.users
+      .where('siteIds', 'array-contains-any', resolveSiteIds(context, siteId))
+      .where('status', '==', 'active'),
+    {
+      orderField: 'name',
+      direction: 'asc',
+      cursor,
+      pageSize: EDITOR_PAGE_SIZE,
+    },
+  );
+  const items = (await loadSchedules(context, users, week)).flatMap(
+    (schedule) => {
+      const { user, absences } = schedule;
+      const weekShifts = filterShiftsByStart(schedule.shifts, interval);
+      const shifts = weekShifts.filter((shift) => shift.siteId === siteId);
+      if (shifts.length === 0 && hasEmploymentEnded(user, weekStart)) return [];
+      return {
+        user: { id: user.id, name: user.name },
+        shifts,
+        otherSiteShifts: weekShifts
+          .filter((shift) => shift.siteId !== siteId)
+          .map(toShiftSummary),
+        absences,
+        warnings: listShiftWarnings(schedule, shifts),
+      };
+    },
+  );
+  return { items, nextCursor };
+};
+
+export const listRotaDayRows: Handler<'listRotaDayRows'> = async (
+  context,
+  { siteId, date, cursor },
+) => {
+  resolveSiteIds(context, siteId);
+  const { items: shifts, nextCursor } = await listPage(
+    querySiteDay(context, siteId, date),
+    {
+      orderField: 'start',
+      direction: 'asc',
+      cursor,
+      pageSize: EDITOR_PAGE_SIZE,
+    },
+  );
+  const schedules = await loadSchedules(
+    context,
+    await listShiftUsers(context, shifts),
+    getWeekRange(date),
+  );
+  const items = shifts.map((shift) => {
+    const schedule = schedules.find(({ user }) => user.id === shift.userId);
+    return {
+      shift,
+      userName: schedule?.user.name ?? null,
+      warnings: schedule ? listShiftWarnings(schedule, [shift]) : [],
+    };
+  });
+  return { items, nextCursor };
+};
+
+/** Returns the figures for the whole site, by aggregation queries. */
+export const getRotaWeek: Handler<'getRotaWeek'> = async (
+  context,
+  siteWeek,
+) => {
+  const { db, org } = context;
+  const { siteId, weekStart } = siteWeek;
+  resolveSiteIds(context, siteId);
+  const week = getWeekRange(weekStart);
+  const aggregates = {
+    shiftCount: AggregateField.count(),
+    scheduledMin: AggregateField.sum('scheduledMin'),
+  };
+  const [draftCount, unassignedShifts, recentShifts, ...dayTotals] =
+    await Promise.all([
+      countRecords(queryWeekDrafts(context, siteWeek)),
+      listRecords(
+        querySiteRota(context, siteId, week).where('userId', '==', null),
+      ),
+      listRecords(
+        db.shifts
+          .where('siteId', '==', siteId)
+          .orderBy('updatedAt', 'desc')
+          .limit(PATTERN_SAMPLE_SIZE),
+      ),
+      ...listDates(week).map(async (date) => ({
+        date,
+        ...(
+          await querySiteDay(context, siteId, date).aggregate(aggregates).get()
+        ).data(),
+      })),
+    ]);
+  return {
+    dayTotals,
+    draftCount,
+    unassignedShifts,
+    recentPatterns: listRecentPatterns(recentShifts, org.timezone),
+  };
+};
