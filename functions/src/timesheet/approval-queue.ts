@@ -1,0 +1,106 @@
+import { isSoleManager } from '../approvals/authorize-decision';
+import type { RequestContext } from '../context';
+import { listPage } from '../db/pagination';
+import { countRecords } from '../db/read';
+import type { Handler } from '../http/handler';
+import { queryUserEntries, type EntryQuery } from './entry-queries';
+
+function queryTeamQueue({ db, user }: RequestContext): EntryQuery {
+  return db.timesheetEntries
+    .where('userSiteIds', 'array-contains-any', user.siteIds)
+    .where('needsReview', '==', true);
+}
+
+/** Returns whether the caller may edit and decide the entries of `userId`, who must be in scope. */
+export async function canDecideEntries(
+  context: RequestContext,
+  userId: string,
+): Promise<boolean> {
+  return (
+    context.user.role === 'manager' &&
+    (userId !== context.user.id || (await isSoleManager(context)))
+  );
+}
+
+/** Oldest first. The caller's own entries are omitted while another manager can decide them. */
+export const listTimesheetApprovals: Handler<'listTimesheetApprovals'> = async (
+  context,
+  { cursor, pageSize },
+) => {
+  const { user } = context;
+  if (user.siteIds.length === 0) return { items: [], nextCursor: null };
+  const page = await listPage(queryTeamQueue(context), {
+    orderField: 'start',
+    direction: 'asc',
+    cursor,
+    pageSize,
+  });
+  const teamEntries = page.items.filter(({ userId }) => userId !== user.id);
+  if (
+    teamEntries.length === page.items.length ||
+    (await isSoleManager(context))
+  )
+    return page;
+  if (teamEntries.length === 0 && page.nextCursor)
+    return listTimesheetApprovals(context, {
+      cursor: page.nextCursor,
+      pageSize,
+    });
+  return { ...page, items: teamEntries };
+};
+
+export async function countTimesheetApprovals(
+  context: RequestContext,
+): Promise<number> {
+  const { user } = context;
+  if (user.siteIds.length === 0) return 0;
+  const [teamCount, ownCount] = await Promise.all([
+    countRecords(queryTeamQueue(context)),
+    countRecords(
+      queryUserEntries(context, user.id).where('needsReview', '==', true),
+    ),
+  ]);
+  return ownCount === 0 || (await isSoleManager(context))
+    ? teamCount
+    : Math.max(0, teamCount - ownCount);
+}
+
+/** Newest first. The response has no position or plate id. */
+export const listRejectedClockEvents: Handler<
+  'listRejectedClockEvents'
+> = async ({ db, user }, { cursor }) => {
+  if (user.siteIds.length === 0) return { items: [], nextCursor: null };
+  const query = db.clockEvents
+    .where('userSiteIds', 'array-contains-any', user.siteIds)
+    .where('syncState', '==', 'rejected');
+  const { items, nextCursor } = await listPage(query, {
+    orderField: 'receivedAt',
+    cursor,
+  });
+  return {
+    items: items.map(
+      ({
+        id,
+        userId,
+        userName,
+        type,
+        at,
+        receivedAt,
+        syncState,
+        rejectReason,
+        rejectDetails,
+      }) => ({
+        id,
+        userId,
+        userName,
+        type,
+        at,
+        receivedAt,
+        syncState,
+        rejectReason,
+        rejectDetails,
+      }),
+    ),
+    nextCursor,
+  };
+};

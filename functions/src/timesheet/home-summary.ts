@@ -1,0 +1,42 @@
+import { getWeekStart } from '@shiftlark/domain/time';
+import type {
+  AttendanceSummary,
+  TimesheetSummary,
+} from '@shiftlark/domain/timesheet';
+import type { RequestContext } from '../context';
+import { countRecords, findRecord, listRecords } from '../db/read';
+import { listAttendanceRows } from './attendance';
+import { queryUserEntries } from './entry-queries';
+
+export { countTimesheetApprovals } from './approval-queue';
+
+export async function getTimesheetSummary(
+  context: RequestContext,
+): Promise<TimesheetSummary> {
+  const { db, user, today } = context;
+  const weekStart = getWeekStart(today);
+  const queriedEntries = queryUserEntries(context, user.id)
+    .where('status', '==', 'queried')
+    .orderBy('start');
+  const [total, queriedCount, [oldestEntry]] = await Promise.all([
+    findRecord(db.weeklyTotals.doc(`${user.id}_${weekStart}`)),
+    countRecords(queriedEntries),
+    listRecords(queriedEntries.limit(1)),
+  ]);
+  return {
+    weekStart,
+    workedMin: total?.workedMin ?? 0,
+    queriedCount,
+    queriedEntryId: oldestEntry?.id ?? null,
+  };
+}
+
+export async function getAttendanceSummary(
+  context: RequestContext,
+): Promise<AttendanceSummary> {
+  const rows = await listAttendanceRows(context, context.user.siteIds);
+  return {
+    inCount: rows.filter(({ workPeriod }) => workPeriod !== null).length,
+    lateCount: rows.filter(({ status }) => status === 'late').length,
+  };
+}

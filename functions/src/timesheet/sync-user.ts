@@ -1,0 +1,28 @@
+import type { User } from '@shiftlark/domain/org';
+import type { OrgContext } from '../context';
+import { listRecords } from '../db/read';
+import { queryUserEntries } from './entry-queries';
+import { saveTimeline } from './save-timeline';
+import { loadTimeline } from './timeline';
+
+/** Copies the user's name and sites to their clock state and to their entries in the Approvals queue. */
+export function syncTimesheetUser(
+  context: OrgContext,
+  user: User,
+): Promise<void> {
+  return context.db.runTransaction(async (transaction) => {
+    const timeline = await loadTimeline(context, transaction, user);
+    if (!timeline.storedState) return;
+    const entries = await listRecords(
+      queryUserEntries(context, user.id).where('needsReview', '==', true),
+      transaction,
+    );
+    await saveTimeline(timeline);
+    for (const { id } of entries) {
+      transaction.update(context.db.timesheetEntries.doc(id), {
+        userName: user.name,
+        userSiteIds: user.siteIds,
+      });
+    }
+  });
+}
