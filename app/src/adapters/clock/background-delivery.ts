@@ -23,19 +23,15 @@ const NOTIFICATION_DELAY_SECONDS = 60;
 
 const mutex = new Mutex();
 
-/** Must run at module scope of the entry point: the system starts the task without rendering the app. */
-export function defineClockBackgroundTask(
-  deliverQueue: () => Promise<void>,
-): void {
-  defineTask(TASK_NAME, () =>
-    deliverQueue().then(
-      () => BackgroundTaskResult.Success,
-      () => BackgroundTaskResult.Failed,
-    ),
-  );
-}
-
 export const backgroundDelivery: BackgroundDelivery = {
+  defineDeliveryTask(deliverQueue) {
+    defineTask(TASK_NAME, () =>
+      deliverQueue().then(
+        () => BackgroundTaskResult.Success,
+        () => BackgroundTaskResult.Failed,
+      ),
+    );
+  },
   scheduleDelivery: (queuedCount) =>
     mutex.runExclusive(async () => {
       await Promise.all([

@@ -47,7 +47,7 @@ async function scanTag(signal: AbortSignal): Promise<string | null> {
       [NfcTech.NfcA, NfcTech.NfcV],
       SCAN_OPTIONS,
     );
-    const tag = await NfcManager.getTag();
+    const tag = await NfcManager.getTag({ readNdef: false });
     if (!tag?.id) throw new ApiError('plate_read_failed', 'The tag has no id');
     return tag.id;
   } finally {

@@ -27,6 +27,8 @@ export interface LiveActivityController {
 }
 
 export interface BackgroundDelivery {
+  /** Must be called at bundle load, because the system starts the task without rendering the app. */
+  defineDeliveryTask(deliverQueue: () => Promise<void>): void;
   /** Registers the background task and schedules the notification about unsent events. */
   scheduleDelivery(queuedCount: number): Promise<void>;
   cancelDelivery(): Promise<void>;

@@ -5,8 +5,8 @@ import {
   type ClockStatus,
 } from '@shiftlark/domain/clock';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { createClockDelivery } from './clock-delivery';
 import { createClockQueueRegistry } from './clock-queue';
+import { retryWithBackoff } from './retry-with-backoff';
 
 const AT = '2027-01-11T09:00:00.000Z';
 const KEY = 'clock.queue.user';
@@ -82,7 +82,7 @@ describe('clock queue', () => {
     await expect(
       queue.flushEvents(createSender((id) => id !== '1')),
     ).rejects.toThrow('answered none');
-    expect(queue.getSnapshot()?.queuedEvents).toEqual([createEvent('1')]);
+    expect(queue.getState()?.queuedEvents).toEqual([createEvent('1')]);
   });
 
   it("follows a manager's edit and ignores an older status", async () => {
@@ -96,7 +96,7 @@ describe('clock queue', () => {
     await queue.flushEvents(
       createSender(() => true, { revision: 2, workPeriod, recentEvents: [] }),
     );
-    expect(queue.getSnapshot()).toMatchObject({
+    expect(queue.getState()).toMatchObject({
       revision: 3,
       serverWorkPeriod: null,
       queuedEvents: [],
@@ -121,24 +121,23 @@ describe('clock queue', () => {
   ])('copies the unreadable value %s before replacing it', async (text) => {
     const disk = new Map([[KEY, text]]);
     const queue = await createQueue(1, disk);
-    expect(queue.getSnapshot()?.queuedEvents).toHaveLength(1);
+    expect(queue.getState()?.queuedEvents).toHaveLength(1);
     expect([...disk.values()]).toContain(text);
   });
 });
 
-describe('clock delivery', () => {
+describe('retryWithBackoff', () => {
   afterEach(() => vi.useRealTimers());
 
-  it('retries with backoff, without an attempt limit, until it is stopped', async () => {
+  it('has no attempt limit, and stops when it is cancelled', async () => {
     vi.useFakeTimers();
     const flush = vi.fn().mockRejectedValue(new Error('offline'));
-    const delivery = createClockDelivery(flush);
-    delivery.requestDelivery();
+    const cancelRetries = retryWithBackoff(flush);
     await vi.advanceTimersByTimeAsync(3_600_000);
     expect(flush.mock.calls.length).toBeGreaterThan(30);
     expect(flush.mock.calls.length).toBeLessThan(70);
     expect(vi.getTimerCount()).toBe(1);
-    delivery.stopDelivery();
+    cancelRetries();
     expect(vi.getTimerCount()).toBe(0);
   });
 });

@@ -2,6 +2,7 @@ import {
   applyClockEvent,
   findShiftBlock,
   getUnexpiredWorkPeriod,
+  getWorkPeriodExpiry,
   type ClockEventPayload,
   type ClockEventSummary,
   type OpenWorkPeriod,
@@ -16,6 +17,17 @@ const REJECTION_DISPLAY_MINUTES = 3 * 24 * 60;
 export type ListedClockEvent =
   ClockEventSummary | (ClockEventPayload & { syncState: 'queued' });
 
+/** The server's first answer to a clock-in has the default expiry; the cached rota can give a later one. */
+function extendExpiry(
+  workPeriod: OpenWorkPeriod,
+  shifts: readonly ScheduledShift[],
+): OpenWorkPeriod {
+  const expiresAt = getWorkPeriodExpiry(workPeriod.clockInAt, shifts);
+  return expiresAt > workPeriod.expiresAt
+    ? { ...workPeriod, expiresAt }
+    : workPeriod;
+}
+
 /** Replays the queued events over the server's state. At most one result field is not `null`. */
 export function selectWorkPeriods(
   data: ClockData,
@@ -24,7 +36,7 @@ export function selectWorkPeriods(
 ) {
   const lastWorkPeriod = data.queuedEvents.reduce<OpenWorkPeriod | null>(
     (previous, event) => applyClockEvent(previous, event, shifts),
-    data.serverWorkPeriod,
+    data.serverWorkPeriod && extendExpiry(data.serverWorkPeriod, shifts),
   );
   const workPeriod = getUnexpiredWorkPeriod(lastWorkPeriod, now);
   return { workPeriod, expiredWorkPeriod: workPeriod ? null : lastWorkPeriod };
@@ -69,4 +81,38 @@ export function selectDefaultSite(
     ({ end }) => end > now,
   );
   return sites.find(({ id }) => id === shift?.siteId) ?? sites[0];
+}
+
+/** Returns the clock-in and clock-out times around `events[index]`, to prefill a correction. */
+export function selectCorrectionTimes(
+  events: readonly Pick<ListedClockEvent, 'type' | 'at'>[],
+  index: number,
+) {
+  const boundaries = events.flatMap((event, eventIndex) =>
+    event.type === 'in' || event.type === 'out'
+      ? [{ ...event, eventIndex }]
+      : [],
+  );
+  const splitIndex = events[index]?.type === 'in' ? index + 1 : index;
+  const start = boundaries.findLast(
+    ({ eventIndex }) => eventIndex < splitIndex,
+  );
+  const end = boundaries.find(({ eventIndex }) => eventIndex >= splitIndex);
+  return {
+    clockInAt: start?.type === 'in' ? start.at : undefined,
+    clockOutAt: end?.type === 'out' ? end.at : undefined,
+  };
+}
+
+/** Counts the rejections of the last 24 h that no accepted event has followed. */
+export function countRecentRejections(
+  { answeredEvents }: ClockData,
+  now: Instant,
+): number {
+  const startAt = addMinutes(now, -24 * 60);
+  return answeredEvents
+    .slice(
+      answeredEvents.findLastIndex(({ syncState }) => syncState === 'sent') + 1,
+    )
+    .filter(({ receivedAt }) => receivedAt >= startAt).length;
 }

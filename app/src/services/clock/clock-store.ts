@@ -1,5 +1,6 @@
 import { ApiError } from '@shiftlark/api';
 import { Mutex } from 'async-mutex';
+import { createStore } from '../common/store';
 import { EMPTY_CLOCK_DATA, type ClockData } from './clock-data';
 
 export interface KeyValueStorage {
@@ -27,12 +28,10 @@ function throwStorageError(error: unknown): never {
 export function createClockStore(storage: KeyValueStorage, userId: string) {
   const key = `clock.queue.${userId}`;
   const mutex = new Mutex();
-  const listeners = new Set<() => void>();
-  let snapshot: ClockData | null = null;
+  const { getState, setState, subscribe } = createStore<ClockData | null>(null);
 
-  function publishSnapshot(data: ClockData): ClockData {
-    snapshot = data;
-    listeners.forEach((listener) => listener());
+  function publishData(data: ClockData): ClockData {
+    setState(data);
     return data;
   }
 
@@ -52,13 +51,13 @@ export function createClockStore(storage: KeyValueStorage, userId: string) {
   ): Promise<ClockData> {
     return mutex.runExclusive(async () => {
       const data =
-        snapshot ?? publishSnapshot(await readData().catch(throwStorageError));
+        getState() ?? publishData(await readData().catch(throwStorageError));
       const nextData = transform(data);
       if (nextData === data) return data;
       await storage
         .setItem(key, JSON.stringify(nextData))
         .catch(throwStorageError);
-      return publishSnapshot(nextData);
+      return publishData(nextData);
     });
   }
 
@@ -66,10 +65,7 @@ export function createClockStore(storage: KeyValueStorage, userId: string) {
     updateData,
     loadData: () => updateData((data) => data),
     /** Returns `null` until the data has been loaded. */
-    getSnapshot: () => snapshot,
-    subscribe: (listener: () => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getState,
+    subscribe,
   };
 }

@@ -4,12 +4,9 @@ import {
   type OpenWorkPeriod,
   type ScheduledShift,
 } from '@shiftlark/domain/clock';
-import {
-  addMinutes,
-  formatDuration,
-  toLocalTime,
-} from '@shiftlark/domain/time';
+import { formatDuration, toLocalTime } from '@shiftlark/domain/time';
 import type { LiveActivityContent } from '@/adapters/clock/types';
+import { getWorkTimerStart } from './shift-progress';
 
 /** The content does not depend on the current time, so it stays correct while the app is suspended. */
 export function buildLiveActivityContent(
@@ -17,7 +14,7 @@ export function buildLiveActivityContent(
   shifts: readonly ScheduledShift[],
   timezone: string,
 ): LiveActivityContent {
-  const { clockInAt, breakStartedAt, breakMin } = workPeriod;
+  const { clockInAt, breakStartedAt } = workPeriod;
   const finishAt = findShiftBlock(shifts, clockInAt)?.end;
   const subtitle = `Started ${toLocalTime(clockInAt, timezone)}${finishAt ? ` · Finish ${toLocalTime(finishAt, timezone)}` : ''}`;
   if (breakStartedAt) {
@@ -28,11 +25,9 @@ export function buildLiveActivityContent(
       timerStartAt: null,
     };
   }
-  // Worked time counts from the start of the clock-in's minute, as on the timesheet.
-  const clockInMinute = `${clockInAt.slice(0, 16)}Z`;
   return {
     title: 'Clocked in',
     subtitle,
-    timerStartAt: addMinutes(clockInMinute, breakMin),
+    timerStartAt: getWorkTimerStart(workPeriod),
   };
 }

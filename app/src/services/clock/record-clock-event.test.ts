@@ -6,6 +6,7 @@ import {
   type ClockEventType,
 } from '@shiftlark/domain/clock';
 import { describe, expect, it } from 'vitest';
+import { EMPTY_CLOCK_DATA } from './clock-data';
 import { createClockQueueRegistry } from './clock-queue';
 import { selectDefaultSite, selectWorkPeriods } from './clock-selectors';
 import { buildLiveActivityContent } from './live-activity-content';
@@ -182,4 +183,28 @@ it('buildLiveActivityContent stops the timer for a break and resumes it without 
     subtitle,
     timerStartAt: '2027-01-11T09:30:00.000Z',
   });
+});
+
+it("keeps a 24 h shift open beyond the server's default expiry", () => {
+  const clockInAt = '2027-01-11T09:00:00.000Z';
+  const longShift = {
+    id: 'long',
+    siteId: 'oak',
+    start: clockInAt,
+    end: '2027-01-12T09:00:00.000Z',
+    breakMin: 0,
+  };
+  const serverWorkPeriod = {
+    siteId: 'oak',
+    clockInAt,
+    breakStartedAt: null,
+    breakMin: 0,
+    expiresAt: '2027-01-12T01:00:00.000Z',
+  };
+  const { workPeriod } = selectWorkPeriods(
+    { ...EMPTY_CLOCK_DATA, serverWorkPeriod },
+    [longShift],
+    longShift.end,
+  );
+  expect(workPeriod?.expiresAt).toBe('2027-01-12T13:00:00.000Z');
 });

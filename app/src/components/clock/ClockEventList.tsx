@@ -1,0 +1,159 @@
+import { getErrorText } from '@shiftlark/api';
+import {
+  diffMinutes,
+  formatDateTime,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+  type Instant,
+} from '@shiftlark/domain/time';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  Notice,
+  Section,
+  StatusPill,
+  Text,
+} from '@/components/common';
+import type { DeviceClock } from '@/hooks/clock/useClockState';
+import { useIsOnline, useTimezone, useToday } from '@/hooks/common';
+import {
+  selectCorrectionTimes,
+  selectVisibleEvents,
+  type ListedClockEvent,
+} from '@/services/clock/clock-selectors';
+import { openScreen } from '@/services/common';
+import { spacing } from '@/theme';
+import { CLOCK_ACTIONS, SYNC_STATE_PILLS } from './clock-presentation';
+
+/** A shorter delay is ordinary request latency across a minute boundary. */
+const MIN_REPORTED_DELAY_MINUTES = 2;
+
+const EVENT_LABELS = {
+  in: 'Clocked in',
+  break_start: 'Break started',
+  break_end: 'Break ended',
+  out: 'Clocked out',
+};
+
+interface ClockEventRowProps {
+  event: ListedClockEvent;
+  /** With `clockOutAt`, prefills the correction of a rejected event. */
+  clockInAt?: Instant;
+  clockOutAt?: Instant;
+}
+
+const ClockEventRow = memo(function ClockEventRow({
+  event,
+  ...correctionTimes
+}: ClockEventRowProps) {
+  const timezone = useTimezone();
+  const today = useToday();
+  const { icon, tone } = CLOCK_ACTIONS[event.type];
+  const formatTime = (instant: Instant) =>
+    (toLocalDate(instant, timezone) === today ? toLocalTime : formatDateTime)(
+      instant,
+      timezone,
+    );
+  const isDelayed =
+    event.syncState !== 'queued' &&
+    diffMinutes(event.at, event.receivedAt) >= MIN_REPORTED_DELAY_MINUTES;
+  return (
+    <View testID="clock-event">
+      <ListRow
+        title={EVENT_LABELS[event.type]}
+        description={`${formatTime(event.at)}${isDelayed ? ` · arrived ${formatTime(event.receivedAt)}` : ''}`}
+        leading={
+          <IconTile
+            icon={icon}
+            tone={event.syncState === 'rejected' ? 'neutral' : tone}
+            size={36}
+            isRound
+          />
+        }
+        trailing={<StatusPill {...SYNC_STATE_PILLS[event.syncState]} />}
+      />
+      {event.syncState === 'rejected' && (
+        <View style={styles.rejection}>
+          <Notice
+            tone="danger"
+            message={getErrorText({
+              code: event.rejectReason,
+              details: event.rejectDetails,
+            })}
+            action={{
+              label: 'Correct it',
+              onPress: () =>
+                openScreen('ProposeEntry', {
+                  siteId: event.siteId,
+                  date: toLocalDate(
+                    correctionTimes.clockInAt ?? event.at,
+                    timezone,
+                  ),
+                  ...correctionTimes,
+                }),
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+/** Today's events and those of a work period that began earlier, newest first. */
+export function ClockEventList({
+  clock: { data, workPeriod, queuedCount },
+}: {
+  clock: DeviceClock;
+}) {
+  const timezone = useTimezone();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const midnight = useMemo(
+    () => toInstant({ date: today, time: '00:00', timezone }),
+    [today, timezone],
+  );
+  const events = selectVisibleEvents(
+    data,
+    workPeriod && workPeriod.clockInAt < midnight
+      ? workPeriod.clockInAt
+      : midnight,
+  );
+  return (
+    <Section
+      title={events.every(({ at }) => at >= midnight) ? 'Today' : 'Recent'}
+      action={{ label: 'Timesheet', onPress: () => openScreen('Timesheet') }}
+    >
+      {events.length === 0 && (
+        <Text variant="small" color="secondary">
+          Nothing clocked yet. Clocking works without signal too.
+        </Text>
+      )}
+      <ListGroup
+        footnote={
+          queuedCount > 0 && !isOnline
+            ? 'Saved on this phone. They’ll be sent when you’re back online.'
+            : undefined
+        }
+      >
+        {events
+          .map((event, index) => (
+            <ClockEventRow
+              key={event.id}
+              event={event}
+              {...(event.syncState === 'rejected' &&
+                selectCorrectionTimes(events, index))}
+            />
+          ))
+          .reverse()}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  rejection: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

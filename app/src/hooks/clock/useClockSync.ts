@@ -1,0 +1,82 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+  useAdapters,
+  useApi,
+  useIsForeground,
+  useIsOnline,
+  useSession,
+  useTimezone,
+} from '@/hooks/common';
+import { useHome } from '@/hooks/home/useHome';
+import { buildLiveActivityContent } from '@/services/clock/live-activity-content';
+import { retryWithBackoff } from '@/services/clock/retry-with-backoff';
+import { invalidateAreas } from '@/services/common';
+import { useClockState, type DeviceClock } from './useClockState';
+
+/** For side effects whose failure must not affect clocking. Each runs again on the next change. */
+function ignoreRejection(promise: Promise<unknown>): void {
+  promise.catch(() => undefined);
+}
+
+function useServerStatus({ queue }: DeviceClock): void {
+  const { data, dataUpdatedAt } = useHome({ enabled: false });
+  const status = data?.clock;
+  useEffect(() => {
+    ignoreRejection(status ? queue.applyStatus(status) : queue.loadData());
+  }, [queue, status, dataUpdatedAt]);
+}
+
+/** Sends the queue after each tap, on reconnect and on foreground. */
+function useQueueDelivery({ queue, data }: DeviceClock): void {
+  const api = useApi();
+  const userId = useSession().user.id;
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const lastQueuedId = data.queuedEvents.at(-1)?.id;
+  useEffect(() => {
+    if (!lastQueuedId) return;
+    return retryWithBackoff(async () => {
+      await queue.flushEvents({ userId, api });
+      void invalidateAreas(queryClient, ['timesheet', 'approvals']);
+    });
+  }, [queue, userId, api, queryClient, lastQueuedId, isOnline, isForeground]);
+}
+
+function useBackgroundDelivery({ isLoaded, queuedCount }: DeviceClock): void {
+  const { backgroundDelivery } = useAdapters();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (!isLoaded) return;
+    if (queuedCount === 0) ignoreRejection(backgroundDelivery.cancelDelivery());
+    else if (!isForeground)
+      ignoreRejection(backgroundDelivery.scheduleDelivery(queuedCount));
+  }, [backgroundDelivery, isLoaded, queuedCount, isForeground]);
+}
+
+function useLiveActivity({ isLoaded, workPeriod, shifts }: DeviceClock): void {
+  const { liveActivityController: controller } = useAdapters();
+  const isForeground = useIsForeground();
+  const timezone = useTimezone();
+  const content =
+    workPeriod && buildLiveActivityContent(workPeriod, shifts, timezone);
+  const { title, subtitle = '', timerStartAt = null } = content ?? {};
+  useEffect(() => {
+    if (!isLoaded) return;
+    ignoreRejection(
+      title
+        ? controller.showActivity({ title, subtitle, timerStartAt })
+        : controller.endActivity(),
+    );
+  }, [controller, isLoaded, title, subtitle, timerStartAt, isForeground]);
+}
+
+/** Keeps the device's clock, the server and the Lock Screen consistent while a user is signed in. */
+export function useClockSync(): void {
+  const clock = useClockState();
+  useServerStatus(clock);
+  useQueueDelivery(clock);
+  useBackgroundDelivery(clock);
+  useLiveActivity(clock);
+}

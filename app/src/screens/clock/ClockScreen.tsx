@@ -1,0 +1,95 @@
+import { formatDateTime } from '@shiftlark/domain/time';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ClockButtons } from '@/components/clock/ClockButtons';
+import { ClockDial } from '@/components/clock/ClockDial';
+import { ClockEventList } from '@/components/clock/ClockEventList';
+import { ClockFailureSheet } from '@/components/clock/ClockFailureSheet';
+import { PlateScanSheet } from '@/components/clock/PlateScanSheet';
+import { SiteBar } from '@/components/clock/SiteBar';
+import { Notice, ScrollScreen, StatusPill } from '@/components/common';
+import { useClockActions } from '@/hooks/clock/useClockActions';
+import { useClockState } from '@/hooks/clock/useClockState';
+import { useIsOnline, useSession } from '@/hooks/common';
+import { useHome } from '@/hooks/home/useHome';
+import { selectDefaultSite } from '@/services/clock/clock-selectors';
+import { openScreen } from '@/services/common';
+
+export function ClockScreen() {
+  const { org, sites } = useSession();
+  const isOnline = useIsOnline();
+  const { refetch } = useHome();
+  const clock = useClockState();
+  const { state, workPeriod, expiredWorkPeriod, shifts, now } = clock;
+  const [selectedSiteId, setSelectedSiteId] = useState<string>();
+  // A selection applies to one clock-in; the next one defaults to its shift's site again.
+  if (workPeriod && selectedSiteId) setSelectedSiteId(undefined);
+  const site = workPeriod
+    ? sites.find(({ id }) => id === workPeriod.siteId)
+    : (sites.find(({ id }) => id === selectedSiteId) ??
+      selectDefaultSite(sites, shifts, now));
+  const actions = useClockActions(clock, site);
+
+  return (
+    <ScrollScreen
+      title="Clock"
+      actions={
+        !isOnline && (
+          <StatusPill
+            label="Offline"
+            tone="neutral"
+            icon={CloudOff}
+            style={styles.offlinePill}
+          />
+        )
+      }
+      footer={<ClockButtons state={state} actions={actions} />}
+      onRefresh={refetch}
+    >
+      {expiredWorkPeriod && (
+        <Notice
+          tone="warning"
+          title="You didn’t clock out"
+          message={`You started on ${formatDateTime(expiredWorkPeriod.clockInAt, org.timezone)}. When did you finish?`}
+          action={{
+            label: 'Add time',
+            onPress: () =>
+              openScreen('ProposeEntry', {
+                siteId: expiredWorkPeriod.siteId,
+                clockInAt: expiredWorkPeriod.clockInAt,
+              }),
+          }}
+        />
+      )}
+      <ClockDial clock={clock} />
+      {site && (
+        <SiteBar
+          site={site}
+          actions={actions}
+          onSelectSite={workPeriod ? undefined : setSelectedSiteId}
+        />
+      )}
+      {sites.length === 0 && (
+        <Notice
+          tone="warning"
+          title="You don’t have a site yet"
+          message="Ask your manager to add you to one so you can clock in."
+        />
+      )}
+      <ClockEventList clock={clock} />
+      {actions.pendingAttempt?.method === 'plate' && (
+        <PlateScanSheet onCancel={actions.cancelScan} />
+      )}
+      {actions.failure && (
+        <ClockFailureSheet
+          failure={actions.failure}
+          actions={actions}
+          siteId={site?.id}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ offlinePill: { marginRight: 10 } });
