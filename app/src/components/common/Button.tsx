@@ -1,0 +1,101 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import {
+  fonts,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  useTheme,
+} from '@/theme';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  variant?: 'filled' | 'tonal' | 'outlined' | 'text';
+  tone?: 'primary' | 'success' | 'warning' | 'danger';
+  size?: 'small' | 'medium' | 'large';
+  icon?: LucideIcon;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Sets `flex: 1`, for buttons that share a row. */
+  fill?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const PAPER_MODES = {
+  filled: 'contained',
+  tonal: 'contained-tonal',
+  outlined: 'outlined',
+  text: 'text',
+} as const;
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  tone = 'primary',
+  size = 'medium',
+  icon: Glyph,
+  isLoading,
+  isDisabled,
+  fill,
+  accessibilityLabel,
+  style,
+}: ButtonProps) {
+  const { colors, tones } = useTheme();
+  const buttonColors = {
+    filled: colors[`${tone}Fill`],
+    tonal: tones[tone].tint,
+    outlined: colors.surface,
+    text: undefined,
+  };
+  return (
+    <PaperButton
+      compact
+      mode={PAPER_MODES[variant]}
+      buttonColor={buttonColors[variant]}
+      textColor={variant === 'filled' ? colors.onFill : tones[tone].text}
+      icon={
+        Glyph &&
+        (({ color }) => (
+          <Glyph color={color} size={size === 'large' ? 22 : 18} />
+        ))
+      }
+      loading={isLoading}
+      disabled={isDisabled}
+      onPress={() => isLoading || onPress()}
+      accessibilityLabel={accessibilityLabel}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={[
+        styles.button,
+        { borderColor: colors.outline },
+        fill && styles.fill,
+        style,
+      ]}
+      contentStyle={styles[size]}
+      labelStyle={[styles.label, styles[`${size}Label`]]}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.control },
+  fill: { flex: 1 },
+  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
+  medium: { minHeight: 50, paddingHorizontal: 8 },
+  large: { minHeight: 60, paddingHorizontal: 8 },
+  label: {
+    fontFamily: fonts.semibold,
+    marginHorizontal: 8,
+    lineHeight: 24,
+    flexShrink: 1,
+  },
+  smallLabel: { fontSize: 14 },
+  mediumLabel: { fontSize: 16 },
+  largeLabel: { fontSize: 18 },
+});

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from '@/hooks/common';
+import {
+  confirmationStore,
+  snackbarStore,
+  type SnackbarMessage,
+} from '@/services/common';
+import { radii, spacing } from '@/theme';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Overlay } from './Overlay';
+
+const MIN_SNACKBAR_DURATION_MS = 4000;
+const READING_MS_PER_CHARACTER = 80;
+
+function SnackbarView({ text, action }: SnackbarMessage) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  return (
+    <Overlay>
+      <View style={[styles.area, action && styles.interactiveArea]}>
+        <Snackbar
+          visible
+          action={action}
+          duration={Math.max(
+            MIN_SNACKBAR_DURATION_MS,
+            text.length * READING_MS_PER_CHARACTER,
+          )}
+          onDismiss={() => snackbarStore.setState(null)}
+          style={styles.snackbar}
+        >
+          {text}
+        </Snackbar>
+      </View>
+    </Overlay>
+  );
+}
+
+/** Renders the output of `showSnackbar` and `requestConfirmation`. */
+export function FeedbackHost() {
+  const message = useStore(snackbarStore);
+  const request = useStore(confirmationStore);
+  return (
+    <>
+      {request && <ConfirmDialog key={request.id} request={request} />}
+      {message && (
+        <SnackbarView
+          key={message.id}
+          text={message.text}
+          action={message.action}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin clears the tab bar and a screen's footer button.
+  area: { flex: 1, marginBottom: 76, pointerEvents: 'none' },
+  interactiveArea: { pointerEvents: 'box-none' },
+  snackbar: { marginHorizontal: spacing.screen, borderRadius: radii.control },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '@/theme';
+
+interface ColumnProps extends ViewProps {
+  gap?: number;
+  /** Sets `flex: 1`. */
+  fill?: boolean;
+}
+
+export function Column({
+  gap = spacing.md,
+  fill,
+  style,
+  ...props
+}: ColumnProps) {
+  return <View {...props} style={[{ gap }, fill && styles.fill, style]} />;
+}
+
+interface RowProps extends ColumnProps {
+  align?: 'center' | 'flex-start' | 'flex-end' | 'stretch' | 'baseline';
+  justify?: 'space-between' | 'center' | 'flex-end';
+  wrap?: boolean;
+}
+
+export function Row({
+  gap = spacing.sm,
+  align = 'center',
+  justify,
+  wrap,
+  fill,
+  style,
+  ...props
+}: RowProps) {
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        { gap, alignItems: align, justifyContent: justify },
+        wrap && styles.wrap,
+        fill && styles.fill,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,112 @@
+import { getErrorText } from '@shiftlark/api';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRefresh } from '@/hooks/common';
+import { useNextPage, type PagingState } from '@/hooks/common/useNextPage';
+import { spacing } from '@/theme';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Column } from './Layout';
+import { Notice } from './Notice';
+import {
+  isAccessError,
+  OfflineNotice,
+  QueryFallback,
+  useIsOutdated,
+  type QueryState,
+} from './QueryView';
+import { useContentPadding } from './Screen';
+import { Skeleton } from './Skeleton';
+
+export interface QueryListProps<Item> {
+  query: QueryState<unknown> & PagingState;
+  /** `query.data`, or rows derived from it. */
+  items: readonly Item[] | undefined;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Defaults to the item's `id`. */
+  getKey?: (item: Item) => string;
+  /** Rows are recycled within a type. */
+  getItemType?: (item: Item) => string;
+  /** Scrolls with the list, and is shown in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: EmptyStateProps;
+  gap?: number;
+}
+
+function getItemId(item: unknown): string {
+  return (item as { id: string }).id;
+}
+
+/** A virtualised list that fills a `Screen`, with query states, pull to refresh and paging. */
+export function QueryList<Item>({
+  query,
+  items,
+  renderItem,
+  getKey = getItemId,
+  getItemType,
+  header,
+  footer,
+  empty,
+  gap = spacing.md,
+}: QueryListProps<Item>) {
+  const refreshProps = useRefresh(query.refetch);
+  const contentPadding = useContentPadding();
+  const isOutdated = useIsOutdated(query);
+  const hasData = query.data !== undefined && !isAccessError(query.error);
+  const { requestNextPage, retryNextPage } = useNextPage(
+    query,
+    items?.length ?? 0,
+  );
+
+  return (
+    <FlashList
+      {...refreshProps}
+      data={hasData ? items : undefined}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+      )}
+      onEndReached={requestNextPage}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={contentPadding}
+      ListHeaderComponent={
+        header || isOutdated ? (
+          <Column style={styles.header}>
+            <OfflineNotice query={query} />
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={
+        hasData ? (
+          query.hasNextPage ? null : (
+            <EmptyState {...empty} />
+          )
+        ) : (
+          <QueryFallback query={query} />
+        )
+      }
+      ListFooterComponent={
+        <Column>
+          {query.isFetchNextPageError ? (
+            <Notice
+              tone="neutral"
+              message={getErrorText(query.error)}
+              action={{ label: 'Load more', onPress: retryNextPage }}
+            />
+          ) : (
+            query.hasNextPage && <Skeleton cardCount={1} />
+          )}
+          {footer}
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

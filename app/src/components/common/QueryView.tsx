@@ -1,0 +1,131 @@
+import { getErrorText, hasErrorCode } from '@shiftlark/api';
+import {
+  formatDateTime,
+  fromEpochMs,
+  toLocalDate,
+  toLocalTime,
+} from '@shiftlark/domain/time';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useIsOnline, useTimezone, useToday } from '@/hooks/common';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Notice } from './Notice';
+import { Skeleton } from './Skeleton';
+
+/** The fields that the kit reads from a TanStack Query result. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isFetching: boolean;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+/** True if the server has withdrawn the data, so that a cached copy must not be shown. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'role_required', 'feature_disabled');
+}
+
+export function useIsOutdated(query: QueryState<unknown>): boolean {
+  const isOnline = useIsOnline();
+  return (
+    query.dataUpdatedAt > 0 &&
+    !isAccessError(query.error) &&
+    (!isOnline || Boolean(query.error))
+  );
+}
+
+/** Shows when `query` was last updated, if the device is offline or the last refetch failed. */
+export function OfflineNotice({ query }: { query: QueryState<unknown> }) {
+  const isOnline = useIsOnline();
+  const timezone = useTimezone();
+  const today = useToday();
+  if (!useIsOutdated(query)) return null;
+  const updatedAt = fromEpochMs(query.dataUpdatedAt);
+  const timeText =
+    toLocalDate(updatedAt, timezone) === today
+      ? toLocalTime(updatedAt, timezone)
+      : formatDateTime(updatedAt, timezone);
+  return (
+    <Notice
+      tone="neutral"
+      icon={CloudOff}
+      message={`${isOnline ? 'Can’t refresh' : 'You’re offline'}. Last updated ${timeText}.`}
+      action={isOnline ? { label: 'Retry', onPress: query.refetch } : undefined}
+    />
+  );
+}
+
+/** The skeleton or the error of a query that has no data to show. */
+export function QueryFallback({
+  query,
+  skeleton = <Skeleton />,
+}: {
+  query: QueryState<unknown>;
+  skeleton?: ReactNode;
+}) {
+  const isOnline = useIsOnline();
+  if (!query.error) return skeleton;
+  if (isAccessError(query.error))
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        tone="neutral"
+        title="Not available"
+        message={getErrorText(query.error)}
+      />
+    );
+  return (
+    <EmptyState
+      icon={isOnline ? CircleAlert : CloudOff}
+      tone={isOnline ? 'danger' : 'neutral'}
+      title={isOnline ? 'Couldn’t load this' : 'You’re offline'}
+      message={
+        isOnline
+          ? getErrorText(query.error)
+          : 'This will load when you’re back online.'
+      }
+      action={{
+        label: 'Try again',
+        onPress: query.refetch,
+        isLoading: query.isFetching,
+      }}
+    />
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  /** Shown if the data is an empty array, or if `isEmpty` returns true. */
+  empty?: EmptyStateProps;
+  isEmpty?: (data: Data) => boolean;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+function isEmptyArray(data: unknown): boolean {
+  return Array.isArray(data) && data.length === 0;
+}
+
+/** Renders the loading, error, offline, empty and loaded states of `query` as siblings in its parent. */
+export function QueryView<Data>({
+  query,
+  empty,
+  isEmpty = isEmptyArray,
+  skeleton,
+  children,
+}: QueryViewProps<Data>) {
+  if (query.data === undefined || isAccessError(query.error))
+    return <QueryFallback query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <OfflineNotice query={query} />
+      {empty && isEmpty(query.data) ? (
+        <EmptyState {...empty} />
+      ) : (
+        children(query.data)
+      )}
+    </>
+  );
+}

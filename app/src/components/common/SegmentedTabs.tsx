@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '@/theme';
+import { Badge } from './Badge';
+import type { ChoiceProps } from './Chips';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** An option's `count` is shown as a badge. */
+export function SegmentedTabs<Value>({
+  options,
+  value,
+  onChange,
+  label,
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Text
+              variant="label"
+              weight="semibold"
+              color={isSelected ? 'primary' : 'neutral'}
+              align="center"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+            <Badge count={option.count} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => {
+  const trackColor = isDark ? colors.surface : colors.outline;
+  return {
+    track: {
+      flexDirection: 'row',
+      borderRadius: radii.control,
+      backgroundColor: trackColor,
+    },
+    tab: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+      minWidth: 80,
+      minHeight: MIN_TOUCH_SIZE,
+      paddingHorizontal: spacing.sm - 2,
+      borderRadius: radii.control,
+      borderWidth: 3,
+      borderColor: trackColor,
+    },
+    selectedTab: {
+      backgroundColor: isDark ? colors.surfaceVariant : colors.surface,
+    },
+    label: { flexShrink: 1, lineHeight: 17 },
+  };
+});

@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface StatusPillProps {
+  label: string;
+  tone: Tone;
+  icon?: LucideIcon;
+  isLarge?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function StatusPill({
+  label,
+  tone,
+  icon,
+  isLarge,
+  style,
+}: StatusPillProps) {
+  const backgroundColor = useTheme().tones[tone].tint;
+  // The outer row stops the pill from stretching in a column.
+  return (
+    <View style={[styles.row, style]}>
+      <View style={[styles.pill, isLarge && styles.large, { backgroundColor }]}>
+        {icon && <Icon icon={icon} color={tone} size={isLarge ? 16 : 13} />}
+        <Text
+          variant={isLarge ? 'label' : 'caption'}
+          weight="semibold"
+          color={tone}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.group,
+  },
+  large: { gap: 6, paddingHorizontal: 14, paddingVertical: 6 },
+  label: { flexShrink: 1 },
+});

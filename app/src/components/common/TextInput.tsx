@@ -1,0 +1,115 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, radii, useTheme } from '@/theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+export const INPUT_HEIGHT = 50;
+
+export interface TextInputProps extends Omit<
+  ComponentProps<typeof PaperTextInput>,
+  'label' | 'left' | 'right' | 'mode'
+> {
+  /** The accessible name. */
+  label: string;
+  icon?: LucideIcon;
+  /** An `IconButton` at the end of the input. */
+  trailing?: ReactNode;
+}
+
+export function TextInput({
+  label,
+  icon,
+  trailing,
+  style,
+  contentStyle,
+  ...props
+}: TextInputProps) {
+  const { colors } = useTheme();
+  return (
+    <View>
+      <PaperTextInput
+        dense
+        mode="outlined"
+        aria-label={label}
+        placeholderTextColor={colors.secondaryText}
+        outlineStyle={styles.outline}
+        {...props}
+        style={[
+          { backgroundColor: colors.surface },
+          !props.multiline && styles.singleLine,
+          style,
+        ]}
+        contentStyle={[
+          props.multiline && styles.multiline,
+          icon && styles.afterIcon,
+          trailing ? styles.beforeTrailing : null,
+          contentStyle,
+        ]}
+      />
+      {/* Paper renders its own icon slot as a button, even when it is decorative. */}
+      {icon && (
+        <View style={[styles.adornment, styles.icon]}>
+          <Icon icon={icon} />
+        </View>
+      )}
+      {trailing ? (
+        <View style={[styles.adornment, styles.trailing]}>{trailing}</View>
+      ) : null}
+    </View>
+  );
+}
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  const { colors } = useTheme();
+  return (
+    <TextInput
+      label={label}
+      placeholder={label}
+      icon={Search}
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      outlineColor={colors.outline}
+      trailing={
+        value ? (
+          <IconButton
+            icon={X}
+            label="Clear"
+            color="secondary"
+            onPress={() => onChange('')}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radii.control },
+  singleLine: { height: INPUT_HEIGHT },
+  multiline: { minHeight: 104, paddingTop: 14, paddingBottom: 14 },
+  afterIcon: { paddingLeft: MIN_TOUCH_SIZE },
+  beforeTrailing: { paddingRight: INPUT_HEIGHT },
+  adornment: {
+    position: 'absolute',
+    top: 0,
+    height: INPUT_HEIGHT,
+    justifyContent: 'center',
+  },
+  icon: { left: 14, pointerEvents: 'none' },
+  trailing: { right: 3 },
+});

@@ -1,0 +1,63 @@
+import { sumBy } from '@shiftlark/domain/common';
+import type { TeamSummary } from '@shiftlark/domain/home';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
+import { useAvailableScreens } from '@/hooks/common';
+import { openScreen } from '@/services/common';
+import { ListGroup, ListRow, Section, SummaryTiles } from '../common';
+
+const APPROVAL_TABS = ['timesheets', 'leave', 'swaps'] as const;
+
+export function TeamSection({
+  team: { attendance, approvalCounts },
+}: {
+  team: TeamSummary;
+}) {
+  const hasAssistant = useAvailableScreens().has('Assistant');
+  const openWhosIn = () => openScreen('WhosIn');
+  return (
+    <Section title="Your team">
+      <SummaryTiles
+        tiles={[
+          {
+            label: 'In now',
+            value: attendance.inCount,
+            icon: Users,
+            tone: 'success',
+            onPress: openWhosIn,
+          },
+          {
+            label: 'Late',
+            value: attendance.lateCount,
+            icon: ClockAlert,
+            tone: attendance.lateCount > 0 ? 'danger' : 'neutral',
+            onPress: openWhosIn,
+          },
+          {
+            label: 'To approve',
+            value: sumBy(APPROVAL_TABS, (tab) => approvalCounts[tab]),
+            icon: ClipboardCheck,
+            tone: 'primary',
+            onPress: () =>
+              openScreen('Approvals', {
+                tab: APPROVAL_TABS.find((tab) => approvalCounts[tab] > 0),
+              }),
+          },
+        ]}
+      />
+      <ListGroup>
+        {hasAssistant && (
+          <ListRow
+            title="Ask about your team"
+            description="“Who’s off next week?”"
+            icon={Sparkles}
+            tone="violet"
+            onPress={() => openScreen('Assistant')}
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,13 @@
+export { useAdapters } from '@/contexts/AdaptersProvider';
+export { useAvailableScreens } from '@/contexts/available-screens';
+export { useApi, useSession } from '@/contexts/SessionProvider';
+export * from './useApiMutation';
+export * from './useDeviceState';
+export * from './useFormSubmit';
+export * from './useNow';
+export * from './usePagedQuery';
+export * from './useRefresh';
+export * from './useRouteState';
+export * from './useSchemaForm';
+export * from './useStore';
+export * from './useUuid';

@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { use } from 'react';
+import { IsLockedContext } from '@/contexts/lock';
+import type { ReadonlyStore } from '@/services/common/store';
+import { useStore } from './useStore';
+
+const onlineStore: ReadonlyStore<boolean> = {
+  subscribe: (listener) => onlineManager.subscribe(listener),
+  getState: () => onlineManager.isOnline(),
+};
+
+const foregroundStore: ReadonlyStore<boolean> = {
+  subscribe: (listener) => focusManager.subscribe(listener),
+  getState: () => focusManager.isFocused(),
+};
+
+export function useIsOnline(): boolean {
+  return useStore(onlineStore);
+}
+
+export function useIsForeground(): boolean {
+  return useStore(foregroundStore);
+}
+
+/** True while the calling screen is focused and the app is in the foreground and unlocked. */
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return isFocused && isForeground && !use(IsLockedContext);
+}

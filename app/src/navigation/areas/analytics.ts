@@ -1,0 +1,3 @@
+import type { AreaDefinition } from '../area-definition';
+
+export const analyticsArea: AreaDefinition = { screens: {} };

@@ -1,0 +1,112 @@
+import { formatDate } from '@shiftlark/domain/time';
+import { useQueryClient } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { View } from 'react-native';
+import {
+  ActionCards,
+  IconButton,
+  QueryView,
+  ScrollScreen,
+  Section,
+  Text,
+  type ActionCardItem,
+} from '@/components/common';
+import { listAttentionItems } from '@/components/home/attention-items';
+import { AttentionList } from '@/components/home/AttentionList';
+import { NoSiteNotice } from '@/components/home/NoSiteNotice';
+import { TeamSection } from '@/components/home/TeamSection';
+import { TodayCard } from '@/components/home/TodayCard';
+import { WeekHoursSection } from '@/components/home/WeekHoursSection';
+import { useClockState } from '@/hooks/clock/useClockState';
+import { useSession, useToday } from '@/hooks/common';
+import { useEntryPoints } from '@/hooks/home/useEntryPoints';
+import { useHome } from '@/hooks/home/useHome';
+import { invalidateAreas, openScreen } from '@/services/common';
+import { createThemedStyles, radii } from '@/theme';
+
+const OPEN_SHIFTS_ACTION: ActionCardItem = {
+  title: 'Open shifts',
+  icon: CalendarPlus,
+  tone: 'violet',
+  onPress: () => openScreen('Rota', { tab: 'open' }),
+};
+
+export function HomeScreen() {
+  const styles = useStyles();
+  const { user, org, sites } = useSession();
+  const today = useToday();
+  const queryClient = useQueryClient();
+  const query = useHome();
+  const clock = useClockState();
+  const { quickActions } = useEntryPoints();
+  const unreadCount = query.data?.unreadNotificationCount;
+  const [orgInitial] = org.name.toUpperCase();
+  const hasSite = sites.length > 0;
+
+  return (
+    <ScrollScreen
+      title={org.name}
+      subtitle={`${formatDate(today)} · ${user.name}`}
+      leading={
+        <View aria-hidden style={styles.orgTile}>
+          <Text variant="figure" color="onFill" allowFontScaling={false}>
+            {orgInitial}
+          </Text>
+        </View>
+      }
+      actions={
+        <IconButton
+          icon={Bell}
+          label={
+            unreadCount
+              ? `Notifications, ${unreadCount} unread`
+              : 'Notifications'
+          }
+          badgeCount={unreadCount}
+          onPress={() => openScreen('Notifications')}
+        />
+      }
+      onRefresh={() => invalidateAreas(queryClient, ['auth'])}
+    >
+      <QueryView query={query}>
+        {(home) => (
+          <>
+            {hasSite ? (
+              <TodayCard rota={home.rota} clock={clock} />
+            ) : (
+              <NoSiteNotice />
+            )}
+            {hasSite && home.team && <TeamSection team={home.team} />}
+            <AttentionList items={listAttentionItems(home, clock, today)} />
+            {hasSite && (
+              <>
+                <WeekHoursSection home={home} clock={clock} />
+                <Section title="Quick actions">
+                  <ActionCards
+                    actions={
+                      org.features.openShifts
+                        ? [OPEN_SHIFTS_ACTION, ...quickActions]
+                        : quickActions
+                    }
+                  />
+                </Section>
+              </>
+            )}
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  orgTile: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryFill,
+  },
+}));

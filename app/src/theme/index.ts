@@ -1,0 +1,3 @@
+export * from './themed-styles';
+export * from './tokens';
+export * from './typography';
