@@ -1,0 +1,29 @@
+import { CONSOLE_PATH } from '../../gateway-contract';
+import { ClockSection } from './ClockSection';
+import { BiometricsSection, NetworkSection } from './DeviceSections';
+import { DocumentsSection } from './DocumentsSection';
+import { LoginsSection } from './LoginsSection';
+import { MailSection } from './MailSection';
+import { NotificationsSection } from './NotificationsSection';
+
+export function Panel({ onClose }: { onClose: () => void }) {
+  return (
+    <aside className="panel" aria-label="Preview controls">
+      <header className="panel-header">
+        <h1>Shiftlark preview</h1>
+        <a href={CONSOLE_PATH} target="_blank" rel="noreferrer">
+          Employer console
+        </a>
+      </header>
+      <div className="panel-sections">
+        <LoginsSection onSubmit={onClose} />
+        <MailSection onSubmit={onClose} />
+        <NetworkSection />
+        <ClockSection />
+        <BiometricsSection />
+        <NotificationsSection />
+        <DocumentsSection />
+      </div>
+    </aside>
+  );
+}
