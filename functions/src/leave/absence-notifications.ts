@@ -1,8 +1,9 @@
-import { formatCount, type Area } from '@shiftlark/domain/common';
-import type {
-  AbsenceOwner,
-  LeaveRequest,
-  SicknessReport,
+import { formatCount } from '@shiftlark/domain/common';
+import {
+  ABSENCE_AREAS,
+  type AbsenceOwner,
+  type LeaveRequest,
+  type SicknessReport,
 } from '@shiftlark/domain/leave';
 import type { NotificationContent } from '@shiftlark/domain/notifications';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -16,8 +17,6 @@ type AbsenceRecord = LeaveRequest | SicknessReport;
 /** It is also the push text, so it calls sickness an absence. */
 type NotificationText = Pick<NotificationContent, 'title' | 'body'> &
   Partial<Pick<NotificationContent, 'category'>>;
-
-const ABSENCE_AREAS: Area[] = ['leave', 'home', 'rota', 'timesheet'];
 
 function createContent(
   record: AbsenceRecord,

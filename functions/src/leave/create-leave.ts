@@ -1,4 +1,4 @@
-import type { RouteInput } from '@shiftlark/api';
+import { ApiError, type RouteInput } from '@shiftlark/api';
 import {
   calculateLeaveCharge,
   findRequestViolation,
@@ -18,6 +18,14 @@ import { assertNoViolation } from './assert-no-violation';
 import { getLeaveAccount } from './leave-account';
 import { describeLeave, writeLeaveEvent } from './write-leave-event';
 
+const IDENTITY_FIELDS = [
+  'type',
+  'startDate',
+  'endDate',
+  'halfStart',
+  'halfEnd',
+] as const;
+
 function createLeave(
   context: RequestContext,
   owner: User,
@@ -33,7 +41,20 @@ function createLeave(
       owner,
       transaction,
     );
-    if (existingRequest) return existingRequest;
+    if (existingRequest) {
+      if (
+        IDENTITY_FIELDS.every(
+          (field) => existingRequest[field] === fields[field],
+        )
+      )
+        return existingRequest;
+      const { startDate, endDate, halfStart, halfEnd } = existingRequest;
+      throw new ApiError(
+        'leave_already_sent',
+        `Request ${fields.id} exists with another type or period`,
+        { startDate, endDate, halfStart, halfEnd },
+      );
+    }
     const account = await getLeaveAccount(
       context,
       owner,

@@ -24,6 +24,10 @@ it('stores one pending request for a retried id and notifies the manager once', 
   expect(
     await requestLeave(employee, '2027-05-03', '2027-05-07', fields),
   ).toEqual(request);
+  await expectApiError(
+    requestLeave(employee, '2027-05-10', '2027-05-14', fields),
+    'leave_already_sent',
+  );
   expect(request).toMatchObject({
     status: 'pending',
     days: 4,

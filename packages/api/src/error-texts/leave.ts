@@ -2,6 +2,7 @@ import {
   formatDays,
   formatLeavePeriod,
   MAX_FIT_NOTE_COUNT,
+  type LeavePeriod,
   type LeaveViolation,
   type SicknessViolation,
 } from '@shiftlark/domain/leave';
@@ -41,6 +42,8 @@ export const leaveErrorTexts = {
     `Not enough holiday left. This needs ${formatDays(days)}, and the ${yearLabel} balance is ${formatDays(remainingDays)}${
       pendingDays > 0 ? ` with ${pendingDays} already requested` : ''
     }.`,
+  leave_already_sent: (period: LeavePeriod) =>
+    `Your earlier try, for ${formatLeavePeriod(period)}, did go through. Go back and cancel it if it’s wrong.`,
   leave_already_cancelled: ({ actorName }: { actorName: string }) =>
     `${actorName} has cancelled this request.`,
   leave_already_approved:

@@ -1,4 +1,4 @@
-import { sortBy } from '../common';
+import { sortBy, type Area } from '../common';
 import {
   addDays,
   hasOverlap,
@@ -12,11 +12,14 @@ import type { Absence, LeaveRequest, SicknessReport } from './types';
 
 export type DayPart = 'full' | 'morning' | 'afternoon';
 
-type AbsencePeriod = Pick<
+export type AbsencePeriod = Pick<
   Absence,
   'startDate' | 'endDate' | 'halfStart' | 'halfEnd'
 > &
   Partial<Pick<Absence, 'restoredDates'>>;
+
+/** The areas that display absence. */
+export const ABSENCE_AREAS: Area[] = ['leave', 'rota', 'timesheet'];
 
 const MIDDAY = '12:00';
 const MIDNIGHT = '00:00';

@@ -1,5 +1,6 @@
 import { formatCount } from '../common';
-import { formatDate } from '../time';
+import { formatDate, type LocalDate } from '../time';
+import type { AbsencePeriod } from './absence';
 import type {
   AbsenceType,
   LeaveBalance,
@@ -57,6 +58,16 @@ export function formatLeavePeriod(
   return startDate === endDate
     ? `${endText}${startSuffix}${endSuffix}`
     : `${formatDate(startDate)}${startSuffix} – ${endText}${endSuffix}`;
+}
+
+/** `formatLeavePeriod`, or `From Mon 11 Jan` if the end is unknown. */
+export function formatAbsencePeriod(
+  { endDate, ...period }: AbsencePeriod,
+  today?: LocalDate,
+): string {
+  return endDate
+    ? formatLeavePeriod({ ...period, endDate }, today)
+    : `From ${formatDate(period.startDate)}`;
 }
 
 /** `Expected back Mon 11 Jan` */

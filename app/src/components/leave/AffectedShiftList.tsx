@@ -1,0 +1,81 @@
+import type { AffectedShift } from '@shiftlark/domain/leave';
+import type { User } from '@shiftlark/domain/org';
+import { formatShift } from '@shiftlark/domain/rota';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { Button, Card, IconText, Section, Text } from '@/components/common';
+import { useSession } from '@/hooks/common';
+import { openScreen } from '@/services/common';
+
+export function listManagedShiftIds(
+  { role, siteIds }: User,
+  shifts: AffectedShift[],
+): string[] {
+  return shifts
+    .filter(({ siteId }) => role === 'manager' && siteIds.includes(siteId))
+    .map(({ id }) => id);
+}
+
+interface AffectedShiftListProps {
+  shifts: AffectedShift[];
+  /** Offers a manager to turn shifts at their sites into open shifts. */
+  onOpenShifts?: (shiftIds: string[]) => unknown;
+}
+
+export function AffectedShiftList({
+  shifts,
+  onOpenShifts,
+}: AffectedShiftListProps) {
+  const { user, org, sites } = useSession();
+  if (shifts.length === 0) return null;
+  const managedShiftIds = listManagedShiftIds(user, shifts);
+
+  function renderActions(shiftId: string) {
+    return (
+      <>
+        {onOpenShifts && (
+          <Button
+            fill
+            size="small"
+            variant="outlined"
+            label="Make open"
+            onPress={() => onOpenShifts([shiftId])}
+          />
+        )}
+        <Button
+          fill
+          size="small"
+          variant="tonal"
+          label="Find cover"
+          onPress={() => openScreen('FindCover', { shiftId })}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Section
+      title="Shifts affected"
+      action={
+        onOpenShifts && managedShiftIds.length > 1
+          ? { label: 'Open all', onPress: () => onOpenShifts(managedShiftIds) }
+          : undefined
+      }
+    >
+      {shifts.map((shift) => (
+        <Card
+          key={shift.id}
+          gap={2}
+          footer={managedShiftIds.includes(shift.id) && renderActions(shift.id)}
+        >
+          <Text weight="medium" isTabular>
+            {formatShift(shift, org.timezone)}
+          </Text>
+          <IconText icon={MapPin}>
+            {sites.find(({ id }) => id === shift.siteId)?.name ??
+              'Another site'}
+          </IconText>
+        </Card>
+      ))}
+    </Section>
+  );
+}

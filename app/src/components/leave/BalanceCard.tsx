@@ -1,0 +1,126 @@
+import { formatDays, type LeaveBalance } from '@shiftlark/domain/leave';
+import { formatDateRange, formatDateWithYear } from '@shiftlark/domain/time';
+import { View } from 'react-native';
+import {
+  Card,
+  Column,
+  DetailRow,
+  Row,
+  StatusPill,
+  Text,
+} from '@/components/common';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
+
+interface BalanceCardProps {
+  balance: LeaveBalance;
+}
+
+export function BalanceCard({ balance }: BalanceCardProps) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const {
+    remainingDays,
+    pendingDays,
+    carryOverDays,
+    bankHolidayDays,
+    priorTakenDays,
+  } = balance;
+  const usedFigures = [
+    { label: 'Taken', days: balance.takenDays, color: tones.pink.accent },
+    { label: 'Booked', days: balance.bookedDays, color: tones.success.accent },
+  ];
+  const figures = [
+    { label: 'Entitlement', days: balance.entitlementDays, color: undefined },
+    ...usedFigures,
+  ];
+  const segments = [
+    ...usedFigures,
+    { days: pendingDays, color: tones.warning.accent },
+    { days: remainingDays - pendingDays, color: undefined },
+  ].filter(({ days }) => days > 0);
+
+  return (
+    <Card gap={spacing.md} testID="leave-balance">
+      <Column gap={2}>
+        <Text variant="small" color="secondary">
+          {formatDateRange(balance, formatDateWithYear)}
+        </Text>
+        <Row justify="space-between" wrap>
+          <Text weight="medium">
+            <Text variant="display">{remainingDays}</Text>{' '}
+            {remainingDays === 1 ? 'day' : 'days'} remaining
+          </Text>
+          {pendingDays > 0 && (
+            <StatusPill tone="warning" label={`${pendingDays} pending`} />
+          )}
+        </Row>
+      </Column>
+      <Row gap={2} align="stretch" aria-hidden style={styles.bar}>
+        {segments.map(({ days, color }, index) => (
+          <View key={index} style={{ flex: days, backgroundColor: color }} />
+        ))}
+      </Row>
+      <Row align="stretch" wrap>
+        {figures.map(({ label, days, color }) => (
+          <View
+            key={label}
+            accessible
+            testID={`tile-${label}`}
+            style={styles.tile}
+          >
+            <Text variant="figure">{days}</Text>
+            <Row gap={spacing.xs}>
+              {color && (
+                <View style={[styles.dot, { backgroundColor: color }]} />
+              )}
+              <Text variant="caption" color="secondary">
+                {label}
+              </Text>
+            </Row>
+          </View>
+        ))}
+      </Row>
+      {[carryOverDays, bankHolidayDays, priorTakenDays].some(Boolean) && (
+        <View>
+          <DetailRow
+            label="Allowance"
+            value={formatDays(balance.allowanceDays)}
+          />
+          {carryOverDays !== 0 && (
+            <DetailRow label="Carried over" value={formatDays(carryOverDays)} />
+          )}
+          {bankHolidayDays > 0 && (
+            <DetailRow
+              label="Less bank holidays"
+              value={formatDays(bankHolidayDays)}
+            />
+          )}
+          {priorTakenDays > 0 && (
+            <DetailRow
+              label="Taken before Shiftlark"
+              value={formatDays(priorTakenDays)}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
+}));

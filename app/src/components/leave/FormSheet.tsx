@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { BottomSheet, Button, Notice } from '@/components/common';
+import { useFormSubmit } from '@/hooks/common';
+
+interface FormSheetProps<Values extends FieldValues> {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Values>;
+  submitLabel: string;
+  isDestructive?: boolean;
+  /** The sheet closes when it resolves, and shows a rejection above the button. */
+  onSubmit: (values: Values) => Promise<unknown>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormSheet<Values extends FieldValues>({
+  form,
+  submitLabel,
+  isDestructive,
+  onSubmit,
+  ...sheetProps
+}: FormSheetProps<Values>) {
+  const { submitForm, isSubmitting, errorText } = useFormSubmit(
+    form,
+    (values) => onSubmit(values).then(sheetProps.onClose),
+  );
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={
+        <>
+          {errorText && <Notice tone="danger" message={errorText} />}
+          <Button
+            label={submitLabel}
+            tone={isDestructive ? 'danger' : 'primary'}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    />
+  );
+}

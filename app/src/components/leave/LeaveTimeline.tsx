@@ -1,0 +1,51 @@
+import {
+  formatDays,
+  type LeaveEvent,
+  type LeaveRequest,
+} from '@shiftlark/domain/leave';
+import { formatDateTime } from '@shiftlark/domain/time';
+import { Timeline, type TimelineItem } from '@/components/common';
+import { useTimezone } from '@/hooks/common';
+import type { Tone } from '@/theme';
+
+const EVENT_STYLES: Record<LeaveEvent['action'], [label: string, tone: Tone]> =
+  {
+    requested: ['Requested', 'primary'],
+    recorded: ['Recorded', 'success'],
+    approved: ['Approved', 'success'],
+    rejected: ['Rejected', 'danger'],
+    cancelled: ['Cancelled', 'neutral'],
+    restored: ['Days given back', 'pink'],
+  };
+
+export function LeaveTimeline({
+  request: { events, status },
+}: {
+  request: LeaveRequest;
+}) {
+  const timezone = useTimezone();
+  const items = events.map(
+    ({ action, actorName, at, note, days }, index): TimelineItem => {
+      const [label, tone] = EVENT_STYLES[action];
+      const previousDays = events[index - 1]?.days ?? days;
+      const lines = [
+        previousDays !== days &&
+          `Changed from ${previousDays} to ${formatDays(days)}`,
+        note && `“${note}”`,
+      ];
+      return {
+        title: `${label} by ${actorName}`,
+        description: lines.filter(Boolean).join('\n'),
+        caption: formatDateTime(at, timezone),
+        tone,
+      };
+    },
+  );
+  if (status === 'pending')
+    items.push({
+      title: 'Waiting for a manager',
+      tone: 'warning',
+      isPending: true,
+    });
+  return <Timeline items={items} />;
+}

@@ -1,0 +1,108 @@
+import type { LeaveRequestDetail } from '@shiftlark/domain/leave';
+import { formatDayMonth } from '@shiftlark/domain/time';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import {
+  Card,
+  IconText,
+  QueryView,
+  Row,
+  ScrollScreen,
+  Section,
+  Text,
+} from '@/components/common';
+import { toAbsenceRow } from '@/components/leave/absence-rows';
+import { AffectedShiftList } from '@/components/leave/AffectedShiftList';
+import { CancelLeaveButton } from '@/components/leave/CancelLeaveButton';
+import { ExpandableSection } from '@/components/leave/ExpandableSection';
+import { LEAVE_STATUS_PILLS } from '@/components/leave/leave-status';
+import {
+  BalanceFacts,
+  ShiftsFact,
+  ZeroDaysFact,
+} from '@/components/leave/LeaveFacts';
+import { LeaveRequestHeading } from '@/components/leave/LeaveRequestCard';
+import { LeaveTimeline } from '@/components/leave/LeaveTimeline';
+import { useLeaveDecision } from '@/components/leave/useLeaveDecision';
+import { useSession, useToday } from '@/hooks/common';
+import { useLeaveRequest } from '@/hooks/leave/useLeaveRequests';
+import type { ScreenProps } from '@/services/common';
+
+function LeaveRequestDetails({
+  request,
+  balances,
+  shifts,
+  otherAbsences,
+  canDecide,
+}: LeaveRequestDetail) {
+  const today = useToday();
+  const isOwnRequest = useSession().user.id === request.userId;
+  const { status, chargedDates, restoredDates } = request;
+  const canCancel =
+    status === 'pending' ? isOwnRequest : status === 'approved' && canDecide;
+  return (
+    <>
+      <Card tone={LEAVE_STATUS_PILLS[status].tone}>
+        <LeaveRequestHeading request={request} />
+        {chargedDates.length > 0 && (
+          <IconText icon={CalendarCheck}>
+            Working days: {chargedDates.map(formatDayMonth).join(', ')}
+          </IconText>
+        )}
+        {restoredDates.length > 0 ? (
+          <IconText icon={Thermometer}>
+            Given back for sickness:{' '}
+            {restoredDates.map(formatDayMonth).join(', ')}
+          </IconText>
+        ) : (
+          <ZeroDaysFact days={request.days} />
+        )}
+        {status === 'pending' && (
+          <>
+            <BalanceFacts request={request} balances={balances} />
+            <ShiftsFact shifts={shifts} />
+          </>
+        )}
+      </Card>
+      <ExpandableSection
+        title="Who else is off"
+        rows={otherAbsences.map((absence) => toAbsenceRow(absence, today))}
+      />
+      {status === 'approved' && <AffectedShiftList shifts={shifts} />}
+      <Section title="Progress">
+        <Card>
+          <LeaveTimeline request={request} />
+        </Card>
+      </Section>
+      {canCancel && <CancelLeaveButton request={request} />}
+      {!canCancel && status === 'approved' && request.endDate >= today && (
+        <Text variant="small" color="secondary" align="center">
+          Plans changed? Ask your manager to cancel it.
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function LeaveRequestScreen({ route }: ScreenProps<'LeaveRequest'>) {
+  const query = useLeaveRequest(route.params.requestId);
+  const { renderDecisionButtons, approvalSheet } = useLeaveDecision();
+  return (
+    <ScrollScreen
+      title="Leave request"
+      subtitle={query.data?.request.userName}
+      onRefresh={query.refetch}
+      footer={
+        query.data?.canDecide &&
+        query.data.request.status === 'pending' && (
+          <Row>{renderDecisionButtons(query.data)}</Row>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(detail) => <LeaveRequestDetails {...detail} />}
+      </QueryView>
+      {approvalSheet}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,163 @@
+import { removeDuplicates, sortBy } from '@shiftlark/domain/common';
+import { getAbsentDayPart } from '@shiftlark/domain/leave';
+import {
+  formatDate,
+  getMonthRange,
+  isDateInRange,
+  listBankHolidays,
+  type LocalDate,
+} from '@shiftlark/domain/time';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  FilterChips,
+  ListRow,
+  MonthGrid,
+  PeriodStepper,
+  QueryList,
+  Row,
+  Screen,
+  Section,
+  StatusPill,
+  type DayMarks,
+} from '@/components/common';
+import { getAbsenceTone, toAbsenceRow } from '@/components/leave/absence-rows';
+import { TeamMemberSheet } from '@/components/leave/TeamMemberSheet';
+import { useRouteState, useSession, useToday } from '@/hooks/common';
+import { useTeamAbsences } from '@/hooks/leave/useTeamAbsences';
+import { openScreen } from '@/services/common';
+
+export function TeamAbsenceScreen() {
+  const { org, sites } = useSession();
+  const today = useToday();
+  const [month, setMonth] = useRouteState('date', today);
+  const [siteId, setSiteId] = useState<string>();
+  const [pressedDate, setPressedDate] = useState<LocalDate | null>(null);
+  const [formScreen, setFormScreen] = useState<
+    'NewLeaveRequest' | 'NewSicknessReport' | null
+  >(null);
+  const range = getMonthRange(month);
+  const query = useTeamAbsences(range, siteId);
+  const absences = sortBy(query.data ?? [], ({ startDate }) => startDate);
+  const selectedDate =
+    pressedDate && isDateInRange(pressedDate, range) ? pressedDate : null;
+  const holidayNames = new Map(
+    listBankHolidays(org.region, range).map(({ date, name }) => [date, name]),
+  );
+
+  const listAbsencesOn = (date: LocalDate) =>
+    absences.filter((absence) => getAbsentDayPart(absence, date));
+
+  function getDayMarks(date: LocalDate): DayMarks {
+    const dayAbsences = listAbsencesOn(date);
+    const holidayName = holidayNames.get(date);
+    const userCount = removeDuplicates(
+      dayAbsences.map(({ userId }) => userId),
+    ).length;
+    return {
+      dots: dayAbsences.map(getAbsenceTone),
+      tint: holidayName ? 'warning' : undefined,
+      description: [holidayName, userCount > 0 && `${userCount} off`]
+        .filter(Boolean)
+        .join(', '),
+    };
+  }
+
+  return (
+    <Screen
+      title="Team Absence"
+      toolbar={
+        <PeriodStepper period="month" date={month} onChange={setMonth} />
+      }
+      footer={
+        <Row>
+          <Button
+            fill
+            size="small"
+            variant="tonal"
+            label="Record leave"
+            onPress={() => setFormScreen('NewLeaveRequest')}
+          />
+          <Button
+            fill
+            size="small"
+            variant="tonal"
+            label="Record sickness"
+            onPress={() => setFormScreen('NewSicknessReport')}
+          />
+        </Row>
+      }
+    >
+      <QueryList
+        query={query}
+        items={selectedDate ? listAbsencesOn(selectedDate) : absences}
+        empty={{
+          icon: Users,
+          title: 'Nobody is off',
+          message: 'Leave and sickness will appear here.',
+        }}
+        renderItem={(absence) => (
+          <Card tone={getAbsenceTone(absence)} contentStyle={styles.row}>
+            <ListRow {...toAbsenceRow(absence, today)} />
+          </Card>
+        )}
+        header={
+          <>
+            {sites.length > 1 && (
+              <FilterChips
+                label="Site"
+                value={siteId}
+                onChange={setSiteId}
+                options={[
+                  { value: undefined, label: 'All sites' },
+                  ...sites.map(({ id, name }) => ({ value: id, label: name })),
+                ]}
+              />
+            )}
+            <MonthGrid
+              month={month}
+              selectedDate={selectedDate}
+              getDayMarks={getDayMarks}
+              onSelect={(date) =>
+                setPressedDate(date === selectedDate ? null : date)
+              }
+            />
+            <Row wrap justify="center" aria-hidden>
+              <StatusPill tone="pink" label="Leave" />
+              <StatusPill tone="primary" label="Sickness" />
+              <StatusPill tone="warning" label="Pending" />
+            </Row>
+            {selectedDate ? (
+              <Section
+                title={[
+                  formatDate(selectedDate),
+                  holidayNames.get(selectedDate),
+                ]
+                  .filter(Boolean)
+                  .join(', ')}
+                action={{
+                  label: 'Whole month',
+                  onPress: () => setPressedDate(null),
+                }}
+              />
+            ) : (
+              <Section title="Whole month" />
+            )}
+          </>
+        }
+      />
+      {formScreen && (
+        <TeamMemberSheet
+          title="Who is off?"
+          onSelect={(userId) => openScreen(formScreen, { userId })}
+          onClose={() => setFormScreen(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: 0 } });
