@@ -21,8 +21,17 @@ import { loadSchedules } from './schedules';
 import { listShiftUsers } from './shift-access';
 import { querySiteRota, queryWeekDrafts } from './shift-queries';
 
-const EDITOR_PAGE_SIZE = 20;
+/** Fills a phone's screen. Later pages have the default size. */
+const FIRST_PAGE_SIZE = 8;
 const PATTERN_SAMPLE_SIZE = 30;
+
+function createPageOptions(cursor: string | undefined) {
+  return {
+    direction: 'asc',
+    cursor,
+    pageSize: cursor ? undefined : FIRST_PAGE_SIZE,
+  } as const;
+}
 
 function querySiteDay(
   context: RequestContext,
@@ -46,9 +55,7 @@ export const listRotaRows: Handler<'listRotaRows'> = async (
       .where('status', '==', 'active'),
     {
       orderField: 'name',
-      direction: 'asc',
-      cursor,
-      pageSize: EDITOR_PAGE_SIZE,
+      ...createPageOptions(cursor),
     },
   );
   const items = (await loadSchedules(context, users, week)).flatMap(
@@ -80,9 +87,7 @@ export const listRotaDayRows: Handler<'listRotaDayRows'> = async (
     querySiteDay(context, siteId, date),
     {
       orderField: 'start',
-      direction: 'asc',
-      cursor,
-      pageSize: EDITOR_PAGE_SIZE,
+      ...createPageOptions(cursor),
     },
   );
   const schedules = await loadSchedules(

@@ -141,7 +141,7 @@ export function querySiteRota(
 ): ShiftQuery {
   const query = db.shifts
     .where('siteId', '==', siteId)
-    .where('status', 'in', ['draft', 'published', 'open']);
+    .where('cancelledAt', '==', null);
   return filterByStart(query, toInterval(range, org.timezone));
 }
 

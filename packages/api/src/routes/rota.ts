@@ -10,6 +10,7 @@ import {
   type UserSummary,
 } from '@shiftlark/domain/common';
 import {
+  shiftCheckSchema,
   shiftFieldsSchema,
   shiftFormSchema,
   siteWeekSchema,
@@ -180,9 +181,10 @@ export const rotaRoutes = {
     method: 'POST',
     path: '/rotas/:siteId/checks',
     role: 'manager',
-    input: shiftFormSchema
-      .omit(['note'])
-      .shape({ siteId: requiredIdSchema, shiftId: idSchema }),
+    input: shiftCheckSchema.shape({
+      siteId: requiredIdSchema,
+      shiftId: idSchema,
+    }),
     response: declareResponse<ShiftAssessment>(),
   },
   createShifts: {

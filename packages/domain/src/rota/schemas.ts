@@ -55,3 +55,5 @@ export const shiftFormSchema = shiftFieldsSchema.shape({
     }),
 });
 export type ShiftFormValues = InferType<typeof shiftFormSchema>;
+
+export const shiftCheckSchema = shiftFormSchema.omit(['note']);

@@ -136,9 +136,7 @@ export function hasSameSlot(
 }
 
 /** A clock change can make valid wall-clock times span 25 hours, or none. */
-export function findShiftTimesViolation(
-  shift: ShiftTimes,
-): {
+export function findShiftTimesViolation(shift: ShiftTimes): {
   code: 'shift_too_long' | 'shift_times_skipped' | 'shift_break_too_long';
 } | null {
   const durationMin = diffMinutes(shift.start, shift.end);

@@ -1,0 +1,112 @@
+import { formatCount } from '@shiftlark/domain/common';
+import type { RotaWeek } from '@shiftlark/domain/rota';
+import {
+  formatDate,
+  formatDuration,
+  formatWeekday,
+  getWeekRange,
+  listBankHolidays,
+  listDates,
+  type LocalDate,
+} from '@shiftlark/domain/time';
+import { View } from 'react-native';
+import { Row, Text, Touchable } from '@/components/common';
+import { useSession, useToday } from '@/hooks/common';
+import { createThemedStyles, spacing } from '@/theme';
+import { MAX_CELL_FONT_SCALE } from './GridCell';
+import { GRID_GAP } from './GridRow';
+
+interface DayHeadersProps {
+  weekStart: LocalDate;
+  dayTotals: RotaWeek['dayTotals'] | undefined;
+  selectedDate: LocalDate | null;
+  onSelect: (date: LocalDate) => void;
+}
+
+/** The editor's fixed column headers, with each day's total. */
+export function DayHeaders({
+  weekStart,
+  dayTotals,
+  selectedDate,
+  onSelect,
+}: DayHeadersProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const week = getWeekRange(weekStart);
+  const bankHolidays = listBankHolidays(useSession().org.region, week);
+
+  function renderDay(date: LocalDate, dayIndex: number) {
+    const total = dayTotals?.[dayIndex];
+    const totalText = total?.scheduledMin
+      ? formatDuration(total.scheduledMin)
+      : '0h';
+    const isSelected = date === selectedDate;
+    const unselectedColor = date === today ? 'primary' : 'neutral';
+    const textProps = {
+      color: isSelected ? 'onFill' : unselectedColor,
+      align: 'center',
+      maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
+    } as const;
+    return (
+      <Touchable
+        key={date}
+        aria-label={[
+          formatDate(date),
+          total && `${formatCount(total.shiftCount, 'shift')}, ${totalText}`,
+          isSelected && 'selected',
+        ]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => onSelect(date)}
+        style={[
+          styles.day,
+          bankHolidays.some((holiday) => holiday.date === date) &&
+            styles.bankHoliday,
+          isSelected && styles.selected,
+        ]}
+      >
+        <Text {...textProps} variant="caption">
+          {formatWeekday(date).slice(0, 3)}
+        </Text>
+        <Text {...textProps} variant="heading" weight="bold">
+          {Number(date.slice(8))}
+        </Text>
+        <Text
+          {...textProps}
+          variant="caption"
+          weight="regular"
+          style={styles.total}
+        >
+          {total ? totalText : ' '}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.header}>
+      <Row gap={GRID_GAP} align="stretch">
+        {listDates(week).map(renderDay)}
+      </Row>
+      {bankHolidays.map(({ date, name }) => (
+        <Text key={date} variant="caption" color="warning" align="center">
+          {formatDate(date)}: {name}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  header: {
+    gap: 2,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outline,
+  },
+  day: { flex: 1, paddingVertical: spacing.xs, borderRadius: 8 },
+  bankHoliday: { backgroundColor: tones.warning.tint },
+  selected: { backgroundColor: colors.primaryFill },
+  total: { fontSize: 11, letterSpacing: -0.3 },
+}));

@@ -1,0 +1,94 @@
+import type { Shift } from '@shiftlark/domain/rota';
+import { formatWeekday, type LocalDate } from '@shiftlark/domain/time';
+import Flag from 'lucide-react-native/icons/flag';
+import { View } from 'react-native';
+import { Column, IconText, Row, Text } from '@/components/common';
+import { useToday } from '@/hooks/common';
+import { createThemedStyles, radii, spacing } from '@/theme';
+import { ShiftCard } from './ShiftCard';
+
+export interface RotaDayProps {
+  date: LocalDate;
+  shifts: Shift[];
+  bankHolidayName: string | undefined;
+  absenceLabels: string[];
+}
+
+export function RotaDay({
+  date,
+  shifts,
+  bankHolidayName,
+  absenceLabels,
+}: RotaDayProps) {
+  const styles = useStyles();
+  const isToday = date === useToday();
+  return (
+    <Column
+      testID={`rota-day-${date}`}
+      gap={spacing.sm}
+      style={Boolean(bankHolidayName) && styles.bankHoliday}
+    >
+      {bankHolidayName ? (
+        <IconText icon={Flag} color="warning">
+          {bankHolidayName}
+        </IconText>
+      ) : null}
+      <Row gap={spacing.md} align="flex-start">
+        <View
+          accessible
+          aria-current={isToday ? 'date' : undefined}
+          style={[styles.date, isToday && styles.today]}
+        >
+          <Text variant="caption" color={isToday ? 'onFill' : 'neutral'}>
+            {formatWeekday(date).slice(0, 3)}
+          </Text>
+          <Text variant="section" color={isToday ? 'onFill' : 'default'}>
+            {Number(date.slice(8))}
+          </Text>
+        </View>
+        <Column gap={spacing.sm} fill>
+          {absenceLabels.map((label) => (
+            <View key={label} style={[styles.slot, styles.absence]}>
+              <Text variant="label" color="pink">
+                {label}
+              </Text>
+            </View>
+          ))}
+          {shifts.map((shift) => (
+            <ShiftCard key={shift.id} shift={shift} title={null} />
+          ))}
+          {shifts.length + absenceLabels.length === 0 && (
+            <View style={styles.slot}>
+              <Text variant="small" color="neutral">
+                No shift
+              </Text>
+            </View>
+          )}
+        </Column>
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  bankHoliday: {
+    marginHorizontal: -spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.group,
+    backgroundColor: tones.warning.tint,
+  },
+  date: {
+    minWidth: 44,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+  today: { backgroundColor: colors.primaryFill },
+  slot: {
+    minHeight: 48,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.card + 2,
+    borderRadius: radii.control,
+  },
+  absence: { backgroundColor: tones.pink.tint },
+}));
