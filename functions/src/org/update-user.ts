@@ -6,17 +6,18 @@ import {
   type UserProfile,
 } from '@shiftlark/domain/org';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { OrgContext } from '../context';
+import type { RequestContext } from '../context';
 import { getRecord, listRecords } from '../db/read';
 import { syncUserDocuments } from '../documents/sync-user';
+import { syncLeaveUser } from '../leave/sync-user';
 import { syncRotaUser } from '../rota/sync-user';
+import { syncTimesheetUser } from '../timesheet/sync-user';
 import { inspectAccounts, syncAccount } from './accounts';
 import { assertValidProfile } from './assert-valid-profile';
 import { describeChanges } from './describe-changes';
 import { sendPendingInvitation } from './invitations';
 import { publishUserChange } from './publish-user-change';
 import { prepareReservations } from './reservations';
-
 import { writeAuditRecord } from './write-audit-record';
 
 interface UserChange {
@@ -25,7 +26,7 @@ interface UserChange {
 }
 
 async function assertOtherAdminExists(
-  { db }: OrgContext,
+  { db }: RequestContext,
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
@@ -46,7 +47,7 @@ async function assertOtherAdminExists(
  * areas. Those steps also run if nothing changed, so a retry completes an interrupted request.
  */
 async function changeUser(
-  context: OrgContext,
+  context: RequestContext,
   userId: string,
   createChange: (
     user: User,
@@ -90,13 +91,15 @@ async function changeUser(
   // A deactivated user's account is left enabled: their record refuses every request except queued clock events.
   if (user.status === 'active') await syncAccount(context, user);
   await syncRotaUser(context, user);
+  await syncLeaveUser(context, user);
+  await syncTimesheetUser(context, user);
   await syncUserDocuments(context, user);
   return sendPendingInvitation(context, user);
 }
 
 /** A changed email address ends the user's password and sessions, and sends a new invitation. */
 export function updateUser(
-  context: OrgContext,
+  context: RequestContext,
   userId: string,
   profile: Partial<UserProfile>,
 ): Promise<User> {
@@ -118,7 +121,7 @@ export function updateUser(
 }
 
 export function setUserStatus(
-  context: OrgContext,
+  context: RequestContext,
   userId: string,
   status: User['status'],
 ): Promise<User> {
