@@ -1,0 +1,4 @@
+import { buildRelease } from './build-release';
+import { runMain } from './script-support';
+
+runMain(buildRelease);
