@@ -1,0 +1,92 @@
+import type { Instant } from '@shiftlark/domain/time';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge, Card, Column, Row, Text } from '@/components/common';
+import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
+import { createThemedStyles, radii, spacing } from '@/theme';
+
+interface InboxCardProps {
+  leading: ReactNode;
+  title: string;
+  preview: string;
+  /** 0 shows the whole preview. */
+  previewLineCount?: number;
+  caption?: string;
+  at: Instant;
+  isUnread: boolean;
+  /** Replaces the unread dot with a number. */
+  unreadCount?: number;
+  onPress: () => void;
+}
+
+/** A thread, an announcement or a notification in a list. */
+export function InboxCard({
+  leading,
+  title,
+  preview,
+  previewLineCount = 2,
+  caption,
+  at,
+  isUnread,
+  unreadCount,
+  onPress,
+}: InboxCardProps) {
+  const styles = useStyles();
+  const timeText = useTimestampFormat().formatDayOrTime(at);
+  const unreadText =
+    isUnread && (unreadCount ? `${unreadCount} unread` : 'unread');
+  return (
+    <Card
+      onPress={onPress}
+      accessibilityLabel={[title, unreadText, preview, caption, timeText]
+        .filter(Boolean)
+        .join(', ')}
+      gap={spacing.md}
+      contentStyle={styles.content}
+    >
+      {leading}
+      <Column gap={2} fill>
+        <Row align="baseline">
+          <Text
+            weight={isUnread ? 'bold' : 'medium'}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" color={isUnread ? 'primary' : 'secondary'}>
+            {timeText}
+          </Text>
+        </Row>
+        <Row align="flex-start">
+          <Text
+            variant="small"
+            color={isUnread ? 'default' : 'secondary'}
+            numberOfLines={previewLineCount}
+            style={styles.text}
+          >
+            {preview}
+          </Text>
+          {unreadCount ? (
+            <Badge count={unreadCount} style={styles.badge} />
+          ) : (
+            isUnread && <View style={[styles.badge, styles.dot]} />
+          )}
+        </Row>
+        {caption ? (
+          <Text variant="caption" color="secondary" style={styles.caption}>
+            {caption}
+          </Text>
+        ) : null}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flexDirection: 'row', alignItems: 'flex-start' },
+  text: { flex: 1 },
+  caption: { marginTop: spacing.xs },
+  badge: { backgroundColor: colors.primaryFill },
+  dot: { width: 10, height: 10, marginTop: 5, borderRadius: radii.pill },
+}));

@@ -1,0 +1,72 @@
+import type { NotificationCategory } from '@shiftlark/domain/notifications';
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Timer from 'lucide-react-native/icons/timer';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { Tone } from '@/theme';
+
+export const CATEGORY_DISPLAYS: Record<
+  NotificationCategory,
+  { label: string; description: string; icon: LucideIcon; tone: Tone }
+> = {
+  rota: {
+    label: 'Rota',
+    description: 'Shifts, changes and swaps',
+    icon: CalendarDays,
+    tone: 'primary',
+  },
+  reminders: {
+    label: 'Reminders',
+    description: 'Shift starts and clocking out',
+    icon: AlarmClock,
+    tone: 'warning',
+  },
+  timesheet: {
+    label: 'Timesheet',
+    description: 'Hours approved or queried',
+    icon: Timer,
+    tone: 'success',
+  },
+  leave: {
+    label: 'Time off',
+    description: 'Leave and absence updates',
+    icon: TreePalm,
+    tone: 'pink',
+  },
+  messages: {
+    label: 'Messages',
+    description: 'When someone writes to you',
+    icon: MessageCircle,
+    tone: 'primary',
+  },
+  announcements: {
+    label: 'Announcements',
+    description: 'News for your team',
+    icon: Megaphone,
+    tone: 'violet',
+  },
+  documents: {
+    label: 'Documents',
+    description: 'Payslips, signing and expiry',
+    icon: FileText,
+    tone: 'violet',
+  },
+  reports: {
+    label: 'Reports',
+    description: 'New and reviewed reports',
+    icon: TriangleAlert,
+    tone: 'warning',
+  },
+  approvals: {
+    label: 'Approvals',
+    description: 'Requests waiting for you',
+    icon: ClipboardCheck,
+    tone: 'success',
+  },
+};

@@ -1,0 +1,72 @@
+import {
+  PRODUCT_CATEGORY_LABELS,
+  REFUSAL_REASON_LABELS,
+  REPORT_STATUS_LABELS,
+  type Report,
+} from '@shiftlark/domain/reports';
+import { Card, DetailRow, Section, Text, Timeline } from '@/components/common';
+import { FileThumbnails } from '@/components/files/FileThumbnails';
+import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
+import { useGetReportPhotoUrl } from '@/hooks/reports/useReports';
+import { spacing } from '@/theme';
+import { REPORT_STATUS_TONES } from './report-display';
+import { ReportHeading } from './ReportCard';
+
+export function ReportDetails({ report }: { report: Report }) {
+  const { formatDayAndTime } = useTimestampFormat();
+  const getPhotoUrl = useGetReportPhotoUrl(report.id);
+  const isIncident = report.kind === 'incident';
+  const valuesByLabel = {
+    Product:
+      report.productCategory && PRODUCT_CATEGORY_LABELS[report.productCategory],
+    Reason: report.refusalReason && REFUSAL_REASON_LABELS[report.refusalReason],
+    Customer: report.customerDescription,
+    Site: report.siteName,
+    Place: isIncident && report.location,
+    'People involved': report.peopleInvolved,
+  };
+  const submission = {
+    status: 'submitted',
+    reviewerName: report.userName,
+    note: '',
+    at: report.createdAt,
+  } as const;
+
+  return (
+    <>
+      <Card gap={spacing.md}>
+        <ReportHeading report={report} />
+        {isIncident && <Text selectable>{report.description}</Text>}
+      </Card>
+      <Card>
+        {Object.entries(valuesByLabel).map(
+          ([label, value]) =>
+            value && <DetailRow key={label} label={label} value={value} />,
+        )}
+      </Card>
+      {report.photos.length > 0 && (
+        <Section title="Photos">
+          <FileThumbnails
+            files={report.photos}
+            title="Photo"
+            getFileUrl={getPhotoUrl}
+          />
+        </Section>
+      )}
+      <Section title="History">
+        <Card>
+          <Timeline
+            items={[submission, ...report.reviews].map(
+              ({ status, reviewerName, note, at }) => ({
+                title: `${REPORT_STATUS_LABELS[status]} by ${reviewerName}`,
+                description: note,
+                caption: formatDayAndTime(at),
+                tone: REPORT_STATUS_TONES[status],
+              }),
+            )}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
