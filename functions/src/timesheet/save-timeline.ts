@@ -5,6 +5,7 @@ import {
 import { normalizeSearchText } from '@shiftlark/domain/common';
 import { addMinutes, getWeekStart } from '@shiftlark/domain/time';
 import {
+  applySchedule,
   isClosedEntry,
   toOpenWorkPeriod,
   type TimesheetEntry,
@@ -17,7 +18,7 @@ import type {
 } from '../db/collections/clock';
 import { publishChange } from '../notifications/publish-change';
 import { scheduleTask, type TaskDefinition } from '../scheduler/tasks';
-import { loadSchedule, type Timeline } from './timeline';
+import { listEntryShifts, type Timeline } from './timeline';
 
 export const UNFINISHED_ENTRY_TASK_KIND = 'unfinished_entry';
 export type UnfinishedEntryTask = TaskDefinition<{
@@ -40,23 +41,26 @@ async function resolveDerivedChanges(timeline: Timeline): Promise<void> {
     // Reads the entry that may now be the latest.
     await timeline.findAdjacentEntries(storedLatest.start, storedLatest.id);
   }
-  await Promise.all(
-    timeline.listKnownEntries().map(async (entry, index, entries) => {
-      const stored = storedEntries.get(entry.id);
-      const successor = entries[index + 1];
-      if (
-        entry.status === 'running' &&
-        (successor || context.now >= entry.expiresAt)
-      ) {
-        await timeline.refreshExpiry(entry, context.now, successor?.start);
-      } else if (
-        (entry.end ?? entry.manualTimes) &&
-        (entry.start !== stored?.start || entry.end !== stored.end)
-      ) {
-        timeline.setEntry(await loadSchedule(context, entry));
-      }
-    }),
-  );
+  const entries = timeline.listKnownEntries();
+  const retimedEntries: TimesheetEntry[] = [];
+  for (const [index, entry] of entries.entries()) {
+    const stored = storedEntries.get(entry.id);
+    const successor = entries[index + 1];
+    if (
+      entry.status === 'running' &&
+      (successor || context.now >= entry.expiresAt)
+    ) {
+      await timeline.refreshExpiry(entry, context.now, successor?.start);
+    } else if (
+      (entry.end ?? entry.manualTimes) &&
+      (entry.start !== stored?.start || entry.end !== stored.end)
+    ) {
+      retimedEntries.push(entry);
+    }
+  }
+  const shifts = await listEntryShifts(context, retimedEntries);
+  for (const entry of retimedEntries)
+    timeline.setEntry(applySchedule(entry, shifts));
 }
 
 function writeWeeklyTotals({

@@ -1,7 +1,7 @@
 import { EARLY_CLOCK_IN_MINUTES } from '@shiftlark/domain/clock';
 import { sortBy } from '@shiftlark/domain/common';
 import type { User } from '@shiftlark/domain/org';
-import { MAX_SHIFT_MIN } from '@shiftlark/domain/rota';
+import { MAX_SHIFT_MIN, type Shift } from '@shiftlark/domain/rota';
 import { addMinutes, type Instant } from '@shiftlark/domain/time';
 import {
   applySchedule,
@@ -16,18 +16,28 @@ import { findRecord, listRecords, listRecordsByIds } from '../db/read';
 import { listUserShifts } from '../rota/shift-queries';
 import { queryUserEntries } from './entry-queries';
 
+/** Returns, with one query, the shifts that can affect `entries`, which belong to one user and are oldest first. */
+export async function listEntryShifts(
+  context: OrgContext,
+  entries: TimesheetEntry[],
+): Promise<Shift[]> {
+  const [firstEntry, lastEntry] = [entries[0], entries.at(-1)];
+  if (!firstEntry || !lastEntry) return [];
+  const end =
+    lastEntry.end ??
+    addMinutes(lastEntry.start, EARLY_CLOCK_IN_MINUTES + MAX_SHIFT_MIN);
+  return listUserShifts(context, firstEntry.userId, {
+    start: firstEntry.start,
+    end,
+  });
+}
+
 /** Returns `entry` with the schedule and expiry of the current rota. */
 export async function loadSchedule(
   context: OrgContext,
   entry: TimesheetEntry,
 ): Promise<TimesheetEntry> {
-  const end =
-    entry.end ??
-    addMinutes(entry.start, EARLY_CLOCK_IN_MINUTES + MAX_SHIFT_MIN);
-  return applySchedule(
-    entry,
-    await listUserShifts(context, entry.userId, { start: entry.start, end }),
-  );
+  return applySchedule(entry, await listEntryShifts(context, [entry]));
 }
 
 /** A unit of work over one user's entries. It reads them on demand and buffers changes for `saveTimeline`. */

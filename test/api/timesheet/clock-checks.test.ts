@@ -168,12 +168,10 @@ describe('delivery', () => {
 describe('users who have left', () => {
   async function createDeactivatedTeam() {
     const team = await createTeam();
-    await team.org.db.users
-      .doc(team.employee.id)
-      .update({
-        status: 'deactivated',
-        deactivatedAt: toJanuaryInstant('01T18:00'),
-      });
+    await team.org.db.users.doc(team.employee.id).update({
+      status: 'deactivated',
+      deactivatedAt: toJanuaryInstant('01T18:00'),
+    });
     return team;
   }
 

@@ -27,6 +27,13 @@ export const entryFormSchema = localSpanSchema.shape({
   isApproved: boolean().required(),
 });
 
+export const finishedEntryFormSchema = entryFormSchema.shape({
+  endTime: timeSchema
+    .nullable()
+    .defined()
+    .test('required', 'Choose a finish time', (time) => time !== null),
+});
+
 export type EntryFormValues = InferType<typeof entryFormSchema>;
 export type LocalWorkTimes = Pick<
   EntryFormValues,

@@ -5,6 +5,7 @@ export * from './changes';
 export * from './check-event';
 export * from './entry';
 export * from './entry-form';
+export * from './entry-prefill';
 export * from './schemas';
 export * from './times-violation';
 export * from './types';

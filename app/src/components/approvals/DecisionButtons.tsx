@@ -1,0 +1,74 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { Button, IconButton } from '@/components/common';
+import { requestConfirmation } from '@/services/common';
+
+type Decision = 'approve' | 'reject';
+
+interface DecisionButtonsProps {
+  /** Completes the dialog titles, such as `Amy Lee’s hours`. */
+  subject: string;
+  onDecide: (decision: Decision, note: string) => void;
+  /** The decision on this item whose request is in flight. */
+  pendingDecision?: string;
+  /** Says what a rejection does. */
+  rejectionMessage?: string;
+  isRejectionNoteRequired?: boolean;
+  canReject?: boolean;
+}
+
+/** The children of a row: Reject asks for a note, Approve is one tap, and a third button approves with a note. */
+export function DecisionButtons({
+  subject,
+  onDecide,
+  pendingDecision,
+  rejectionMessage,
+  isRejectionNoteRequired,
+  canReject = true,
+}: DecisionButtonsProps) {
+  async function confirmDecision(decision: Decision, verb: string) {
+    const isRejection = decision === 'reject';
+    const confirmation = await requestConfirmation({
+      title: `${verb} ${subject}?`,
+      message: isRejection ? rejectionMessage : undefined,
+      confirmLabel: verb,
+      isDestructive: isRejection,
+      note: {
+        label: 'Note',
+        isRequired: isRejection && isRejectionNoteRequired,
+      },
+    });
+    if (confirmation) onDecide(decision, confirmation.note);
+  }
+
+  return (
+    <>
+      {canReject && (
+        <Button
+          fill
+          size="small"
+          variant="outlined"
+          tone="danger"
+          label="Reject"
+          isLoading={pendingDecision === 'reject'}
+          isDisabled={pendingDecision === 'approve'}
+          onPress={() => confirmDecision('reject', 'Reject')}
+        />
+      )}
+      <Button
+        fill
+        size="small"
+        label="Approve"
+        isLoading={pendingDecision === 'approve'}
+        isDisabled={pendingDecision === 'reject'}
+        onPress={() => onDecide('approve', '')}
+      />
+      <IconButton
+        icon={MessageSquare}
+        label="Add a note"
+        color="secondary"
+        isDisabled={pendingDecision !== undefined}
+        onPress={() => confirmDecision('approve', 'Approve')}
+      />
+    </>
+  );
+}
