@@ -22,6 +22,7 @@ import { CLOCK_ACTIONS } from './clock-presentation';
 interface ActionTileProps {
   label: string;
   icon: LucideIcon;
+  /** `success` is filled: it is the main action during a break. */
   tone: Tone;
   /** Puts the icon above the label, so that three tiles fit a narrow phone. */
   isStacked: boolean;
@@ -37,8 +38,11 @@ function ActionTile({
   isDisabled,
   onPress,
 }: ActionTileProps) {
-  const color = isDisabled ? 'neutral' : tone;
-  const backgroundColor = useTheme().tones[color].tint;
+  const { colors, tones } = useTheme();
+  const enabledColor = tone === 'success' ? 'onFill' : tone;
+  const color = isDisabled ? 'neutral' : enabledColor;
+  const backgroundColor =
+    color === 'onFill' ? colors.successFill : tones[color].tint;
   return (
     <Touchable
       disabled={isDisabled}

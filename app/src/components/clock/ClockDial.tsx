@@ -1,5 +1,10 @@
 import type { OpenWorkPeriod } from '@shiftlark/domain/clock';
-import { MS_PER_MINUTE, toLocalTime } from '@shiftlark/domain/time';
+import {
+  formatDate,
+  MS_PER_MINUTE,
+  toLocalDate,
+  toLocalTime,
+} from '@shiftlark/domain/time';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, StatusPill, Text } from '@/components/common';
 import type { DeviceClock } from '@/hooks/clock/useClockState';
@@ -61,7 +66,7 @@ export function ClockDial({ clock }: { clock: DeviceClock }) {
               intervalMs={intervalMs}
             />
           ) : (
-            'Not working'
+            formatDate(toLocalDate(now, timezone))
           )}
         </Text>
       </ProgressRing>

@@ -18,6 +18,7 @@ import {
   StatusPill,
   Text,
 } from '@/components/common';
+import { EVENT_LABELS } from '@/components/timesheet/entry-labels';
 import type { DeviceClock } from '@/hooks/clock/useClockState';
 import { useIsOnline, useTimezone, useToday } from '@/hooks/common';
 import {
@@ -31,13 +32,6 @@ import { CLOCK_ACTIONS, SYNC_STATE_PILLS } from './clock-presentation';
 
 /** A shorter delay is ordinary request latency across a minute boundary. */
 const MIN_REPORTED_DELAY_MINUTES = 2;
-
-const EVENT_LABELS = {
-  in: 'Clocked in',
-  break_start: 'Break started',
-  break_end: 'Break ended',
-  out: 'Clocked out',
-};
 
 interface ClockEventRowProps {
   event: ListedClockEvent;
@@ -129,13 +123,13 @@ export function ClockEventList({
     >
       {events.length === 0 && (
         <Text variant="small" color="secondary">
-          Nothing clocked yet. Clocking works without signal too.
+          Nothing yet. You can clock in without signal.
         </Text>
       )}
       <ListGroup
         footnote={
           queuedCount > 0 && !isOnline
-            ? 'Saved on this phone. They’ll be sent when you’re back online.'
+            ? 'Saved on this phone until you’re back online.'
             : undefined
         }
       >

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
 import {
   useAdapters,
   useApi,
@@ -46,13 +47,19 @@ function useQueueDelivery({ queue, data }: DeviceClock): void {
 
 function useBackgroundDelivery({ isLoaded, queuedCount }: DeviceClock): void {
   const { backgroundDelivery } = useAdapters();
-  const isForeground = useIsForeground();
   useEffect(() => {
     if (!isLoaded) return;
-    if (queuedCount === 0) ignoreRejection(backgroundDelivery.cancelDelivery());
-    else if (!isForeground)
-      ignoreRejection(backgroundDelivery.scheduleDelivery(queuedCount));
-  }, [backgroundDelivery, isLoaded, queuedCount, isForeground]);
+    if (queuedCount === 0)
+      return ignoreRejection(backgroundDelivery.cancelDelivery());
+    // `inactive` counts: an app closed from the iOS app switcher may never see `background`.
+    function handleAppState(appState: AppStateStatus) {
+      if (appState !== 'active')
+        ignoreRejection(backgroundDelivery.scheduleDelivery(queuedCount));
+    }
+    handleAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', handleAppState);
+    return () => subscription.remove();
+  }, [backgroundDelivery, isLoaded, queuedCount]);
 }
 
 function useLiveActivity({ isLoaded, workPeriod, shifts }: DeviceClock): void {

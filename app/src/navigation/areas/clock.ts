@@ -10,6 +10,7 @@ import type { AreaDefinition } from '../area-definition';
 export const clockArea: AreaDefinition = {
   screens: { Clock: { component: ClockScreen, path: 'clock' } },
   useSignedInEffects: useClockSync,
+  allowsLeaver: true,
   prepareSignOut: flushQueueBeforeSignOut,
   cleanUpSession: clearClockSession,
   defineBackgroundTasks: (dependencies) =>

@@ -1,24 +1,22 @@
 import { formatDateTime } from '@shiftlark/domain/time';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { ClockButtons } from '@/components/clock/ClockButtons';
 import { ClockDial } from '@/components/clock/ClockDial';
 import { ClockEventList } from '@/components/clock/ClockEventList';
 import { ClockFailureSheet } from '@/components/clock/ClockFailureSheet';
+import { DeliveryPill } from '@/components/clock/DeliveryPill';
 import { PlateScanSheet } from '@/components/clock/PlateScanSheet';
 import { SiteBar } from '@/components/clock/SiteBar';
-import { Notice, ScrollScreen, StatusPill } from '@/components/common';
+import { Notice, ScrollScreen } from '@/components/common';
 import { useClockActions } from '@/hooks/clock/useClockActions';
 import { useClockState } from '@/hooks/clock/useClockState';
-import { useIsOnline, useSession } from '@/hooks/common';
+import { useSession } from '@/hooks/common';
 import { useHome } from '@/hooks/home/useHome';
 import { selectDefaultSite } from '@/services/clock/clock-selectors';
 import { openScreen } from '@/services/common';
 
 export function ClockScreen() {
   const { org, sites } = useSession();
-  const isOnline = useIsOnline();
   const { refetch } = useHome();
   const clock = useClockState();
   const { state, workPeriod, expiredWorkPeriod, shifts, now } = clock;
@@ -34,16 +32,7 @@ export function ClockScreen() {
   return (
     <ScrollScreen
       title="Clock"
-      actions={
-        !isOnline && (
-          <StatusPill
-            label="Offline"
-            tone="neutral"
-            icon={CloudOff}
-            style={styles.offlinePill}
-          />
-        )
-      }
+      actions={<DeliveryPill clock={clock} />}
       footer={<ClockButtons state={state} actions={actions} />}
       onRefresh={refetch}
     >
@@ -91,5 +80,3 @@ export function ClockScreen() {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ offlinePill: { marginRight: 10 } });

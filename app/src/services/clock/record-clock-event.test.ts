@@ -168,7 +168,7 @@ it('buildLiveActivityContent stops the timer for a break and resumes it without 
     );
   }
   const subtitle = 'Started 09:00 · Finish 17:00';
-  expect(await getContentAfter('in', '11T09:00:40')).toEqual({
+  expect(await getContentAfter('in', '11T09:00')).toEqual({
     title: 'Clocked in',
     subtitle,
     timerStartAt: '2027-01-11T09:00:00.000Z',

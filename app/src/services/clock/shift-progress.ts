@@ -12,12 +12,12 @@ import {
   type Instant,
 } from '@shiftlark/domain/time';
 
-/** Returns the instant from which a running timer equals the worked time, in the timesheet's whole minutes. */
+/** Returns the instant from which a running timer equals the worked time. */
 export function getWorkTimerStart({
   clockInAt,
   breakMin,
 }: OpenWorkPeriod): Instant {
-  return addMinutes(`${clockInAt.slice(0, 16)}Z`, breakMin);
+  return addMinutes(clockInAt, breakMin);
 }
 
 /** `3:07:45` */

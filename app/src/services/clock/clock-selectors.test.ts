@@ -1,0 +1,68 @@
+import type {
+  ClockEventSummary,
+  ClockEventType,
+} from '@shiftlark/domain/clock';
+import { expect, it } from 'vitest';
+import { EMPTY_CLOCK_DATA } from './clock-data';
+import {
+  countRecentRejections,
+  selectCorrectionTimes,
+  selectVisibleEvents,
+} from './clock-selectors';
+
+function createEvent(
+  type: ClockEventType,
+  dayAndTime: string,
+  syncState: 'sent' | 'rejected' = 'sent',
+): ClockEventSummary {
+  const at = `2027-01-${dayAndTime}:00.000Z`;
+  return {
+    id: dayAndTime,
+    siteId: 'site',
+    type,
+    at,
+    method: 'tap',
+    syncState,
+    rejectReason: null,
+    rejectDetails: null,
+    receivedAt: at,
+  };
+}
+
+const events = [
+  createEvent('out', '06T17:00', 'rejected'),
+  createEvent('in', '10T09:00'),
+  createEvent('break_end', '10T12:00', 'rejected'),
+  createEvent('out', '10T17:00'),
+  createEvent('in', '11T09:00', 'rejected'),
+];
+const data = { ...EMPTY_CLOCK_DATA, answeredEvents: events };
+
+it.each([
+  [0, -1, 0],
+  [1, 1, 3],
+  [2, 1, 3],
+  [3, 1, 3],
+  [4, 4, -1],
+])(
+  'selectCorrectionTimes of index %i uses the events at %i and %i',
+  (index, clockInIndex, clockOutIndex) => {
+    expect(selectCorrectionTimes(events, index)).toEqual({
+      clockInAt: events[clockInIndex]?.at,
+      clockOutAt: events[clockOutIndex]?.at,
+    });
+  },
+);
+
+it('selectVisibleEvents keeps rejections from the previous three days', () => {
+  expect(
+    selectVisibleEvents(data, '2027-01-11T00:00:00.000Z').map(({ id }) => id),
+  ).toEqual(['10T12:00', '11T09:00']);
+});
+
+it.each([
+  ['2027-01-11T10:00:00.000Z', 1],
+  ['2027-01-12T10:00:00.000Z', 0],
+])('countRecentRejections at %s is %i', (now, expected) => {
+  expect(countRecentRejections(data, now)).toBe(expected);
+});
