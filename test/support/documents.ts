@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { crc32, deflateSync } from 'node:zlib';
-import { PageSizes, PDFDocument } from 'pdf-lib';
+import { drawObject, PageSizes, PDFDocument, scale } from 'pdf-lib';
 
 /** Returns a PDF with unique bytes, whose page N has the text `{text} page N`. */
 export async function createPdf({ pageCount = 1, text = 'Terms' } = {}) {
@@ -11,6 +11,28 @@ export async function createPdf({ pageCount = 1, text = 'Terms' } = {}) {
       .addPage(PageSizes.A4)
       .drawText(`${text} page ${pageNumber}`, { x: 60, y: 760 });
   }
+  return Buffer.from(await pdf.save());
+}
+
+/** Returns a PDF whose page is a black CCITT Group 4 image, as a scanner encodes it. */
+export async function createScannedPdf() {
+  const pdf = await PDFDocument.create();
+  const page = pdf.addPage(PageSizes.A4);
+  // Each 1 bit codes a white row, and Decode inverts it.
+  const image = pdf.context.stream(Buffer.alloc(8, 0xff), {
+    Subtype: 'Image',
+    Width: 64,
+    Height: 64,
+    BitsPerComponent: 1,
+    ColorSpace: 'DeviceGray',
+    Decode: [1, 0],
+    Filter: 'CCITTFaxDecode',
+    DecodeParms: { K: -1, Columns: 64, Rows: 64 },
+  });
+  page.pushOperators(
+    scale(...PageSizes.A4),
+    drawObject(page.node.newXObject('Scan', pdf.context.register(image))),
+  );
   return Buffer.from(await pdf.save());
 }
 

@@ -3,6 +3,7 @@ import { ApiError } from '@shiftlark/api';
 import {
   FILE_CONTENT_TYPES,
   findFileSizeViolation,
+  hasPdfHeader,
   type FileContentType,
   type StoredFile,
 } from '@shiftlark/domain/files';
@@ -16,14 +17,9 @@ import { getFilePath } from './file-urls';
 const UPLOAD_LIFETIME_MIN = 24 * 60;
 /** Separates expiry from deletion, so that a request in flight cannot attach a deleted file. */
 const DELETION_DELAY_MIN = 60;
-/** PDF readers accept a header that follows a byte order mark or white space, which some payroll systems emit. */
-const PDF_HEADER_PATTERN = /^\s*%PDF-\d/;
 
 async function detectContentType(bytes: Uint8Array): Promise<FileContentType> {
-  if (
-    PDF_HEADER_PATTERN.test(new TextDecoder().decode(bytes.subarray(0, 1024)))
-  )
-    return 'application/pdf';
+  if (hasPdfHeader(bytes)) return 'application/pdf';
   const { fileTypeFromBuffer } = await import('file-type');
   const mimeType = (await fileTypeFromBuffer(bytes))?.mime;
   const contentType = FILE_CONTENT_TYPES.find(

@@ -16,6 +16,7 @@ import {
   PDFDocument,
   rgb,
   setLineJoin,
+  StandardFonts,
 } from 'pdf-lib';
 import { createTextWriter } from './text-writer';
 
@@ -43,17 +44,24 @@ export async function renderCertificate(
   const page = pdf.addPage(PageSizes.A4);
   const drawText = await createTextWriter(page);
   const column = { x: MARGIN, width: page.getWidth() - 2 * MARGIN };
-  let y = drawText(
-    'Shiftlark',
-    { size: 13, color: PRIMARY_COLOR, isBold: true },
-    { ...column, y: page.getHeight() - MARGIN },
-  );
-  y =
-    drawText(
-      'Signing certificate',
-      { size: 26, color: TEXT_COLOR, isBold: true },
-      { ...column, y },
-    ) - 14;
+  const heading = {
+    x: MARGIN,
+    font: pdf.embedStandardFont(StandardFonts.HelveticaBold),
+  };
+  const topY = page.getHeight() - MARGIN;
+  page.drawText('Shiftlark', {
+    ...heading,
+    y: topY - 13,
+    size: 13,
+    color: PRIMARY_COLOR,
+  });
+  page.drawText('Signing certificate', {
+    ...heading,
+    y: topY - 46,
+    size: 26,
+    color: TEXT_COLOR,
+  });
+  let y = topY - 76;
 
   const fields = {
     Document: document.title,

@@ -17,15 +17,26 @@ import { isArabicCharacter, splitTextRuns, type TextRun } from './text-runs';
 export interface TextStyle {
   size: number;
   color: Color;
-  isBold?: boolean;
 }
 
 const LINE_HEIGHT_RATIO = 1.5;
 const GLYPH_CODE_LENGTH = 4;
 
-async function embedFont(page: PDFPage, path: string) {
+/** Contextual alternates have no code point, so they would be missing from copied text. fontkit mutates the object. */
+function createFontFeatures() {
+  return { calt: false };
+}
+
+async function embedFont(
+  page: PDFPage,
+  path: string,
+  { subset }: { subset: boolean },
+) {
   const bytes = await readFile(path);
-  const pdfFont = await page.doc.embedFont(bytes, { subset: true });
+  const pdfFont = await page.doc.embedFont(bytes, {
+    subset,
+    features: createFontFeatures(),
+  });
   return {
     pdfFont,
     shaper: fontkit.create(bytes),
@@ -58,18 +69,17 @@ function wrapText(
  */
 export async function createTextWriter(page: PDFPage) {
   page.doc.registerFontkit(fontkit);
-  const [regularFont, boldFont, arabicFont] = await Promise.all([
+  const [regularFont, arabicFont] = await Promise.all([
+    // fontkit's subsetter corrupts glyphs of odd byte length, which Inter has.
     embedFont(
       page,
       require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-    ),
-    embedFont(
-      page,
-      require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+      { subset: false },
     ),
     embedFont(
       page,
       require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
+      { subset: true },
     ),
   ]);
 
@@ -90,11 +100,11 @@ export async function createTextWriter(page: PDFPage) {
       });
   }
 
-  function shapeRun({ text, isArabic }: TextRun, { size, isBold }: TextStyle) {
-    const font = isArabic ? arabicFont : isBold ? boldFont : regularFont;
+  function shapeRun({ text, isArabic }: TextRun, { size }: TextStyle) {
+    const font = isArabic ? arabicFont : regularFont;
     return {
       font,
-      layout: font.shaper.layout(text),
+      layout: font.shaper.layout(text, createFontFeatures()),
       scale: size / font.shaper.unitsPerEm,
     };
   }

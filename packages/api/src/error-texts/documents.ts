@@ -7,7 +7,9 @@ export const documentsErrorTexts = {
     `That file is too large. The limit is ${maxMegabytes} MB.`,
   file_type_unsupported:
     'That file isn’t a PDF, JPEG or PNG. Choose another one.',
-  file_unreadable: 'This file couldn’t be opened. It may be damaged.',
+  too_many_files: ({ maxCount }: { maxCount: number }) =>
+    `You can attach up to ${maxCount}, so the rest weren’t added.`,
+  file_unreadable: 'That file couldn’t be read. Choose another one.',
   photo_required: 'Choose a photo, not a PDF.',
   pdf_required: 'That file isn’t a PDF. Save it as a PDF and try again.',
   upload_unavailable:

@@ -35,3 +35,10 @@ export function createFileName(
     .replace(/^[. ]+|[. ]+$/g, '');
   return `${baseName || 'Document'}.${EXTENSION_BY_CONTENT_TYPE[contentType]}`;
 }
+
+/** PDF readers accept a header that follows a byte order mark or white space. */
+export function hasPdfHeader(bytes: Uint8Array): boolean {
+  return /^(\xEF\xBB\xBF)?\s*%PDF-\d/.test(
+    String.fromCharCode(...bytes.subarray(0, 1024)),
+  );
+}

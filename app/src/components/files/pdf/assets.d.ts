@@ -1,0 +1,11 @@
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.pfb' {
+  const url: string;
+  export default url;
+}
+
+declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs';

@@ -1,0 +1,110 @@
+import {
+  formatCount,
+  normalizeSearchText,
+  sortBy,
+} from '@shiftlark/domain/common';
+import {
+  FINDING_TYPES,
+  type ComplianceFindingType,
+  type ComplianceRow,
+} from '@shiftlark/domain/compliance';
+import Search from 'lucide-react-native/icons/search';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import {
+  FilterChips,
+  QueryList,
+  Screen,
+  SearchField,
+} from '@/components/common';
+import { ComplianceCard } from '@/components/compliance/ComplianceCard';
+import { FINDING_APPEARANCES } from '@/components/compliance/finding-appearances';
+import { useCompliance } from '@/hooks/compliance/useCompliance';
+
+type Filter = ComplianceFindingType | 'all';
+
+/** Sorts all rows by severity, or returns the rows with a finding of one type, which is moved to the front. */
+function selectRows(rows: ComplianceRow[], filter: Filter): ComplianceRow[] {
+  if (filter === 'all')
+    return sortBy(rows, ({ findings: [first] }) =>
+      first ? FINDING_TYPES.indexOf(first.type) : FINDING_TYPES.length,
+    );
+  return rows
+    .filter(({ findings }) => findings.some(({ type }) => type === filter))
+    .map(({ user, findings }) => ({
+      user,
+      findings: sortBy(findings, ({ type }) => Number(type !== filter)),
+    }));
+}
+
+export function ComplianceScreen() {
+  const query = useCompliance();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const rows = query.data ?? [];
+  const matchingRows = rows.filter(({ user }) =>
+    normalizeSearchText(user.name).includes(normalizeSearchText(searchText)),
+  );
+  const compliantCount = rows.filter(
+    ({ findings }) => findings.length === 0,
+  ).length;
+  const filterOptions = (['all', ...FINDING_TYPES] as const)
+    .map((value) => ({
+      value,
+      label: value === 'all' ? 'Everyone' : FINDING_APPEARANCES[value].label,
+      count: selectRows(matchingRows, value).length,
+    }))
+    .filter(
+      ({ value, count }) => count > 0 || value === filter || value === 'all',
+    );
+
+  return (
+    <Screen
+      title="Compliance"
+      subtitle={
+        query.data &&
+        `${compliantCount} of ${formatCount(rows.length, 'person', 'people')} up to date`
+      }
+      toolbar={
+        <>
+          <SearchField
+            label="Search by name"
+            value={searchText}
+            onChange={setSearchText}
+          />
+          {query.data && (
+            <FilterChips
+              label="Show"
+              options={filterOptions}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
+        </>
+      }
+    >
+      <QueryList
+        key={filter}
+        query={query}
+        items={selectRows(matchingRows, filter)}
+        getKey={({ user }) => user.id}
+        renderItem={(row) => <ComplianceCard {...row} />}
+        empty={
+          searchText
+            ? {
+                icon: Search,
+                tone: 'neutral',
+                title: 'Nobody found',
+                message: 'Check the spelling, or choose Everyone.',
+              }
+            : {
+                icon: ShieldCheck,
+                tone: 'success',
+                title: 'Nothing left here',
+                message: 'Choose Everyone to see the whole team.',
+              }
+        }
+      />
+    </Screen>
+  );
+}
