@@ -28,6 +28,8 @@ export function AdaptersProvider({
       connectivityMonitor.subscribe(setOnline),
     );
     focusManager.setEventListener((setFocused) => {
+      // The system can launch the app in the background.
+      setFocused(AppState.currentState !== 'background');
       const subscription = AppState.addEventListener('change', (state) =>
         setFocused(state !== 'background'),
       );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PrivacyCover } from '@/components/auth/PrivacyCover';
 import { IsLockedContext, LockServiceContext } from '@/contexts/lock';
 import { useLockLifecycle } from '@/hooks/auth/useLockLifecycle';
 import { EnrolmentScreen } from '@/screens/auth/EnrolmentScreen';
@@ -7,7 +8,7 @@ import { UnlockScreen } from '@/screens/auth/UnlockScreen';
 
 /** Hides `children` while locked. They stay mounted, so that typed input survives and the clock queue keeps sending. */
 export function LockGate({ children }: { children: ReactNode }) {
-  const { lockService, status } = useLockLifecycle();
+  const { lockService, status, isEnabled } = useLockLifecycle();
   if (status === 'restoring') return null;
   const isLocked = status !== 'unlocked';
   return (
@@ -18,6 +19,7 @@ export function LockGate({ children }: { children: ReactNode }) {
         </View>
         {status === 'locked' && <UnlockScreen />}
         {status === 'enrolment' && <EnrolmentScreen />}
+        {isEnabled && <PrivacyCover />}
       </IsLockedContext>
     </LockServiceContext>
   );

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@shiftlark/domain/common';
 import { useState } from 'react';
 import type { TestLogin } from '../../gateway-contract';
 import { PanelSection } from './controls';
@@ -19,7 +20,10 @@ export function LoginsSection({ onSubmit }: { onSubmit: () => void }) {
   }
 
   return (
-    <PanelSection title="Test logins">
+    <PanelSection
+      title="Test logins"
+      hint={`Pick one to sign in. Password: ${removeDuplicates(logins.map(({ password }) => password)).join(', ')}`}
+    >
       {isFormMissing && (
         <p role="alert">Sign out first: More, Settings, Sign out.</p>
       )}
@@ -29,11 +33,9 @@ export function LoginsSection({ onSubmit }: { onSubmit: () => void }) {
           className="panel-item"
           onClick={() => submitLogin(login)}
         >
-          <strong>{login.name}</strong>
+          <strong>{login.name}</strong> · {login.orgCode}
           <span>{login.description}</span>
-          <span className="panel-hint">
-            {[login.orgCode, login.email, login.password].join(' · ')}
-          </span>
+          <span className="panel-hint">{login.email}</span>
         </button>
       ))}
     </PanelSection>

@@ -1,7 +1,6 @@
 import { CONSOLE_PATH } from '../../gateway-contract';
 import { ClockSection } from './ClockSection';
 import { BiometricsSection, NetworkSection } from './DeviceSections';
-import { DocumentsSection } from './DocumentsSection';
 import { LoginsSection } from './LoginsSection';
 import { MailSection } from './MailSection';
 import { NotificationsSection } from './NotificationsSection';
@@ -22,7 +21,6 @@ export function Panel({ onClose }: { onClose: () => void }) {
         <ClockSection />
         <BiometricsSection />
         <NotificationsSection />
-        <DocumentsSection />
       </div>
     </aside>
   );

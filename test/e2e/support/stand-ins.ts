@@ -28,3 +28,17 @@ export async function getStandInState(page: Page, name: string) {
 export function setOffline(page: Page, isOffline: boolean) {
   return setStandInState(page, 'network', isOffline ? 'offline' : 'online');
 }
+
+/** React Native for Web derives `AppState` from the document's visibility. */
+export function setForeground(page: Page, isForeground: boolean) {
+  return page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isForeground ? 'visible' : 'hidden',
+  );
+}

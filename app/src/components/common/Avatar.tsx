@@ -1,4 +1,5 @@
 import { sumBy } from '@shiftlark/domain/common';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme, type Tone } from '@/theme';
 import { Text } from './Text';
@@ -20,7 +21,13 @@ function getInitials(name: string): string {
 }
 
 /** Decorative: the name must also appear as text. */
-export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
+export const Avatar = memo(function Avatar({
+  name,
+  size = 44,
+}: {
+  name: string;
+  size?: number;
+}) {
   const tone =
     AVATAR_TONES[
       sumBy(name.split(''), (character) => character.charCodeAt(0)) %
@@ -42,7 +49,7 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: {

@@ -75,7 +75,10 @@ export function Button({
         fill && styles.fill,
         style,
       ]}
-      contentStyle={styles[size]}
+      contentStyle={[
+        styles[size],
+        variant === 'outlined' && styles.insideBorder,
+      ]}
       labelStyle={[styles.label, styles[`${size}Label`]]}
     >
       {label}
@@ -86,6 +89,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: { borderRadius: radii.control },
   fill: { flex: 1 },
+  insideBorder: { marginVertical: -1 },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
   medium: { minHeight: 50, paddingHorizontal: 8 },
   large: { minHeight: 60, paddingHorizontal: 8 },

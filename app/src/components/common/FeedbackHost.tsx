@@ -22,7 +22,7 @@ function SnackbarView({ text, action }: SnackbarMessage) {
 
   return (
     <Overlay>
-      <View style={[styles.area, action && styles.interactiveArea]}>
+      <View style={styles.area}>
         <Snackbar
           visible
           action={action}
@@ -31,6 +31,7 @@ function SnackbarView({ text, action }: SnackbarMessage) {
             text.length * READING_MS_PER_CHARACTER,
           )}
           onDismiss={() => snackbarStore.setState(null)}
+          pointerEvents={action ? 'auto' : 'none'}
           style={styles.snackbar}
         >
           {text}
@@ -60,7 +61,6 @@ export function FeedbackHost() {
 
 const styles = StyleSheet.create({
   // The margin clears the tab bar and a screen's footer button.
-  area: { flex: 1, marginBottom: 76, pointerEvents: 'none' },
-  interactiveArea: { pointerEvents: 'box-none' },
+  area: { flex: 1, marginBottom: 76, pointerEvents: 'box-none' },
   snackbar: { marginHorizontal: spacing.screen, borderRadius: radii.control },
 });

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme, type Tone } from '@/theme';
 import { getContentColor, type ContentColor } from './Text';
@@ -9,7 +10,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'secondary',
   size = 20,
@@ -21,7 +22,7 @@ export function Icon({
       style={styles.glyph}
     />
   );
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -30,7 +31,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'primary',
   size = 44,
@@ -52,7 +53,7 @@ export function IconTile({
       <Icon icon={icon} color={tone} size={size / 2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { flexShrink: 0 },

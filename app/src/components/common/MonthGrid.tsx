@@ -25,7 +25,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface DayMarks {
-  /** The first three are drawn. */
+  /** More than three are drawn as one dot and their count. */
   dots?: Tone[];
   tint?: Tone;
   /** What the marks mean, appended to the day's accessible name. */
@@ -59,6 +59,7 @@ export function MonthGrid({
     if (!isDateInRange(date, monthRange))
       return <View key={date} style={styles.day} />;
     const { dots = [], tint, description } = getDayMarks(date);
+    const hasDotCount = dots.length > 3;
     const isToday = date === today;
     const isSelected = date === selectedDate;
     return (
@@ -89,12 +90,23 @@ export function MonthGrid({
           </Text>
         </View>
         <View style={styles.dots}>
-          {dots.slice(0, 3).map((tone, index) => (
+          {dots.slice(0, hasDotCount ? 1 : undefined).map((tone, index) => (
             <View
               key={index}
               style={[styles.dot, { backgroundColor: tones[tone].accent }]}
             />
           ))}
+          {hasDotCount && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={dots[0]}
+              allowFontScaling={false}
+              style={styles.dotCount}
+            >
+              {dots.length}
+            </Text>
+          )}
         </View>
       </Touchable>
     );
@@ -132,7 +144,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
     minHeight: 48,
     borderRadius: radii.control,
     borderWidth: 2,
@@ -147,6 +158,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
   },
   todayNumber: { backgroundColor: colors.primaryFill },
-  dots: { flexDirection: 'row', gap: 3, height: 6 },
-  dot: { width: 6, borderRadius: radii.pill },
+  dots: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 12 },
+  dotCount: { fontSize: 11, lineHeight: 12 },
+  dot: { width: 6, height: 6, borderRadius: radii.pill },
 }));

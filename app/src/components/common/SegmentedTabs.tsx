@@ -11,6 +11,9 @@ import type { ChoiceProps } from './Chips';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Longer labels get widths in proportion to their text. */
+const MAX_EQUAL_WIDTH_CHARACTER_COUNT = 27;
+
 /** An option's `count` is shown as a badge. */
 export function SegmentedTabs<Value>({
   options,
@@ -19,6 +22,11 @@ export function SegmentedTabs<Value>({
   label,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const hasEqualWidths = options.every(
+    (option) =>
+      (option.label.length + (option.count ? 3 : 0)) * options.length <=
+      MAX_EQUAL_WIDTH_CHARACTER_COUNT,
+  );
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -29,7 +37,11 @@ export function SegmentedTabs<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[
+              styles.tab,
+              hasEqualWidths && styles.equalTab,
+              isSelected && styles.selectedTab,
+            ]}
           >
             <Text
               variant="label"
@@ -71,6 +83,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
       borderWidth: 3,
       borderColor: trackColor,
     },
+    equalTab: { flexBasis: 0 },
     selectedTab: {
       backgroundColor: isDark ? colors.surfaceVariant : colors.surface,
     },

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing, useTheme, type Tone } from '@/theme';
 import { Icon } from './Icon';
@@ -12,7 +13,7 @@ export interface StatusPillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StatusPill({
+export const StatusPill = memo(function StatusPill({
   label,
   tone,
   icon,
@@ -36,7 +37,7 @@ export function StatusPill({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', maxWidth: '100%' },

@@ -4,9 +4,9 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {
+  createThemedStyles,
   fonts,
   textVariants,
-  useTheme,
   type TextVariant,
   type Theme,
   type Tone,
@@ -41,15 +41,15 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const theme = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
       style={[
         styles[variant],
-        { color: getContentColor(theme, color) },
-        weight && { fontFamily: fonts[weight] },
-        align && { textAlign: align },
+        colorStyles[color],
+        weight && styles[weight],
+        align && styles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -57,7 +57,25 @@ export function Text({
   );
 }
 
+const useColorStyles = createThemedStyles((theme) => {
+  const colorNames = [
+    'default',
+    'secondary',
+    'onFill',
+    ...Object.keys(theme.tones),
+  ] as ContentColor[];
+  return Object.fromEntries(
+    colorNames.map((name) => [name, { color: getContentColor(theme, name) }]),
+  );
+});
+
 const styles = StyleSheet.create({
   ...textVariants,
+  regular: { fontFamily: fonts.regular },
+  medium: { fontFamily: fonts.medium },
+  semibold: { fontFamily: fonts.semibold },
+  bold: { fontFamily: fonts.bold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 export const INPUT_HEIGHT = 50;
+const INPUT_PADDING = 14;
 
 export interface TextInputProps extends Omit<
   ComponentProps<typeof PaperTextInput>,
@@ -45,9 +46,16 @@ export function TextInput({
           style,
         ]}
         contentStyle={[
-          props.multiline && styles.multiline,
-          icon && styles.afterIcon,
-          trailing ? styles.beforeTrailing : null,
+          // Paper sets its padding inline, which a style sheet cannot override on the web.
+          {
+            paddingLeft: icon ? MIN_TOUCH_SIZE : INPUT_PADDING,
+            paddingRight: trailing ? INPUT_HEIGHT : INPUT_PADDING,
+          },
+          props.multiline && {
+            minHeight: 104,
+            paddingTop: INPUT_PADDING,
+            paddingBottom: INPUT_PADDING,
+          },
           contentStyle,
         ]}
       />
@@ -101,15 +109,13 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.control },
   singleLine: { height: INPUT_HEIGHT },
-  multiline: { minHeight: 104, paddingTop: 14, paddingBottom: 14 },
-  afterIcon: { paddingLeft: MIN_TOUCH_SIZE },
-  beforeTrailing: { paddingRight: INPUT_HEIGHT },
+
   adornment: {
     position: 'absolute',
     top: 0,
     height: INPUT_HEIGHT,
     justifyContent: 'center',
   },
-  icon: { left: 14, pointerEvents: 'none' },
+  icon: { left: INPUT_PADDING, pointerEvents: 'none' },
   trailing: { right: 3 },
 });

@@ -28,5 +28,5 @@ export function useLockLifecycle() {
     return () => setPrivacy(false);
   }, [adapters, isEnabled]);
 
-  return { lockService, status };
+  return { lockService, status, isEnabled };
 }

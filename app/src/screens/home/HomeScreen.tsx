@@ -1,36 +1,20 @@
 import { formatDate } from '@shiftlark/domain/time';
 import { useQueryClient } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { View } from 'react-native';
-import {
-  ActionCards,
-  IconButton,
-  QueryView,
-  ScrollScreen,
-  Section,
-  Text,
-  type ActionCardItem,
-} from '@/components/common';
+import { IconButton, QueryView, ScrollScreen, Text } from '@/components/common';
 import { listAttentionItems } from '@/components/home/attention-items';
 import { AttentionList } from '@/components/home/AttentionList';
 import { NoSiteNotice } from '@/components/home/NoSiteNotice';
+import { QuickActionsSection } from '@/components/home/QuickActionsSection';
 import { TeamSection } from '@/components/home/TeamSection';
 import { TodayCard } from '@/components/home/TodayCard';
 import { WeekHoursSection } from '@/components/home/WeekHoursSection';
-import { useClockState } from '@/hooks/clock/useClockState';
+import { useDeferredClockState } from '@/hooks/clock/useClockState';
 import { useSession, useToday } from '@/hooks/common';
-import { useEntryPoints } from '@/hooks/home/useEntryPoints';
 import { useHome } from '@/hooks/home/useHome';
 import { invalidateAreas, openScreen } from '@/services/common';
 import { createThemedStyles, radii } from '@/theme';
-
-const OPEN_SHIFTS_ACTION: ActionCardItem = {
-  title: 'Open shifts',
-  icon: CalendarPlus,
-  tone: 'violet',
-  onPress: () => openScreen('Rota', { tab: 'open' }),
-};
 
 export function HomeScreen() {
   const styles = useStyles();
@@ -38,8 +22,7 @@ export function HomeScreen() {
   const today = useToday();
   const queryClient = useQueryClient();
   const query = useHome();
-  const clock = useClockState();
-  const { quickActions } = useEntryPoints();
+  const clock = useDeferredClockState();
   const unreadCount = query.data?.unreadNotificationCount;
   const [orgInitial] = org.name.toUpperCase();
   const hasSite = sites.length > 0;
@@ -82,15 +65,7 @@ export function HomeScreen() {
             {hasSite && (
               <>
                 <WeekHoursSection home={home} clock={clock} />
-                <Section title="Quick actions">
-                  <ActionCards
-                    actions={
-                      org.features.openShifts
-                        ? [OPEN_SHIFTS_ACTION, ...quickActions]
-                        : quickActions
-                    }
-                  />
-                </Section>
+                <QuickActionsSection />
               </>
             )}
           </>

@@ -65,6 +65,16 @@ export function createSessionService(
         if (hasErrorCode(error, 'two_step_required')) {
           if (!current.stored.twoStep)
             updateSession({ twoStep: { sentCode: null } });
+        } else if (
+          hasErrorCode(
+            error,
+            'role_required',
+            'feature_disabled',
+            'employment_ended',
+          )
+        ) {
+          // The cached role, flags or employment dates are out of date.
+          refreshSession(api).catch(() => undefined);
         } else {
           void signOutIfRefused(error);
         }
@@ -88,6 +98,16 @@ export function createSessionService(
   function updateSession(changes: Partial<StoredSession>): void {
     if (current && !isSigningOut)
       activateSession({ ...current.stored, ...changes }, current.api);
+  }
+
+  async function refreshSession(api: ApiClient): Promise<Session> {
+    const session = await api.getSession();
+    if (
+      isCurrentApi(api) &&
+      JSON.stringify(session) !== JSON.stringify(current?.stored.session)
+    )
+      updateSession({ session });
+    return session;
   }
 
   function getSignOutContext() {
@@ -146,6 +166,7 @@ export function createSessionService(
   return {
     getState: store.getState,
     subscribe: store.subscribe,
+    refreshSession,
     prepareSignOut,
     signOut,
     requestPasswordReset: (email: string) =>
@@ -203,16 +224,6 @@ export function createSessionService(
       const session = await api.getSession().catch(handleTwoStepError);
       if (isCurrentApi(previousApi))
         activateSession({ ...stored, session, twoStep: null }, api);
-    },
-
-    async refreshSession(api: ApiClient): Promise<Session> {
-      const session = await api.getSession();
-      if (
-        isCurrentApi(api) &&
-        JSON.stringify(session) !== JSON.stringify(current?.stored.session)
-      )
-        updateSession({ session });
-      return session;
     },
 
     changePassword(

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hasErrorCode } from '@shiftlark/api';
-import { sortBy, type Area } from '@shiftlark/domain/common';
+import { groupBy, sortBy, type Area } from '@shiftlark/domain/common';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type {
@@ -15,7 +15,7 @@ const CACHE_FORMAT_VERSION = 1;
 
 /** Android's AsyncStorage holds 6 MB in total, and the clock queue must always fit. */
 const MAX_PERSISTED_LENGTH = 500_000;
-const MAX_PERSISTED_QUERY_COUNT = 24;
+const MAX_PERSISTED_QUERIES_PER_AREA = 12;
 
 /** Spread into the options of a query whose data must be available after an offline launch. */
 export const PERSISTED_QUERY_OPTIONS = {
@@ -55,14 +55,20 @@ export function invalidateAreas(
   });
 }
 
-/** Keeps the most recently updated queries that fit the size limits. */
-export function serializeCache(client: PersistedClient): string {
-  let totalLength = 0;
-  const queries = sortBy(
+/** Keeps each area's most recently updated queries, within the size limit. */
+function serializeCache(client: PersistedClient): string {
+  const newestFirst = sortBy(
     client.clientState.queries,
-    (query) => -query.state.dataUpdatedAt,
-  )
-    .slice(0, MAX_PERSISTED_QUERY_COUNT)
+    ({ state }) => -state.dataUpdatedAt,
+  );
+  const queriesByArea = [
+    ...groupBy(newestFirst, ({ queryKey }) => queryKey[0]).values(),
+  ];
+  let remainingLength = MAX_PERSISTED_LENGTH;
+  const queries = sortBy(queriesByArea, ({ length }) => length)
+    .flatMap((areaQueries) =>
+      areaQueries.slice(0, MAX_PERSISTED_QUERIES_PER_AREA),
+    )
     .map((query) => ({
       ...query,
       state: {
@@ -72,10 +78,12 @@ export function serializeCache(client: PersistedClient): string {
         fetchFailureReason: null,
       },
     }))
-    .filter(
-      (query) =>
-        (totalLength += JSON.stringify(query).length) <= MAX_PERSISTED_LENGTH,
-    );
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > remainingLength) return false;
+      remainingLength -= length;
+      return true;
+    });
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
