@@ -4,7 +4,7 @@ import { UsageError } from '../../dev/runner/processes';
 export function getChromiumLaunchOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!executablePath)
