@@ -41,7 +41,7 @@ const LEAVE_BY_NAME: Record<string, LeaveDefinition[]> = {
     { week: 7, weekdays: [3, 5], status: 'pending', halfStart: true, note: 'My sister’s wedding' },
   ],
   'Tomasz Wiśniewski': [{ week: 1, weekdays: [3, 4], status: 'pending', note: 'Visiting family in Gdańsk' }],
-  'Priya Nair': [{ week: -6, weekdays: [1, 3] }, { week: 2, weekdays: [1, 5], status: 'pending' }],
+  'Priya Nair': [{ week: -6, weekdays: [1, 3] }, { week: 1, weekdays: [2, 4], status: 'pending' }],
   'Siân Pritchard': [{ week: 2, weekdays: [3, 7] }],
   'Sarah Whitaker': [{ week: 1, weekdays: [1, 3] }],
   'Joy Fernandes': [{ week: 3, weekdays: [4, 7], type: 'unpaid', note: 'Moving house' }],
@@ -53,7 +53,7 @@ const LEAVE_BY_NAME: Record<string, LeaveDefinition[]> = {
 };
 
 const SICKNESS_BY_NAME: Record<string, SicknessDefinition> = {
-  'Amara Okafor': [-40, -38, 'cold_flu'],
+  'Amara Okafor': [-38, -34, 'cold_flu'],
   'Grace Mensah': [-1, 5, 'stomach'],
   'Patrick O’Neill': [-9, 7, 'musculoskeletal'],
 };

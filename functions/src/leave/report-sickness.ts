@@ -131,8 +131,17 @@ export const closeSicknessReport: Handler<'closeSicknessReport'> = (
     async (transaction, report) => {
       const endDate = addDays(returnDate, -1);
       if (report.endDate === endDate) return report;
-      assertOpen(report);
-      assertNoViolation(findReturnViolation(report, returnDate, context.today));
+      // A manager can correct a recorded return.
+      if (context.user.role !== 'manager') assertOpen(report);
+      const reports = await listSicknessReports(
+        context,
+        { userId: report.userId },
+        { startDate: report.startDate, endDate },
+        transaction,
+      );
+      assertNoViolation(
+        findReturnViolation(report, returnDate, reports, context.today),
+      );
       const body = `Back from ${formatDate(returnDate)}.`;
       notifyOwner(context, transaction, report, {
         title: 'Return to work recorded',

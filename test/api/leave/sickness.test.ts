@@ -102,6 +102,21 @@ it('closes a report on return and refuses overlapping reports', async () => {
   expect((await employee.api.getHome()).leave.openSickness).toBeNull();
 });
 
+it('lets a manager correct a return, up to the start of the next report', async () => {
+  const { manager, employee } = await createLeaveTeam(await server.createOrg());
+  const { id: reportId } = await reportSickness(employee, '2027-01-04');
+  await employee.api.closeSicknessReport({
+    reportId,
+    returnDate: '2027-01-05',
+  });
+  await reportSickness(employee, '2027-01-08');
+  const correctReturn = (returnDate) =>
+    manager.api.closeSicknessReport({ reportId, returnDate });
+
+  await expectApiError(correctReturn('2027-01-09'), 'sickness_return_overlap');
+  expect((await correctReturn('2027-01-08')).endDate).toBe('2027-01-07');
+});
+
 it('records no absence for a return on the first date', async () => {
   const { manager, employee } = await createLeaveTeam(await server.createOrg());
   const { id: reportId } = await reportSickness(employee, '2027-01-11');

@@ -6,13 +6,13 @@ import { Button, Card, IconText, Section, Text } from '@/components/common';
 import { useSession } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 
-export function listManagedShiftIds(
+export function listManagedShifts(
   { role, siteIds }: User,
   shifts: AffectedShift[],
-): string[] {
-  return shifts
-    .filter(({ siteId }) => role === 'manager' && siteIds.includes(siteId))
-    .map(({ id }) => id);
+): AffectedShift[] {
+  return shifts.filter(
+    ({ siteId }) => role === 'manager' && siteIds.includes(siteId),
+  );
 }
 
 interface AffectedShiftListProps {
@@ -27,7 +27,7 @@ export function AffectedShiftList({
 }: AffectedShiftListProps) {
   const { user, org, sites } = useSession();
   if (shifts.length === 0) return null;
-  const managedShiftIds = listManagedShiftIds(user, shifts);
+  const managedShiftIds = listManagedShifts(user, shifts).map(({ id }) => id);
 
   function renderActions(shiftId: string) {
     return (

@@ -9,7 +9,20 @@ import {
   StatusPill,
   Text,
 } from '@/components/common';
-import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useTheme,
+  type Tone,
+} from '@/theme';
+import { LegendItem } from './LegendItem';
+
+interface Figure {
+  label: string;
+  days: number;
+  tone?: Tone;
+}
 
 interface BalanceCardProps {
   balance: LeaveBalance;
@@ -25,19 +38,19 @@ export function BalanceCard({ balance }: BalanceCardProps) {
     bankHolidayDays,
     priorTakenDays,
   } = balance;
-  const usedFigures = [
-    { label: 'Taken', days: balance.takenDays, color: tones.pink.accent },
-    { label: 'Booked', days: balance.bookedDays, color: tones.success.accent },
+  const usedFigures: Figure[] = [
+    { label: 'Taken', days: balance.takenDays, tone: 'pink' },
+    { label: 'Booked', days: balance.bookedDays, tone: 'success' },
   ];
-  const figures = [
-    { label: 'Entitlement', days: balance.entitlementDays, color: undefined },
+  const figures: Figure[] = [
+    { label: 'Entitlement', days: balance.entitlementDays },
     ...usedFigures,
   ];
-  const segments = [
+  const segments: Figure[] = [
     ...usedFigures,
-    { days: pendingDays, color: tones.warning.accent },
-    { days: remainingDays - pendingDays, color: undefined },
-  ].filter(({ days }) => days > 0);
+    { label: 'Pending', days: pendingDays, tone: 'warning' },
+    { label: 'Available', days: remainingDays - pendingDays },
+  ];
 
   return (
     <Card gap={spacing.md} testID="leave-balance">
@@ -56,12 +69,20 @@ export function BalanceCard({ balance }: BalanceCardProps) {
         </Row>
       </Column>
       <Row gap={2} align="stretch" aria-hidden style={styles.bar}>
-        {segments.map(({ days, color }, index) => (
-          <View key={index} style={{ flex: days, backgroundColor: color }} />
-        ))}
+        {segments
+          .filter(({ days }) => days > 0)
+          .map(({ label, days, tone }) => (
+            <View
+              key={label}
+              style={{
+                flex: days,
+                backgroundColor: tone && tones[tone].accent,
+              }}
+            />
+          ))}
       </Row>
       <Row align="stretch" wrap>
-        {figures.map(({ label, days, color }) => (
+        {figures.map(({ label, days, tone }) => (
           <View
             key={label}
             accessible
@@ -69,14 +90,7 @@ export function BalanceCard({ balance }: BalanceCardProps) {
             style={styles.tile}
           >
             <Text variant="figure">{days}</Text>
-            <Row gap={spacing.xs}>
-              {color && (
-                <View style={[styles.dot, { backgroundColor: color }]} />
-              )}
-              <Text variant="caption" color="secondary">
-                {label}
-              </Text>
-            </Row>
+            <LegendItem label={label} tone={tone} />
           </View>
         ))}
       </Row>
@@ -122,5 +136,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  dot: { width: 8, height: 8, borderRadius: radii.pill },
 }));

@@ -29,6 +29,8 @@ export function CancelLeaveButton({ request }: { request: LeaveRequest }) {
 
   return (
     <Button
+      fill
+      size="small"
       variant="outlined"
       tone="danger"
       label={`Cancel ${noun}`}

@@ -8,7 +8,6 @@ interface FormSheetProps<Values extends FieldValues> {
   subtitle?: string;
   form: UseFormReturn<Values>;
   submitLabel: string;
-  isDestructive?: boolean;
   /** The sheet closes when it resolves, and shows a rejection above the button. */
   onSubmit: (values: Values) => Promise<unknown>;
   onClose: () => void;
@@ -18,7 +17,6 @@ interface FormSheetProps<Values extends FieldValues> {
 export function FormSheet<Values extends FieldValues>({
   form,
   submitLabel,
-  isDestructive,
   onSubmit,
   ...sheetProps
 }: FormSheetProps<Values>) {
@@ -34,7 +32,7 @@ export function FormSheet<Values extends FieldValues>({
           {errorText && <Notice tone="danger" message={errorText} />}
           <Button
             label={submitLabel}
-            tone={isDestructive ? 'danger' : 'primary'}
+
             isLoading={isSubmitting}
             onPress={submitForm}
           />

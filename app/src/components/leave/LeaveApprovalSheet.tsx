@@ -1,13 +1,15 @@
 import { formatCount, noteSchema } from '@shiftlark/domain/common';
 import {
   countChargedDays,
+  coversWholeShift,
   formatDays,
   formatLeavePeriod,
   type LeaveRequestDetail,
 } from '@shiftlark/domain/leave';
+import { formatShift } from '@shiftlark/domain/rota';
 import { useState } from 'react';
 import { boolean, object } from 'yup';
-import { Card, SwitchField, TextField } from '@/components/common';
+import { Card, SwitchField, SwitchRow, TextField } from '@/components/common';
 import { useSchemaForm, useSession, useToday } from '@/hooks/common';
 import { useDecideLeave } from '@/hooks/leave/useLeaveRequests';
 import { spacing } from '@/theme';
@@ -17,10 +19,9 @@ import { WorkDatesField } from './WorkDatesField';
 
 const approvalSchema = object({ note: noteSchema, opensShifts: boolean() });
 
+/** `shifts` contains only those at the manager's sites. */
 export interface LeaveApproval extends LeaveRequestDetail {
   note: string;
-  /** The affected shifts at the manager's sites. */
-  shiftIds: string[];
 }
 
 interface LeaveApprovalSheetProps {
@@ -28,12 +29,18 @@ interface LeaveApprovalSheetProps {
   onClose: () => void;
 }
 
+function toggleItem(items: string[], item: string): string[] {
+  return items.includes(item)
+    ? items.filter((other) => other !== item)
+    : [...items, item];
+}
+
 export function LeaveApprovalSheet({
   approval,
   onClose,
 }: LeaveApprovalSheetProps) {
-  const { request, balances, hasVariablePattern, shiftIds } = approval;
-  const { features } = useSession().org;
+  const { request, balances, hasVariablePattern, shifts } = approval;
+  const { features, timezone } = useSession().org;
   const today = useToday();
   const decideLeave = useDecideLeave();
   const form = useSchemaForm(approvalSchema, {
@@ -41,6 +48,10 @@ export function LeaveApprovalSheet({
     opensShifts: true,
   });
   const [chargedDates, setChargedDates] = useState(request.chargedDates);
+  const [partialShiftIds, setPartialShiftIds] = useState<string[]>([]);
+  const coveredShifts = shifts.filter((shift) =>
+    coversWholeShift(request, shift, timezone),
+  );
   const days = countChargedDays(request, chargedDates);
 
   return (
@@ -56,7 +67,10 @@ export function LeaveApprovalSheet({
           decision: 'approved',
           note,
           workDates: chargedDates,
-          openShiftIds: opensShifts ? shiftIds : [],
+          openShiftIds: [
+            ...(opensShifts ? coveredShifts.map(({ id }) => id) : []),
+            ...partialShiftIds,
+          ],
         })
       }
     >
@@ -66,13 +80,7 @@ export function LeaveApprovalSheet({
             label="Days they would have worked"
             range={request}
             workDates={chargedDates}
-            onChange={(date, isWorked) =>
-              setChargedDates((dates) =>
-                isWorked
-                  ? [...dates, date]
-                  : dates.filter((other) => other !== date),
-              )
-            }
+            onChange={(date) => setChargedDates(toggleItem(chargedDates, date))}
           />
         )}
         <ZeroDaysFact days={days} />
@@ -80,11 +88,11 @@ export function LeaveApprovalSheet({
           request={{ ...request, chargedDates }}
           balances={balances}
         />
-        {shiftIds.length > 0 && (
+        {coveredShifts.length > 0 && (
           <SwitchField
             control={form.control}
             name="opensShifts"
-            label={`Open ${formatCount(shiftIds.length, 'affected shift')}`}
+            label={`Open ${formatCount(coveredShifts.length, 'shift')}`}
             description={
               features.openShifts
                 ? 'For colleagues to pick up'
@@ -92,6 +100,20 @@ export function LeaveApprovalSheet({
             }
           />
         )}
+        {shifts
+          .filter((shift) => !coveredShifts.includes(shift))
+          .map((shift) => (
+            <SwitchRow
+              key={shift.id}
+              isInline
+              label={`Open ${formatShift(shift, timezone)}`}
+              description="The leave covers only part of it"
+              value={partialShiftIds.includes(shift.id)}
+              onChange={() =>
+                setPartialShiftIds(toggleItem(partialShiftIds, shift.id))
+              }
+            />
+          ))}
       </Card>
       <TextField control={form.control} name="note" label="Note" isOptional />
     </FormSheet>

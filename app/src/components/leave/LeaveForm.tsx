@@ -1,4 +1,5 @@
 import {
+  formatDays,
   getAbsentDayPart,
   leaveRequestSchema,
   type UserLeave,
@@ -21,6 +22,7 @@ import { useLeavePreview } from '@/hooks/leave/useLeavePreview';
 import { useCreateLeave } from '@/hooks/leave/useLeaveRequests';
 import { replaceScreen } from '@/services/common';
 import { spacing } from '@/theme';
+import { BalanceCard } from './BalanceCard';
 import { LeavePreviewCard } from './LeavePreviewCard';
 import { WorkDatesField } from './WorkDatesField';
 
@@ -45,7 +47,7 @@ interface LeaveFormProps {
 
 export function LeaveForm({
   title,
-  leave: { profile, requests },
+  leave: { profile, requests, balances },
   isRecording,
 }: LeaveFormProps) {
   const { org } = useSession();
@@ -72,6 +74,7 @@ export function LeaveForm({
     requests: requests.filter((request) => request.id !== id),
   };
   const { preview, errorText } = useLeavePreview(draft, account, isRecording);
+  const actionLabel = isRecording ? 'Record leave' : 'Send request';
 
   function setDayPart(part: string | null) {
     form.setValue('halfStart', part === 'afternoon');
@@ -91,7 +94,9 @@ export function LeaveForm({
       title={title}
       subtitle={isRecording ? profile.name : undefined}
       form={form}
-      submitLabel={isRecording ? 'Record leave' : 'Send request'}
+      submitLabel={
+        preview ? `${actionLabel} · ${formatDays(preview.days)}` : actionLabel
+      }
       isSubmitDisabled={Boolean(errorText) || preview?.isLoading}
       footer={errorText ? <Notice tone="danger" message={errorText} /> : null}
       onSubmit={(values) =>
@@ -153,12 +158,12 @@ export function LeaveForm({
             <SwitchField
               control={control}
               name="halfStart"
-              label="Start at midday"
+              label="First day: afternoon only"
             />
             <SwitchField
               control={control}
               name="halfEnd"
-              label="Finish at midday"
+              label="Last day: morning only"
             />
           </Column>
         )}
@@ -177,8 +182,10 @@ export function LeaveForm({
       <Card>
         <TextField control={control} name="note" label="Note" isOptional />
       </Card>
-      {preview && (
+      {preview ? (
         <LeavePreviewCard preview={preview} isBlocked={Boolean(errorText)} />
+      ) : (
+        <BalanceCard balance={balances[0]} />
       )}
     </FormScreen>
   );

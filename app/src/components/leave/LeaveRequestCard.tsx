@@ -9,6 +9,7 @@ import { Card, IconText, Row, StatusPill, Text } from '@/components/common';
 import { useToday } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { spacing } from '@/theme';
+import { CancelLeaveButton } from './CancelLeaveButton';
 import { LEAVE_STATUS_PILLS } from './leave-status';
 
 interface LeaveRequestProps {
@@ -34,6 +35,9 @@ export function LeaveRequestCard({ request }: LeaveRequestProps) {
   return (
     <Card
       gap={spacing.xs}
+      footer={
+        request.status === 'pending' && <CancelLeaveButton request={request} />
+      }
       tone={LEAVE_STATUS_PILLS[request.status].tone}
       onPress={() => openScreen('LeaveRequest', { requestId: request.id })}
     >

@@ -5,6 +5,7 @@ import {
   sicknessReportSchema,
   type SicknessReport,
 } from '@shiftlark/domain/leave';
+import { addDays } from '@shiftlark/domain/time';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
@@ -30,8 +31,9 @@ function ReturnSheet({ report, onClose }: SheetProps) {
   const today = useToday();
   const closeSickness = useCloseSickness();
   const { startDate, endDate } = getReturnRange(report.startDate, today);
+  const defaultDate = startDate < today ? today : endDate;
   const form = useSchemaForm(returnSchema, {
-    returnDate: startDate < today ? today : endDate,
+    returnDate: report.endDate ? addDays(report.endDate, 1) : defaultDate,
   });
   const returnDate = useWatch({ control: form.control, name: 'returnDate' });
   return (
@@ -91,12 +93,13 @@ function ExpectedReturnSheet({ report, onClose }: SheetProps) {
   );
 }
 
-/** The buttons of an open report, for a row. */
+/** The children of a row. Only a manager can correct a closed report. */
 export function SicknessActions({ report }: { report: SicknessReport }) {
   const isOwnReport = useSession().user.id === report.userId;
   const [openSheet, setOpenSheet] = useState<
     'return' | 'expectedReturn' | null
   >(null);
+  const isOpen = report.status === 'open';
   const Sheet = openSheet === 'return' ? ReturnSheet : ExpectedReturnSheet;
   return (
     <>
@@ -105,14 +108,16 @@ export function SicknessActions({ report }: { report: SicknessReport }) {
         size="small"
         variant="outlined"
         label="Change date"
-        onPress={() => setOpenSheet('expectedReturn')}
+        onPress={() => setOpenSheet(isOpen ? 'expectedReturn' : 'return')}
       />
-      <Button
-        fill
-        size="small"
-        label={isOwnReport ? 'I’m back' : 'Record return'}
-        onPress={() => setOpenSheet('return')}
-      />
+      {isOpen && (
+        <Button
+          fill
+          size="small"
+          label={isOwnReport ? 'I’m back' : 'Record return'}
+          onPress={() => setOpenSheet('return')}
+        />
+      )}
       {openSheet && (
         <Sheet report={report} onClose={() => setOpenSheet(null)} />
       )}

@@ -9,7 +9,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Phone from 'lucide-react-native/icons/phone';
 import { Card, IconText, Row, StatusPill, Text } from '@/components/common';
-import { useToday } from '@/hooks/common';
+import { useSession, useToday } from '@/hooks/common';
 import { spacing } from '@/theme';
 import { SicknessActions } from './SicknessActions';
 
@@ -20,6 +20,7 @@ interface SicknessCardProps {
 
 export function SicknessCard({ report, onPress }: SicknessCardProps) {
   const today = useToday();
+  const isManager = useSession().user.role === 'manager';
   const { startDate, endDate, reason, recorderName } = report;
   const tone = endDate ? 'success' : 'primary';
   return (
@@ -27,7 +28,7 @@ export function SicknessCard({ report, onPress }: SicknessCardProps) {
       tone={tone}
       gap={spacing.xs}
       onPress={onPress}
-      footer={!endDate && <SicknessActions report={report} />}
+      footer={(!endDate || isManager) && <SicknessActions report={report} />}
     >
       <Row justify="space-between" wrap>
         <Text variant="label" color="secondary">

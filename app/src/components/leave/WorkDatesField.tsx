@@ -1,10 +1,14 @@
 import {
   formatDate,
+  formatWeekday,
   listDates,
   type DateRange,
   type LocalDate,
 } from '@shiftlark/domain/time';
-import { Chip, FieldFrame, Row } from '@/components/common';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { FieldFrame, Icon, Row, Text, Touchable } from '@/components/common';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii } from '@/theme';
 
 interface WorkDatesFieldProps {
   label: string;
@@ -14,6 +18,7 @@ interface WorkDatesFieldProps {
   onChange: (date: LocalDate, isWorked: boolean) => void;
 }
 
+/** A checkbox per date, seven to a row. */
 export function WorkDatesField({
   label,
   hint,
@@ -21,22 +26,55 @@ export function WorkDatesField({
   workDates,
   onChange,
 }: WorkDatesFieldProps) {
+  const styles = useStyles();
+
+  function renderDate(date: LocalDate) {
+    const isWorked = workDates.includes(date);
+    const color = isWorked ? 'onFill' : 'neutral';
+    const textProps = {
+      color,
+      maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+    } as const;
+    return (
+      <Touchable
+        key={date}
+        role="checkbox"
+        aria-label={formatDate(date)}
+        aria-checked={isWorked}
+        onPress={() => onChange(date, !isWorked)}
+        style={[styles.date, isWorked && styles.workedDate]}
+      >
+        <Text {...textProps} variant="caption">
+          {formatWeekday(date).slice(0, 3)}
+        </Text>
+        <Text {...textProps} variant="heading">
+          {Number(date.slice(8))}
+        </Text>
+        <Icon icon={isWorked ? Check : Minus} color={color} size={14} />
+      </Touchable>
+    );
+  }
+
   return (
     <FieldFrame label={label} hint={hint}>
-      <Row wrap role="group" aria-label={label}>
-        {listDates(range).map((date) => {
-          const isWorked = workDates.includes(date);
-          return (
-            <Chip
-              key={date}
-              role="checkbox"
-              label={formatDate(date)}
-              isSelected={isWorked}
-              onPress={() => onChange(date, !isWorked)}
-            />
-          );
-        })}
+      <Row wrap gap={0} role="group" aria-label={label} style={styles.dates}>
+        {listDates(range).map(renderDate)}
       </Row>
     </FieldFrame>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The negative margin keeps each date 44 px wide on a 360 px screen.
+  dates: { marginHorizontal: -10 },
+  date: {
+    width: '14.28%',
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surfaceVariant,
+  },
+  workedDate: { backgroundColor: colors.primaryFill },
+}));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { DecisionButtons } from '@/components/approvals/DecisionButtons';
 import { useSession } from '@/hooks/common';
 import { useDecideLeave } from '@/hooks/leave/useLeaveRequests';
-import { listManagedShiftIds } from './AffectedShiftList';
+import { listManagedShifts } from './AffectedShiftList';
 import { LeaveApprovalSheet, type LeaveApproval } from './LeaveApprovalSheet';
 
 /** An approval opens `approvalSheet` first if there are shifts to open or dates to confirm. */
@@ -16,7 +16,7 @@ export function useLeaveDecision() {
 
   function renderDecisionButtons(detail: LeaveRequestDetail) {
     const { id: requestId, userName } = detail.request;
-    const shiftIds = listManagedShiftIds(user, detail.shifts);
+    const shifts = listManagedShifts(user, detail.shifts);
     return (
       <DecisionButtons
         subject={`${userName}’s leave`}
@@ -28,8 +28,8 @@ export function useLeaveDecision() {
         onDecide={(decision, note) => {
           if (decision === 'reject')
             mutate({ requestId, decision: 'rejected', note });
-          else if (shiftIds.length > 0 || detail.hasVariablePattern)
-            setApproval({ ...detail, note, shiftIds });
+          else if (shifts.length > 0 || detail.hasVariablePattern)
+            setApproval({ ...detail, note, shifts });
           else mutate({ requestId, decision: 'approved', note });
         }}
       />

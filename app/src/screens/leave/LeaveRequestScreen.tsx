@@ -1,5 +1,7 @@
-import type { LeaveRequestDetail } from '@shiftlark/domain/leave';
-import { formatDayMonth } from '@shiftlark/domain/time';
+import {
+  formatDateList,
+  type LeaveRequestDetail,
+} from '@shiftlark/domain/leave';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import {
@@ -46,13 +48,12 @@ function LeaveRequestDetails({
         <LeaveRequestHeading request={request} />
         {chargedDates.length > 0 && (
           <IconText icon={CalendarCheck}>
-            Working days: {chargedDates.map(formatDayMonth).join(', ')}
+            Working days: {formatDateList(chargedDates)}
           </IconText>
         )}
         {restoredDates.length > 0 ? (
           <IconText icon={Thermometer}>
-            Given back for sickness:{' '}
-            {restoredDates.map(formatDayMonth).join(', ')}
+            Given back for sickness: {formatDateList(restoredDates)}
           </IconText>
         ) : (
           <ZeroDaysFact days={request.days} />
@@ -74,7 +75,11 @@ function LeaveRequestDetails({
           <LeaveTimeline request={request} />
         </Card>
       </Section>
-      {canCancel && <CancelLeaveButton request={request} />}
+      {canCancel && (
+        <Row>
+          <CancelLeaveButton request={request} />
+        </Row>
+      )}
       {!canCancel && status === 'approved' && request.endDate >= today && (
         <Text variant="small" color="secondary" align="center">
           Plans changed? Ask your manager to cancel it.

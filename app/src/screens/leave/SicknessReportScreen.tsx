@@ -1,6 +1,9 @@
 import { formatCount } from '@shiftlark/domain/common';
-import { formatDays, type SicknessReportDetail } from '@shiftlark/domain/leave';
-import { formatDayMonth } from '@shiftlark/domain/time';
+import {
+  formatDateList,
+  formatDays,
+  type SicknessReportDetail,
+} from '@shiftlark/domain/leave';
 import { Button, Notice, QueryView, ScrollScreen } from '@/components/common';
 import { AffectedShiftList } from '@/components/leave/AffectedShiftList';
 import { FitNoteSection } from '@/components/leave/FitNoteSection';
@@ -49,7 +52,7 @@ function SicknessDetails({
       {days > 0 && (
         <Notice
           title={`Overlaps ${formatDays(days)} of holiday`}
-          message={`${dates.map(formatDayMonth).join(', ')}${canDecide ? '' : '. Your manager can give this back.'}`}
+          message={`${formatDateList(dates)}${canDecide ? '' : '. Your manager can give this back.'}`}
         >
           {canDecide && (
             <Button

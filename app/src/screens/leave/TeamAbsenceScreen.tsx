@@ -21,14 +21,15 @@ import {
   Row,
   Screen,
   Section,
-  StatusPill,
   type DayMarks,
 } from '@/components/common';
 import { getAbsenceTone, toAbsenceRow } from '@/components/leave/absence-rows';
+import { LegendItem } from '@/components/leave/LegendItem';
 import { TeamMemberSheet } from '@/components/leave/TeamMemberSheet';
 import { useRouteState, useSession, useToday } from '@/hooks/common';
 import { useTeamAbsences } from '@/hooks/leave/useTeamAbsences';
 import { openScreen } from '@/services/common';
+import { spacing } from '@/theme';
 
 export function TeamAbsenceScreen() {
   const { org, sites } = useSession();
@@ -125,10 +126,10 @@ export function TeamAbsenceScreen() {
                 setPressedDate(date === selectedDate ? null : date)
               }
             />
-            <Row wrap justify="center" aria-hidden>
-              <StatusPill tone="pink" label="Leave" />
-              <StatusPill tone="primary" label="Sickness" />
-              <StatusPill tone="warning" label="Pending" />
+            <Row wrap gap={spacing.card} justify="center" aria-hidden>
+              <LegendItem tone="pink" label="Leave" />
+              <LegendItem tone="primary" label="Sickness" />
+              <LegendItem tone="warning" label="Pending" />
             </Row>
             {selectedDate ? (
               <Section

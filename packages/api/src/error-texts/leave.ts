@@ -58,6 +58,8 @@ export const leaveErrorTexts = {
     'The first day off must be within the past year, today or tomorrow.',
   sickness_expected_return_invalid:
     'The expected return must be after the first day off, and within a year.',
+  sickness_return_overlap:
+    'That would overlap another sickness report. Choose an earlier day.',
   sickness_return_invalid:
     'The first day back can’t be before the first day off, or later than tomorrow.',
 } satisfies ErrorTextTable;

@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import {
+  coversWholeShift,
   hasAbsenceOverlap,
   toLeaveAbsence,
   toSicknessAbsence,
 } from './absence';
 import { countAbsenceDays } from './absence-days';
-import { formatLeavePeriod } from './labels';
+import { formatDateList, formatLeavePeriod } from './labels';
 import {
   createAccount,
   createDraft,
@@ -13,7 +14,7 @@ import {
   createSicknessReport,
 } from './test-fixtures';
 
-describe('hasAbsenceOverlap', () => {
+describe('hasAbsenceOverlap and coversWholeShift', () => {
   // Local time in June is UTC+1, so midday is 11:00Z.
   const absence = toLeaveAbsence(
     createRequest('2027-06-07', '2027-06-10', {
@@ -24,21 +25,31 @@ describe('hasAbsenceOverlap', () => {
   );
 
   it.each([
-    ['06-07T07:00', '06-07T11:00', false],
-    ['06-07T07:00', '06-07T11:01', true],
-    ['06-06T21:00', '06-07T05:00', false],
-    ['06-08T21:00', '06-09T05:00', true],
-    ['06-08T23:00', '06-09T23:00', false],
-    ['06-09T21:00', '06-10T05:00', true],
-    ['06-10T10:59', '06-10T16:00', true],
-    ['06-10T11:00', '06-10T16:00', false],
-  ])('shift %sZ to %sZ gives %s', (start, end, expected) => {
-    const shift = {
-      start: `2027-${start}:00.000Z`,
-      end: `2027-${end}:00.000Z`,
-    };
-    expect(hasAbsenceOverlap(absence, shift, 'Europe/London')).toBe(expected);
-  });
+    ['06-07T07:00', '06-07T11:00', false, false],
+    ['06-07T07:00', '06-07T11:01', true, false],
+    ['06-07T11:00', '06-07T19:00', true, true],
+    ['06-06T21:00', '06-07T05:00', false, false],
+    ['06-08T21:00', '06-09T05:00', true, true],
+    ['06-08T23:00', '06-09T23:00', false, false],
+    ['06-09T21:00', '06-10T05:00', true, false],
+    ['06-10T07:00', '06-10T11:00', true, true],
+    ['06-10T10:59', '06-10T16:00', true, false],
+    ['06-10T11:00', '06-10T16:00', false, false],
+  ])(
+    'shift %sZ to %sZ gives %s and %s',
+    (start, end, expectedOverlap, expectedCover) => {
+      const shift = {
+        start: `2027-${start}:00.000Z`,
+        end: `2027-${end}:00.000Z`,
+      };
+      expect(hasAbsenceOverlap(absence, shift, 'Europe/London')).toBe(
+        expectedOverlap,
+      );
+      expect(coversWholeShift(absence, shift, 'Europe/London')).toBe(
+        expectedCover,
+      );
+    },
+  );
 });
 
 describe('toSicknessAbsence', () => {
@@ -145,4 +156,10 @@ describe('formatLeavePeriod', () => {
   ])('formats period %#', (period, expected) => {
     expect(formatLeavePeriod(period, '2027-01-11')).toBe(expected);
   });
+});
+
+it('formatDateList merges consecutive dates', () => {
+  expect(
+    formatDateList(['2027-01-31', '2027-02-01', '2027-02-02', '2027-02-04']),
+  ).toBe('31 Jan – 2 Feb, 4 Feb');
 });

@@ -158,3 +158,22 @@ export function hasAbsenceOverlap(
     });
   });
 }
+
+/**
+ * Returns whether `period` replaces all of `shift`, which belongs to the date of its start.
+ * It is false for the night shift before the first date, and for a shift that spans a half day's midday.
+ */
+export function coversWholeShift(
+  period: AbsencePeriod,
+  shift: Interval,
+  timezone: string,
+): boolean {
+  const date = toLocalDate(shift.start, timezone);
+  const part = getAbsentDayPart(period, date);
+  const midday = toInstant({ date, time: MIDDAY, timezone });
+  return (
+    part === 'full' ||
+    (part === 'morning' && shift.end <= midday) ||
+    (part === 'afternoon' && shift.start >= midday)
+  );
+}

@@ -1,5 +1,12 @@
 import { formatCount } from '../common';
-import { formatDate, type LocalDate } from '../time';
+import {
+  addDays,
+  formatDate,
+  formatDateRange,
+  formatDayMonth,
+  type DateRange,
+  type LocalDate,
+} from '../time';
 import type { AbsencePeriod } from './absence';
 import type {
   AbsenceType,
@@ -18,14 +25,14 @@ export const ABSENCE_TYPE_LABELS: Record<AbsenceType, string> = {
 
 export const SICKNESS_REASON_LABELS: Record<SicknessReason, string> = {
   cold_flu: 'Cold or flu',
-  stomach: 'Stomach upset',
-  headache: 'Headache or migraine',
-  musculoskeletal: 'Back or joint pain',
+  stomach: 'Stomach',
+  headache: 'Headache',
+  musculoskeletal: 'Back or joints',
   injury: 'Injury',
-  mental_health: 'Stress or mental health',
-  pregnancy: 'Pregnancy-related',
-  treatment: 'Operation or treatment',
-  other: 'Something else',
+  mental_health: 'Mental health',
+  pregnancy: 'Pregnancy',
+  treatment: 'Treatment',
+  other: 'Other',
   undisclosed: 'Prefer not to say',
 };
 
@@ -68,6 +75,19 @@ export function formatAbsencePeriod(
   return endDate
     ? formatLeavePeriod({ ...period, endDate }, today)
     : `From ${formatDate(period.startDate)}`;
+}
+
+/** `1 Feb – 5 Feb, 8 Feb`. `dates` must be ascending. */
+export function formatDateList(dates: readonly LocalDate[]): string {
+  const ranges: DateRange[] = [];
+  for (const date of dates) {
+    const lastRange = ranges.at(-1);
+    if (lastRange?.endDate === addDays(date, -1)) lastRange.endDate = date;
+    else ranges.push({ startDate: date, endDate: date });
+  }
+  return ranges
+    .map((range) => formatDateRange(range, formatDayMonth))
+    .join(', ');
 }
 
 /** `Expected back Mon 11 Jan` */

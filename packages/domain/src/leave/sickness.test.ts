@@ -64,7 +64,12 @@ describe('findReturnViolation', () => {
     ['2027-01-13', 'sickness_return_invalid'],
   ])('returnDate %s gives %s', (returnDate, expectedCode) => {
     expect(
-      findReturnViolation({ startDate: '2027-01-08' }, returnDate, TODAY)?.code,
+      findReturnViolation(
+        createSicknessReport('2027-01-08'),
+        returnDate,
+        [],
+        TODAY,
+      )?.code,
     ).toBe(expectedCode);
   });
 });

@@ -5,7 +5,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '../time';
-import { getSicknessEndDate } from './absence';
+import { getSicknessEndDate, isSicknessWithdrawn } from './absence';
 import { countChargedDays, countDaysInRange } from './leave-days';
 import type { LeaveRequest, SicknessReport } from './types';
 
@@ -16,7 +16,10 @@ const MAX_BACKDATED_DAY_COUNT = 365;
 const MAX_EXPECTED_RETURN_DAY_COUNT = 366;
 
 export type SicknessViolation =
-  | { code: 'sickness_already_open'; details?: undefined }
+  | {
+      code: 'sickness_already_open' | 'sickness_return_overlap';
+      details?: undefined;
+    }
   | { code: 'sickness_overlap'; details: { endDate: LocalDate } }
   | {
       code:
@@ -88,15 +91,24 @@ export function findExpectedReturnViolation(
     : { code: 'sickness_expected_return_invalid', details };
 }
 
+/** Checks a first or corrected `returnDate` against the user's existing `reports`. */
 export function findReturnViolation(
-  { startDate }: Pick<SicknessReport, 'startDate'>,
+  { id, startDate }: SicknessReport,
   returnDate: LocalDate,
+  reports: readonly SicknessReport[],
   today: LocalDate,
 ): SicknessViolation | null {
   const details = getReturnRange(startDate, today);
-  return isDateInRange(returnDate, details)
-    ? null
-    : { code: 'sickness_return_invalid', details };
+  if (!isDateInRange(returnDate, details))
+    return { code: 'sickness_return_invalid', details };
+  const hasOverlap = reports.some(
+    (other) =>
+      other.id !== id &&
+      !isSicknessWithdrawn(other) &&
+      other.startDate < returnDate &&
+      (other.endDate ?? startDate) >= startDate,
+  );
+  return hasOverlap ? { code: 'sickness_return_overlap' } : null;
 }
 
 /** Checks a new report against the user's existing `reports`. */
@@ -108,9 +120,11 @@ export function findSicknessViolation(
   const startRange = getSicknessStartRange(today);
   if (!isDateInRange(draft.startDate, startRange))
     return { code: 'sickness_start_invalid', details: startRange };
-  for (const { startDate, endDate } of reports) {
+  for (const { endDate } of reports.filter(
+    (report) => !isSicknessWithdrawn(report),
+  )) {
     if (endDate === null) return { code: 'sickness_already_open' };
-    if (endDate >= startDate && endDate >= draft.startDate)
+    if (endDate >= draft.startDate)
       return { code: 'sickness_overlap', details: { endDate } };
   }
   return findExpectedReturnViolation(draft, today);
