@@ -3,6 +3,7 @@ import { CONSOLE_PATH } from '../../../dev/gateway-contract';
 import {
   submitCredentials,
   submitManagerCode,
+  waitForMailText,
   waitForManagerCode,
 } from './app';
 
@@ -25,13 +26,21 @@ export function clickButton(scope, name) {
 
 /** `contentByName` maps each file name to its text or bytes. */
 export function chooseFiles(page, contentByName) {
-  return page
-    .locator('input[type=file]')
-    .setInputFiles(
-      Object.entries(contentByName).map(([name, content]) => ({
-        name,
-        mimeType: 'application/octet-stream',
-        buffer: Buffer.from(content),
-      })),
-    );
+  return page.locator('input[type=file]').setInputFiles(
+    Object.entries(contentByName).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+/** Follows the newest invitation or password reset link that was sent to `email`. */
+export async function setPasswordFromMail(page, { email, password }) {
+  await page.goto(await waitForMailText(email, /http\S+set-password\S+/));
+  await page.getByLabel('New password').fill(password);
+  await clickButton(page, 'Set password');
+  await expect(
+    page.getByRole('heading', { name: 'Your password is set' }),
+  ).toBeVisible();
 }

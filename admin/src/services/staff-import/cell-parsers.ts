@@ -62,6 +62,8 @@ function createDateParser(
         ? `“${text}” has the month first. Use day/month/year, such as 31/12/2026`
         : `“${text}” could be read two ways, because another date in this file has the month first`;
     }
+    if (/^\d{5}$/.test(text))
+      return `“${text}” is a number. Format the column as Date and save again`;
     const date = parseUkDate(text, Number(today.slice(0, 4)) + maxYearsAhead);
     return date
       ? { [field]: date }

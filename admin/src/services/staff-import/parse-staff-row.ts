@@ -21,7 +21,8 @@ export interface RowContext extends CellContext {
   leaveYear: number;
 }
 
-const EMPTY_VALUE = /^([-–—]*|n\/a|#n\/a|na|none|null)$/i;
+const EMPTY_VALUE = /^([-–—]*|n\/a|na|none|null)$/i;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
 const NAME_COLUMN_NAMES: ColumnName[] = ['firstName', 'lastName'];
 
 function listSchemaProblems(profile: UserProfile): RowProblem[] {
@@ -60,7 +61,9 @@ export function parseStaffRow(
       (EMPTY_VALUE.test(text) && !NAME_COLUMN_NAMES.includes(columnName))
     )
       continue;
-    const result = CELL_PARSERS[columnName](text, context);
+    const result = FORMULA_ERROR.test(text)
+      ? `“${text}” is a spreadsheet error. Type the value instead`
+      : CELL_PARSERS[columnName](text, context);
     if (typeof result === 'string') problems.push({ columnName, text: result });
     else Object.assign(values, result);
   }

@@ -184,7 +184,8 @@ describe('cells', () => {
 
   test.each([
     ['Start date', '31/02/2024', 'isn’t a date'],
-    ['Start date', '45323', 'isn’t a date'],
+    ['Start date', '45323', 'Format the column as Date'],
+    ['Payroll no', '#N/A', 'spreadsheet error'],
     ['Start date', '12/31/2024', 'month first'],
     ['DOB', '01/02/2024', '13 or older'],
     ['Working days', 'M T W', 'Mon-Fri'],

@@ -25,6 +25,7 @@ function createNameSchema(requiredMessage: string) {
         ? value.normalize().replace(/\s+/g, ' ')
         : value,
     )
+    .matches(/^\P{Cc}*$/u, 'This has a hidden character. Type it again')
     .required(requiredMessage);
 }
 
