@@ -17,7 +17,7 @@ const SWAP_DEFINITIONS: [SwapStatus, SwapSide, SwapSide][] = [
   ['rejected', ['Amara Okafor', 7], ['Siân Pritchard', 13]],
   ['declined', ['Amara Okafor', 8], ['Yusuf Rahman', 12]],
   ['withdrawn', ['Amara Okafor', 11], ['Callum Reid', 13]],
-  ['accepted', ['Sarah Whitaker', 8], ['Siân Pritchard', 12]],
+  ['accepted', ['Callum Reid', 8], ['Yusuf Rahman', 11]],
   ['proposed', ['Callum Reid', 13], ['Amara Okafor', 10]],
 ];
 

@@ -7,7 +7,6 @@ import {
 import { listPage } from '../db/pagination';
 import { getRecord } from '../db/read';
 import type { Handler } from '../http/handler';
-import { publishChange } from '../notifications/publish-change';
 import { getTeamUser, listSiteManagers } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
 import { createShiftLink, sendRotaNotification } from './rota-notifications';
@@ -86,7 +85,6 @@ export const pickUpShift: Handler<'pickUpShift'> = (
         link: createShiftLink(shift),
       },
     );
-    publishChange(context, transaction, ['home'], { userIds: [user.id] });
     writeAuditRecord(context, transaction, {
       action: 'shift_picked_up',
       recordId: shiftId,

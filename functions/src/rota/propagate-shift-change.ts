@@ -6,7 +6,6 @@ import {
 import { toLocalDate } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
-import { publishChange } from '../notifications/publish-change';
 import {
   announceOpenShifts,
   createShiftLink,
@@ -52,10 +51,6 @@ export async function propagateShiftChange(
     [previous.id],
     changeKind,
   );
-  // Covers a manager's own shift, for which they get no notification.
-  publishChange(context, transaction, ['home'], {
-    managerSiteIds: [previous.siteId],
-  });
 
   if (previous.userId) {
     const contents = {

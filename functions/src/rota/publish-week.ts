@@ -192,7 +192,7 @@ export const publishRotaWeek: Handler<'publishRotaWeek'> = async (
   // One change for the site: one per user would make the site's polls quadratic.
   await db.runTransaction((transaction) =>
     Promise.resolve(
-      publishChange(context, transaction, ['rota', 'home'], {
+      publishChange(context, transaction, ['rota'], {
         siteIds: [siteId],
       }),
     ),

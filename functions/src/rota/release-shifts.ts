@@ -62,7 +62,7 @@ export async function releaseShifts(
     'shift_reassigned',
   );
   publishShiftChange(context, transaction, releasedShifts);
-  publishChange(context, transaction, ['rota', 'home'], { userIds: [userId] });
+  publishChange(context, transaction, ['rota'], { userIds: [userId] });
   writeAuditRecord(context, transaction, {
     action: 'shifts_released',
     recordId: userId,

@@ -74,7 +74,7 @@ export const answerSwap: Handler<'answerSwap'> = (
           title: 'Swap to approve',
           body: `${user.name} has agreed to take ${shiftText}.`,
           link: { screen: 'Approvals', params: { tab: 'swaps' } },
-          areas: ['rota', 'home'],
+          areas: ['rota'],
         },
       );
     }

@@ -28,7 +28,7 @@ export function sendRotaNotification(
   notifyUsers(context, transaction, userIds, {
     ...content,
     category: 'rota',
-    areas: ['rota', 'home'],
+    areas: ['rota'],
   });
 }
 

@@ -27,7 +27,7 @@ export function writeSwap(
     summary: `The swap of ${formatShift(swap.fromShift, org.timezone)} for ${formatShift(swap.toShift, org.timezone)} was ${swap.status}.`,
     details: auditDetails,
   });
-  publishChange(context, transaction, ['rota', 'home'], {
+  publishChange(context, transaction, ['rota'], {
     userIds: swap.userIds,
     managerSiteIds: swap.siteIds,
   });

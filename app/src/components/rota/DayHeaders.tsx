@@ -23,6 +23,12 @@ interface DayHeadersProps {
   onSelect: (date: LocalDate) => void;
 }
 
+/** `74h30` or `8h`, which fit a seventh of the screen's width. */
+function formatCompactDuration(totalMinutes: number): string {
+  const minutes = totalMinutes % 60;
+  return `${Math.floor(totalMinutes / 60)}h${minutes > 0 ? String(minutes).padStart(2, '0') : ''}`;
+}
+
 /** The editor's fixed column headers, with each day's total. */
 export function DayHeaders({
   weekStart,
@@ -37,9 +43,6 @@ export function DayHeaders({
 
   function renderDay(date: LocalDate, dayIndex: number) {
     const total = dayTotals?.[dayIndex];
-    const totalText = total?.scheduledMin
-      ? formatDuration(total.scheduledMin)
-      : '0h';
     const isSelected = date === selectedDate;
     const unselectedColor = date === today ? 'primary' : 'neutral';
     const textProps = {
@@ -52,7 +55,8 @@ export function DayHeaders({
         key={date}
         aria-label={[
           formatDate(date),
-          total && `${formatCount(total.shiftCount, 'shift')}, ${totalText}`,
+          total &&
+            `${formatCount(total.shiftCount, 'shift')}, ${formatDuration(total.scheduledMin)}`,
           isSelected && 'selected',
         ]
           .filter(Boolean)
@@ -71,13 +75,8 @@ export function DayHeaders({
         <Text {...textProps} variant="heading" weight="bold">
           {Number(date.slice(8))}
         </Text>
-        <Text
-          {...textProps}
-          variant="caption"
-          weight="regular"
-          style={styles.total}
-        >
-          {total ? totalText : ' '}
+        <Text {...textProps} variant="caption" weight="regular">
+          {total ? formatCompactDuration(total.scheduledMin) : ' '}
         </Text>
       </Touchable>
     );
@@ -108,5 +107,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   day: { flex: 1, paddingVertical: spacing.xs, borderRadius: 8 },
   bankHoliday: { backgroundColor: tones.warning.tint },
   selected: { backgroundColor: colors.primaryFill },
-  total: { fontSize: 11, letterSpacing: -0.3 },
 }));

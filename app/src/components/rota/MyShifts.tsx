@@ -12,6 +12,7 @@ import {
 import { getUserRegion } from '@shiftlark/domain/org';
 import { getScheduledMinutes } from '@shiftlark/domain/rota';
 import {
+  formatDate,
   formatDuration,
   getMonthRange,
   getWeekRange,
@@ -21,8 +22,10 @@ import {
   type LocalDate,
 } from '@shiftlark/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
 import {
   EmptyState,
+  IconText,
   MonthGrid,
   OfflineNotice,
   QueryFallback,
@@ -122,8 +125,8 @@ export function MyShifts({ period, date, onSelectDate }: MyShiftsProps) {
               value: formatDuration(sumBy(shifts, getScheduledMinutes)),
             },
             {
-              label: 'Days off',
-              value: listDates(range).length - shiftsByDate.size,
+              label: 'Breaks',
+              value: formatDuration(sumBy(shifts, ({ breakMin }) => breakMin)),
             },
           ]}
         />
@@ -136,6 +139,13 @@ export function MyShifts({ period, date, onSelectDate }: MyShiftsProps) {
           getDayMarks={(dayDate) => getDayMarks(buildDay(dayDate))}
         />
       )}
+      {bankHolidays
+        .filter((holiday) => period === 'month' && holiday.date !== date)
+        .map((holiday) => (
+          <IconText key={holiday.date} icon={Flag} color="warning">
+            {formatDate(holiday.date)}: {holiday.name}
+          </IconText>
+        ))}
       {!isLoaded && <QueryFallback query={query} />}
       {isLoaded && shifts.length === 0 && (
         <EmptyState

@@ -1,3 +1,4 @@
+import { sortBy } from '@shiftlark/domain/common';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { Button, QueryList, Text } from '@/components/common';
 import { useOpenShifts, usePickUpShift } from '@/hooks/rota/useOpenShifts';
@@ -10,7 +11,9 @@ export function OpenShiftList() {
   return (
     <QueryList
       query={query}
-      items={query.data}
+      items={sortBy(query.data ?? [], ({ blocker }) =>
+        Number(blocker !== null),
+      )}
       getKey={({ shift }) => shift.id}
       empty={{
         icon: CalendarPlus,
@@ -39,7 +42,11 @@ export function OpenShiftList() {
               {shift.note}
             </Text>
           ) : null}
-          <WarningList blocker={blocker} warnings={warnings} />
+          <WarningList
+            blocker={blocker}
+            blockerTone="neutral"
+            warnings={warnings}
+          />
         </ShiftCard>
       )}
     />

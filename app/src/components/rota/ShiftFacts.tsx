@@ -1,5 +1,4 @@
 import {
-  formatBreak,
   getScheduledMinutes,
   listChangesSincePublication,
   type Shift,
@@ -43,7 +42,7 @@ export function ShiftFacts({
       toLocalDate(shift.end, timezone) !== date &&
       formatDateTime(shift.end, timezone),
     Hours: formatDuration(getScheduledMinutes(shift)),
-    Break: formatBreak(shift.breakMin),
+    Break: shift.breakMin > 0 ? formatDuration(shift.breakMin) : 'None',
     Published: shift.publishedAt && formatDateTime(shift.publishedAt, timezone),
     Cancelled: shift.cancelledAt && formatDateTime(shift.cancelledAt, timezone),
   };

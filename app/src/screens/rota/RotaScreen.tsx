@@ -1,3 +1,4 @@
+import { getMonthStart, type LocalDate } from '@shiftlark/domain/time';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,7 +26,8 @@ const PERIOD_OPTIONS: ChoiceOption<RotaPeriod>[] = [
 
 export function RotaScreen() {
   const { org, user } = useSession();
-  const [date, setDate] = useRouteState('date', useToday());
+  const today = useToday();
+  const [date, setDate] = useRouteState('date', today);
   const [requestedTab, setTab] = useRouteState<RotaTab>('tab', 'mine');
   const [period, setPeriod] = useState<RotaPeriod>('week');
   const incomingSwapCount = useHome({ enabled: false }).data?.rota
@@ -45,6 +47,13 @@ export function RotaScreen() {
   const tab = tabOptions.some(({ value }) => value === requestedTab)
     ? requestedTab
     : 'mine';
+
+  /** A month lists its shifts from the selected date, so another month opens on its first. */
+  function stepToDate(nextDate: LocalDate) {
+    if (period === 'week') return setDate(nextDate);
+    const monthStart = getMonthStart(nextDate);
+    setDate(monthStart === getMonthStart(today) ? today : monthStart);
+  }
 
   return (
     <Screen
@@ -74,7 +83,7 @@ export function RotaScreen() {
             <SegmentedTabs options={tabOptions} value={tab} onChange={setTab} />
           )}
           {tab === 'mine' && (
-            <PeriodStepper period={period} date={date} onChange={setDate} />
+            <PeriodStepper period={period} date={date} onChange={stepToDate} />
           )}
         </>
       }
