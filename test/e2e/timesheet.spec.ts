@@ -62,6 +62,8 @@ test('an employee corrects a queried entry and the manager approves the correcti
   await pressButton(approvals, 'Reject');
   await submitDialog(managerPage, 'Did you stay until six?', 'Reject');
   await expect(managerPage.getByText('Nothing to approve')).toBeVisible();
+  await pressButton(managerPage, 'Follow up');
+  await expect(approvals).toContainText('Did you stay until six?');
 
   await signIn(page, employee);
   await openMenuItem(page, 'Timesheet');

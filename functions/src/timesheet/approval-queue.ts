@@ -65,6 +65,18 @@ export async function countTimesheetApprovals(
     : Math.max(0, teamCount - ownCount);
 }
 
+/** The team's entries that await a reply or a finish time, oldest first. */
+export const listQueriedEntries: Handler<'listQueriedEntries'> = async (
+  { db, user },
+  { cursor },
+) => {
+  if (user.siteIds.length === 0) return { items: [], nextCursor: null };
+  const query = db.timesheetEntries
+    .where('userSiteIds', 'array-contains-any', user.siteIds)
+    .where('status', '==', 'queried');
+  return listPage(query, { orderField: 'start', direction: 'asc', cursor });
+};
+
 /** Newest first. The response has no position or plate id. */
 export const listRejectedClockEvents: Handler<
   'listRejectedClockEvents'

@@ -2,6 +2,7 @@ import type { HandlerTable } from '../http/handler';
 import { getTeamUser } from '../org/team';
 import {
   canDecideEntries,
+  listQueriedEntries,
   listRejectedClockEvents,
   listTimesheetApprovals,
 } from './approval-queue';
@@ -40,6 +41,7 @@ export const timesheetHandlers = {
   decideTimesheetEntry,
   listTimesheetApprovals,
   approveTimesheetEntries,
+  listQueriedEntries,
   listRejectedClockEvents,
   getAttendance: (context) =>
     getAttendanceSnapshot(context, context.user.siteIds),

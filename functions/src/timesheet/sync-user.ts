@@ -5,7 +5,7 @@ import { queryUserEntries } from './entry-queries';
 import { saveTimeline } from './save-timeline';
 import { loadTimeline } from './timeline';
 
-/** Copies the user's name and sites to their clock state and to their entries in the Approvals queue. */
+/** Copies the user's name and sites to their clock state and to the entries that managers' lists show. */
 export function syncTimesheetUser(
   context: OrgContext,
   user: User,
@@ -13,12 +13,13 @@ export function syncTimesheetUser(
   return context.db.runTransaction(async (transaction) => {
     const timeline = await loadTimeline(context, transaction, user);
     if (!timeline.storedState) return;
-    const entries = await listRecords(
-      queryUserEntries(context, user.id).where('needsReview', '==', true),
-      transaction,
-    );
+    const query = queryUserEntries(context, user.id);
+    const results = await Promise.all([
+      listRecords(query.where('needsReview', '==', true), transaction),
+      listRecords(query.where('status', '==', 'queried'), transaction),
+    ]);
     await saveTimeline(timeline);
-    for (const { id } of entries) {
+    for (const { id } of results.flat()) {
       transaction.update(context.db.timesheetEntries.doc(id), {
         userName: user.name,
         userSiteIds: user.siteIds,

@@ -79,6 +79,12 @@ it('makes a rejected entry queried until the employee replies', async () => {
     'Hours queried',
   ]);
 
+  const otherManager = await org.createManager({
+    siteIds: [(await org.createSite()).id],
+  });
+  expect((await manager.api.listQueriedEntries()).items).toEqual([queried]);
+  expect((await otherManager.api.listQueriedEntries()).items).toEqual([]);
+
   expect(await replyToEntry(employee, queried)).toMatchObject({
     status: 'pending',
     flags: ['query_answered'],

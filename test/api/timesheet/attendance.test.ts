@@ -105,5 +105,6 @@ it('gives a manager without sites empty lists', async () => {
   const { api } = await org.createManager({ siteIds: [] });
   expect(listStatuses(await api.getAttendance())).toEqual([]);
   expect((await api.listTimesheetApprovals()).items).toEqual([]);
+  expect((await api.listQueriedEntries()).items).toEqual([]);
   expect((await api.listRejectedClockEvents()).items).toEqual([]);
 });

@@ -42,6 +42,14 @@ export function useTimesheetApprovals() {
   });
 }
 
+export function useQueriedEntries() {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ['approvals', 'queried-entries'],
+    fetchPage: (cursor) => api.listQueriedEntries({ cursor }),
+  });
+}
+
 export function useRejectedClockEvents() {
   const api = useApi();
   return usePagedQuery({

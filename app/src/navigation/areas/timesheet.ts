@@ -4,7 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
-import { RejectedClockEventsScreen } from '@/screens/approvals/RejectedClockEventsScreen';
+import { TimesheetFollowUpScreen } from '@/screens/approvals/TimesheetFollowUpScreen';
 import { ProposeEntryScreen } from '@/screens/timesheet/ProposeEntryScreen';
 import { TimesheetEntryScreen } from '@/screens/timesheet/TimesheetEntryScreen';
 import { TimesheetScreen } from '@/screens/timesheet/TimesheetScreen';
@@ -16,7 +16,7 @@ declare global {
     ProposeEntry:
       | (Partial<EntryPrefill> & { entryId?: string; userId?: string })
       | undefined;
-    RejectedClockEvents: undefined;
+    TimesheetFollowUp: undefined;
   }
 }
 
@@ -36,8 +36,8 @@ export const timesheetArea: AreaDefinition = {
           sumBy(Object.values(team?.approvalCounts ?? {}), Number),
       },
     },
-    RejectedClockEvents: {
-      component: RejectedClockEventsScreen,
+    TimesheetFollowUp: {
+      component: TimesheetFollowUpScreen,
       role: 'manager',
     },
     WhosIn: {

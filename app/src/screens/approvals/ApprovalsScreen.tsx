@@ -31,10 +31,10 @@ export function ApprovalsScreen() {
         value === 'timesheets' && (
           <Button
             icon={ClockAlert}
-            label="Rejected times"
+            label="Follow up"
             variant="text"
             size="small"
-            onPress={() => openScreen('RejectedClockEvents')}
+            onPress={() => openScreen('TimesheetFollowUp')}
           />
         )
       }

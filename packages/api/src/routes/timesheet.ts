@@ -85,6 +85,13 @@ export const timesheetRoutes = {
       skippedCount: number;
     }>(),
   },
+  listQueriedEntries: {
+    method: 'GET',
+    path: '/timesheet/queried-entries',
+    role: 'manager',
+    input: object({ cursor: cursorSchema }),
+    response: declareResponse<Page<TimesheetEntry>>(),
+  },
   listRejectedClockEvents: {
     method: 'GET',
     path: '/timesheet/rejected-events',

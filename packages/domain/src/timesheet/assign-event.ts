@@ -133,7 +133,10 @@ function assignContinuation(
   event: EntryEvent,
   owner: EntryOwner,
 ): EventAssignment {
-  const assignment = next && assignBeforeStart(next, event, owner);
+  // An edit can move `next` past other entries and leave its events before them.
+  const isNextCloser = (next?.events[0]?.at ?? '') > (previous?.start ?? '');
+  const assignment =
+    next && isNextCloser && assignBeforeStart(next, event, owner);
   if (assignment) return assignment;
 
   if (previous) {
