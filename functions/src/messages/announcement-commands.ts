@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError } from '@shiftlark/api';
 import {
   normalizeSearchText,
   removeDuplicates,
@@ -83,8 +85,7 @@ export const postAnnouncement: Handler<'postAnnouncement'> = async (
     resolveSiteIds(context, siteId),
   );
   const reference = db.announcements.doc(input.id);
-  const existing = await findRecord(reference);
-  const siteUsers = await listSiteUsers(context, existing?.siteIds ?? siteIds);
+  const siteUsers = await listSiteUsers(context, siteIds);
   const recipients = siteUsers.filter(
     (siteUser) =>
       siteUser.id !== user.id && !hasEmploymentEnded(siteUser, today),
@@ -112,6 +113,14 @@ export const postAnnouncement: Handler<'postAnnouncement'> = async (
     return created;
   });
   if (announcement.authorId !== user.id) throw createNotFoundError();
+  if (
+    !isDeepStrictEqual({ ...announcement, ...input, siteIds }, announcement)
+  ) {
+    throw new ApiError(
+      'already_sent',
+      `Announcement ${input.id} exists with different content`,
+    );
+  }
 
   await Promise.all(
     splitIntoChunks(recipients, CHUNK_SIZE).map((chunk) =>

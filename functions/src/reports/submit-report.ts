@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@shiftlark/api';
 import {
   describeRefusal,
   isFutureOccurrence,
+  MAX_CLOCK_SKEW_MIN,
   type Report,
 } from '@shiftlark/domain/reports';
-import type { Instant } from '@shiftlark/domain/time';
+import { diffMinutes, type Instant } from '@shiftlark/domain/time';
 import type { RequestContext } from '../context';
 import { createNotFoundError, findRecord, getRecord } from '../db/read';
 import { attachUploads } from '../files/attachments';
@@ -34,10 +36,31 @@ const SUBMISSION_TEXTS = {
   refused_sale: { title: 'Sale refused', action: 'recorded a refused sale' },
 };
 
+/** A retry after a lost response can carry edits, which must not be reported as saved. */
+function assertSubmissionUnchanged(
+  report: Report,
+  { occurredAt = report.occurredAt, uploadIds = [], ...fields }: Submission,
+): void {
+  const isUnchanged =
+    isDeepStrictEqual({ ...report, ...fields }, report) &&
+    isDeepStrictEqual(
+      uploadIds,
+      report.photos.map(({ id }) => id),
+    ) &&
+    // The first request may have used the server's time and the retry the device's.
+    Math.abs(diffMinutes(report.occurredAt, occurredAt)) <= MAX_CLOCK_SKEW_MIN;
+  if (!isUnchanged)
+    throw new ApiError(
+      'already_sent',
+      `Report ${report.id} exists with different content`,
+    );
+}
+
 async function submitReport(
   context: RequestContext,
-  { occurredAt = context.now, uploadIds = [], ...fields }: Submission,
+  submission: Submission,
 ): Promise<Report> {
+  const { occurredAt = context.now, uploadIds = [], ...fields } = submission;
   const { db, user, now } = context;
   if (isFutureOccurrence(occurredAt, now)) {
     throw new ApiError(
@@ -54,8 +77,8 @@ async function submitReport(
   return db.runTransaction(async (transaction) => {
     const existing = await findRecord(reference, transaction);
     if (existing) {
-      if (existing.userId !== user.id || existing.kind !== fields.kind)
-        throw createNotFoundError();
+      if (existing.userId !== user.id) throw createNotFoundError();
+      assertSubmissionUnchanged(existing, submission);
       return existing;
     }
     const report: Report = {

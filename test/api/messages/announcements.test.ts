@@ -15,6 +15,10 @@ test('posting twice with one id notifies each member of the site once, without t
   const id = randomUUID();
   await postTestAnnouncement(manager, { id });
   await postTestAnnouncement(manager, { id });
+  await expectApiError(
+    postTestAnnouncement(manager, { id, title: 'Edited' }),
+    'already_sent',
+  );
 
   expect((await employee.api.listAnnouncements()).items).toMatchObject([
     {
@@ -151,4 +155,31 @@ test('deleting it removes its unread count and its notifications', async () => {
   expect((await employee.api.listAnnouncements()).items).toEqual([]);
   expect(await getUnreadCount(employee)).toBe(0);
   expect(await org.listNotifications(employee)).toEqual([]);
+});
+
+test('an announcement to several transactions’ worth of staff is delivered, paged and deleted in full', async () => {
+  const { org, manager, employee } = await createPair();
+  const record = (await org.db.users.doc(employee.id).get()).data();
+  const batch = org.db.users.firestore.batch();
+  for (let index = 1; index < 250; index += 1)
+    batch.set(org.db.users.doc(`user${index}`), {
+      ...record,
+      id: `user${index}`,
+    });
+  await batch.commit();
+  const countNotifications = async () =>
+    (await org.db.notifications.count().get()).data().count;
+
+  const { id: announcementId } = await postTestAnnouncement(manager);
+  expect(await countNotifications()).toBe(250);
+  const { result, readCount } = await server.countOperations(() =>
+    manager.api.listAnnouncementRecipients({
+      announcementId,
+      status: 'unread',
+    }),
+  );
+  expect(result.unreadCount).toBe(250);
+  expect(readCount).toBeLessThanOrEqual(2 * result.items.length + 10);
+  await manager.api.deleteAnnouncement({ announcementId });
+  expect(await countNotifications()).toBe(0);
 });

@@ -23,6 +23,16 @@ describe('submission', () => {
     };
     const report = await submitTestIncident(employee, fields);
     expect(await submitTestIncident(employee, fields)).toEqual(report);
+    for (const edit of [
+      { location: 'Lounge' },
+      { uploadIds: [] },
+      { occurredAt: '2027-01-11T08:00:00Z' },
+    ]) {
+      await expectApiError(
+        submitTestIncident(employee, { ...fields, ...edit }),
+        'already_sent',
+      );
+    }
 
     expect(report).toMatchObject({
       status: 'submitted',

@@ -4,7 +4,7 @@ import {
   REPORT_STATUS_LABELS,
   type Report,
 } from '@shiftlark/domain/reports';
-import { Card, DetailRow, Section, Text, Timeline } from '@/components/common';
+import { Card, Column, Section, Text, Timeline } from '@/components/common';
 import { FileThumbnails } from '@/components/files/FileThumbnails';
 import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
 import { useGetReportPhotoUrl } from '@/hooks/reports/useReports';
@@ -38,10 +38,17 @@ export function ReportDetails({ report }: { report: Report }) {
         <ReportHeading report={report} />
         {isIncident && <Text selectable>{report.description}</Text>}
       </Card>
-      <Card>
+      <Card gap={spacing.md}>
         {Object.entries(valuesByLabel).map(
           ([label, value]) =>
-            value && <DetailRow key={label} label={label} value={value} />,
+            value && (
+              <Column key={label} gap={2}>
+                <Text variant="caption" color="secondary">
+                  {label}
+                </Text>
+                <Text selectable>{value}</Text>
+              </Column>
+            ),
         )}
       </Card>
       {report.photos.length > 0 && (

@@ -6,7 +6,8 @@ import {
   refusedSaleSchema,
 } from '@shiftlark/domain/reports';
 import { useWatch } from 'react-hook-form';
-import { Card, ChipsField, FormScreen, TextField } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { ChipsField, Column, FormScreen, TextField } from '@/components/common';
 import { OccurrenceCard } from '@/components/reports/OccurrenceCard';
 import { useSchemaForm } from '@/hooks/common';
 import { occurrenceFields, useOccurrence } from '@/hooks/reports/useOccurrence';
@@ -40,7 +41,7 @@ export function NewRefusedSaleScreen() {
       submitLabel="Record refusal"
       onSubmit={(values) => submitRefusedSale.mutateAsync(toSubmission(values))}
     >
-      <Card gap={spacing.card}>
+      <Column gap={spacing.screen} style={styles.choices}>
         <ChipsField
           control={control}
           name="productCategory"
@@ -56,7 +57,7 @@ export function NewRefusedSaleScreen() {
             label: REFUSAL_REASON_LABELS[value],
           }))}
         />
-      </Card>
+      </Column>
       <OccurrenceCard control={control}>
         <TextField
           control={control}
@@ -69,3 +70,5 @@ export function NewRefusedSaleScreen() {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ choices: { marginBottom: spacing.sm } });

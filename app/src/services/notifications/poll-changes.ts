@@ -18,6 +18,9 @@ export async function refetchStaleAreas(
   areas: Area[] | 'all',
 ): Promise<void> {
   if (areas.length === 0) return;
+  const fetchingQueries = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching' });
   const refetch =
     areas === 'all'
       ? queryClient.invalidateQueries({
@@ -25,11 +28,9 @@ export async function refetchStaleAreas(
         })
       : invalidateAreas(queryClient, areas);
   // TanStack Query does not restart a query's first fetch, whose response may predate the change.
-  const loadingQueries = queryClient
-    .getQueryCache()
-    .findAll({
-      predicate: ({ state }) => state.isInvalidated && state.data === undefined,
-    });
+  const loadingQueries = fetchingQueries.filter(
+    ({ state }) => state.isInvalidated && state.data === undefined,
+  );
   await refetch;
   await queryClient.invalidateQueries({
     predicate: (query) => loadingQueries.includes(query),

@@ -12,7 +12,7 @@ import {
   type ReportStatus,
 } from './types';
 
-const MAX_CLOCK_SKEW_MIN = 5;
+export const MAX_CLOCK_SKEW_MIN = 5;
 
 export const REPORT_KIND_FEATURES: Record<ReportKind, FeatureName> = {
   incident: 'incidents',

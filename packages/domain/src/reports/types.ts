@@ -25,12 +25,12 @@ export type ProductCategory = (typeof PRODUCT_CATEGORIES)[number];
 export const REFUSAL_REASONS = [
   'no_id',
   'under_age',
-  'born_from_2009',
-  'invalid_id',
-  'proxy_purchase',
-  'intoxicated',
   'abusive',
+  'invalid_id',
+  'intoxicated',
+  'proxy_purchase',
   'other',
+  'born_from_2009',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
