@@ -14,7 +14,11 @@ import {
   signInToClock,
 } from './support/clock';
 import { createOrg, expect, test } from './support/fixtures';
-import { getStandInState, setOffline } from './support/stand-ins';
+import {
+  getStandInState,
+  setForeground,
+  setOffline,
+} from './support/stand-ins';
 
 const WORKING_DAY = [
   ['09:00', 'Clock in'],
@@ -185,15 +189,8 @@ test('queued events schedule a notification, survive sign-out and are sent only 
   await signInToClock(page, employee);
   await setOffline(page, true);
   await pressClockButton(page, 'Clock in');
-  for (const visibilityState of ['hidden', 'visible']) {
-    await page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, visibilityState);
-  }
+  await setForeground(page, false);
+  await setForeground(page, true);
   expect(await getStandInState(page, 'unsentCount')).toBe(1);
 
   expect(await signOut(page)).toContain('1 clock time couldn’t be sent');
@@ -206,6 +203,30 @@ test('queued events schedule a notification, survive sign-out and are sent only 
 
   await signOut(page);
   await signInToClock(page, employee);
+  await expect(getClockEvents(page)).toHaveText([/Clocked in.*Sent/]);
+});
+
+test('a failed write is reported, and a failing live activity does not affect clocking', async ({
+  page,
+}) => {
+  const { employee } = await createEveningOrg();
+  await signInToClock(page, employee);
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    let queueWriteCount = 0;
+    Storage.prototype.setItem = function (key, value) {
+      const isFirstQueueWrite =
+        key.startsWith('clock.queue.') && ++queueWriteCount === 1;
+      if (isFirstQueueWrite || key === 'stand-in:liveActivity')
+        throw new Error('QuotaExceededError');
+      setItem.call(this, key, value);
+    };
+  });
+
+  await getButton(page, 'Clock in').click();
+  await expect(page.getByRole('dialog')).toContainText('That wasn’t saved');
+  await expect(getClockEvents(page)).toHaveCount(0);
+  await getButton(page, 'Try again').click();
   await expect(getClockEvents(page)).toHaveText([/Clocked in.*Sent/]);
 });
 

@@ -5,7 +5,12 @@ import {
   toLocalDate,
   toLocalTime,
 } from '@shiftlark/domain/time';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { Column, StatusPill, Text } from '@/components/common';
 import type { DeviceClock } from '@/hooks/clock/useClockState';
 import { useIsScreenVisible, useNow, useTimezone } from '@/hooks/common';
@@ -35,12 +40,18 @@ export function ClockDial({ clock }: { clock: DeviceClock }) {
   const { state, workPeriod, now } = clock;
   const timezone = useTimezone();
   const { height, fontScale } = useWindowDimensions();
-  const intervalMs = useIsScreenVisible() ? 1000 : MS_PER_MINUTE;
+  const isVisible = useIsScreenVisible();
+  const intervalMs = isVisible ? 1000 : MS_PER_MINUTE;
   const { fraction, text } = getShiftProgress({ ...clock, timezone });
   const pill = CLOCK_STATE_PILLS[state];
   const size =
     (height < 750 ? 192 : 224) *
     Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
+
+  useEffect(() => {
+    if (isVisible) AccessibilityInfo.announceForAccessibility(pill.label);
+  }, [isVisible, pill.label]);
+
   return (
     <Column gap={spacing.md}>
       <ProgressRing size={size} fraction={fraction} tone={pill.tone}>

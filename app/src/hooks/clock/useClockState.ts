@@ -1,8 +1,10 @@
 import { getClockState, getElapsedMinutes } from '@shiftlark/domain/clock';
 import type { ShiftSummary } from '@shiftlark/domain/rota';
+import { startTransition, useEffect, useState } from 'react';
 import { useNow, useSession, useStore } from '@/hooks/common';
 import { useHome } from '@/hooks/home/useHome';
-import { EMPTY_CLOCK_DATA } from '@/services/clock/clock-data';
+import { EMPTY_CLOCK_DATA, type ClockData } from '@/services/clock/clock-data';
+import type { ClockQueue } from '@/services/clock/clock-queue';
 import {
   countRecentRejections,
   selectWorkPeriods,
@@ -11,10 +13,7 @@ import { getClockQueue } from '@/services/clock/get-clock-queue';
 
 const NO_SHIFTS: ShiftSummary[] = [];
 
-/** The user's clock as this device knows it, queued events included. It makes no request. */
-export function useClockState() {
-  const queue = getClockQueue(useSession().user.id);
-  const storedData = useStore(queue);
+function useDerivedClockState(queue: ClockQueue, storedData: ClockData | null) {
   const shifts = useHome({ enabled: false }).data?.rota.shifts ?? NO_SHIFTS;
   const now = useNow();
   const data = storedData ?? EMPTY_CLOCK_DATA;
@@ -36,6 +35,25 @@ export function useClockState() {
     shifts,
     now,
   };
+}
+
+/** The user's clock as this device knows it, queued events included. It makes no request. */
+export function useClockState() {
+  const queue = getClockQueue(useSession().user.id);
+  return useDerivedClockState(queue, useStore(queue));
+}
+
+/** Updates in a transition, so that a screen behind Clock does not delay the response to a tap. */
+export function useDeferredClockState() {
+  const queue = getClockQueue(useSession().user.id);
+  const [storedData, setStoredData] = useState(queue.getState);
+  useEffect(() => {
+    const copyData = () =>
+      startTransition(() => setStoredData(queue.getState()));
+    copyData();
+    return queue.subscribe(copyData);
+  }, [queue]);
+  return useDerivedClockState(queue, storedData);
 }
 
 export type DeviceClock = ReturnType<typeof useClockState>;

@@ -16,15 +16,19 @@ import { invalidateAreas } from '@/services/common';
 import { useClockState, type DeviceClock } from './useClockState';
 
 /** For side effects whose failure must not affect clocking. Each runs again on the next change. */
-function ignoreRejection(promise: Promise<unknown>): void {
-  promise.catch(() => undefined);
+function runIgnoringFailure(operation: () => Promise<unknown>): void {
+  Promise.resolve()
+    .then(operation)
+    .catch(() => undefined);
 }
 
 function useServerStatus({ queue }: DeviceClock): void {
   const { data, dataUpdatedAt } = useHome({ enabled: false });
   const status = data?.clock;
   useEffect(() => {
-    ignoreRejection(status ? queue.applyStatus(status) : queue.loadData());
+    runIgnoringFailure(() =>
+      status ? queue.applyStatus(status) : queue.loadData(),
+    );
   }, [queue, status, dataUpdatedAt]);
 }
 
@@ -50,11 +54,13 @@ function useBackgroundDelivery({ isLoaded, queuedCount }: DeviceClock): void {
   useEffect(() => {
     if (!isLoaded) return;
     if (queuedCount === 0)
-      return ignoreRejection(backgroundDelivery.cancelDelivery());
+      return runIgnoringFailure(() => backgroundDelivery.cancelDelivery());
     // `inactive` counts: an app closed from the iOS app switcher may never see `background`.
     function handleAppState(appState: AppStateStatus) {
       if (appState !== 'active')
-        ignoreRejection(backgroundDelivery.scheduleDelivery(queuedCount));
+        runIgnoringFailure(() =>
+          backgroundDelivery.scheduleDelivery(queuedCount),
+        );
     }
     handleAppState(AppState.currentState);
     const subscription = AppState.addEventListener('change', handleAppState);
@@ -71,7 +77,7 @@ function useLiveActivity({ isLoaded, workPeriod, shifts }: DeviceClock): void {
   const { title, subtitle = '', timerStartAt = null } = content ?? {};
   useEffect(() => {
     if (!isLoaded) return;
-    ignoreRejection(
+    runIgnoringFailure(() =>
       title
         ? controller.showActivity({ title, subtitle, timerStartAt })
         : controller.endActivity(),

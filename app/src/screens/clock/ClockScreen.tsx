@@ -1,4 +1,5 @@
 import { formatDateTime } from '@shiftlark/domain/time';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ClockButtons } from '@/components/clock/ClockButtons';
 import { ClockDial } from '@/components/clock/ClockDial';
@@ -11,13 +12,12 @@ import { Notice, ScrollScreen } from '@/components/common';
 import { useClockActions } from '@/hooks/clock/useClockActions';
 import { useClockState } from '@/hooks/clock/useClockState';
 import { useSession } from '@/hooks/common';
-import { useHome } from '@/hooks/home/useHome';
 import { selectDefaultSite } from '@/services/clock/clock-selectors';
-import { openScreen } from '@/services/common';
+import { invalidateAreas, openScreen } from '@/services/common';
 
 export function ClockScreen() {
   const { org, sites } = useSession();
-  const { refetch } = useHome();
+  const queryClient = useQueryClient();
   const clock = useClockState();
   const { state, workPeriod, expiredWorkPeriod, shifts, now } = clock;
   const [selectedSiteId, setSelectedSiteId] = useState<string>();
@@ -34,7 +34,7 @@ export function ClockScreen() {
       title="Clock"
       actions={<DeliveryPill clock={clock} />}
       footer={<ClockButtons state={state} actions={actions} />}
-      onRefresh={refetch}
+      onRefresh={() => invalidateAreas(queryClient, ['auth'])}
     >
       {expiredWorkPeriod && (
         <Notice
