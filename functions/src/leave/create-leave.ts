@@ -6,6 +6,7 @@ import {
 } from '@shiftlark/domain/leave';
 import type { User } from '@shiftlark/domain/org';
 import { authorizeDecision } from '../approvals/authorize-decision';
+import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import type { Handler } from '../http/handler';
 import {
@@ -14,7 +15,6 @@ import {
   toAbsenceOwner,
 } from './absence-access';
 import { notifyManagers } from './absence-notifications';
-import { assertNoViolation } from './assert-no-violation';
 import { getLeaveAccount } from './leave-account';
 import { describeLeave, writeLeaveEvent } from './write-leave-event';
 

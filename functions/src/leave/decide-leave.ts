@@ -6,10 +6,10 @@ import {
   type LeaveRequest,
 } from '@shiftlark/domain/leave';
 import { authorizeDecision } from '../approvals/authorize-decision';
+import { assertNoViolation } from '../assert-no-violation';
 import type { Handler } from '../http/handler';
 import { runRecordTransaction } from './absence-access';
 import { openAffectedShifts } from './affected-shifts';
-import { assertNoViolation } from './assert-no-violation';
 import { getLeaveAccount } from './leave-account';
 import { writeLeaveEvent } from './write-leave-event';
 

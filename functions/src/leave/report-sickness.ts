@@ -11,6 +11,7 @@ import {
   type SicknessReport,
 } from '@shiftlark/domain/leave';
 import { addDays, formatDate, toInstant } from '@shiftlark/domain/time';
+import { assertNoViolation } from '../assert-no-violation';
 import type { Handler } from '../http/handler';
 import { scheduleTask } from '../scheduler/tasks';
 import {
@@ -22,7 +23,6 @@ import {
 import { notifyManagers, notifyOwner } from './absence-notifications';
 import { listSicknessReports } from './absence-queries';
 import { listAffectedShifts } from './affected-shifts';
-import { assertNoViolation } from './assert-no-violation';
 import { fitNoteReminderTask } from './tasks';
 import { writeSickness } from './write-sickness';
 

@@ -172,7 +172,11 @@ export function LeaveForm({
         <Card>
           <WorkDatesField
             label={`Days ${isRecording ? 'they' : 'you'} would have worked`}
-            hint="Days on the published rota are ticked. Add any others."
+            hint={
+              preview.hasShiftsError
+                ? 'The rota didn’t load, so tick each day yourself.'
+                : 'Days on the rota are ticked. Add any others.'
+            }
             range={draft}
             workDates={preview.chargedDates}
             onChange={preview.setWorkDate}

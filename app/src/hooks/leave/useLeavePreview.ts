@@ -30,6 +30,7 @@ export interface LeavePreview extends LeaveCharge {
   shifts: AffectedShift[];
   /** The prefilled dates of a variable pattern are not known yet. */
   isLoading: boolean;
+  hasShiftsError: boolean;
   setWorkDate: (date: LocalDate, isWorked: boolean) => void;
 }
 
@@ -89,6 +90,7 @@ export function useLeavePreview(
       balanceChanges: listBalanceChanges({ ...draft, ...charge }, account),
       shifts,
       isLoading: profile.hasVariablePattern && shiftsQuery.isPending,
+      hasShiftsError: shiftsQuery.isLoadingError,
       setWorkDate: (date, isWorked) =>
         setWorkDateOverrides((overrides) => ({
           ...overrides,
