@@ -31,7 +31,7 @@ function createApnsTransport({
   // Created on first use, so that a malformed key fails push delivery and not every request.
   let provider: apn.Provider | undefined;
 
-  return async ({ deviceToken, title, body, data }) => {
+  return async ({ deviceToken, title, body, data, sentAt }) => {
     provider ??= new apn.Provider({
       token,
       ca,
@@ -42,7 +42,7 @@ function createApnsTransport({
       topic: bundleId,
       pushType: 'alert',
       collapseId: data.notificationId,
-      expiry: Math.floor((Date.now() + TIME_TO_LIVE_MS) / 1000),
+      expiry: Math.floor((Date.parse(sentAt) + TIME_TO_LIVE_MS) / 1000),
       alert: { title, body },
       sound: 'default',
       // expo-notifications reads custom data from the payload's top-level `body`.

@@ -2,11 +2,13 @@ import type {
   PushData,
   PushRegistration,
 } from '@shiftlark/domain/notifications';
+import type { Instant } from '@shiftlark/domain/time';
 
 export interface PushMessage extends PushRegistration {
   title: string;
   body: string;
   data: PushData;
+  sentAt: Instant;
 }
 
 export type PushResult = 'sent' | 'invalid_token' | 'not_configured';

@@ -26,22 +26,20 @@ async function isLatestRegistration(
 
 /** Returns whether `device` is still a valid registration of the notification's user. */
 async function sendToDevice(
-  { firestore, pushSender }: Dependencies,
+  { firestore, pushSender, getCurrentTime }: Dependencies,
   { id, userId, title, body, link, areas }: AppNotification,
   device: PushDevice,
 ): Promise<boolean> {
   if (!(await isLatestRegistration(firestore, device))) return false;
-  const { platform, deviceToken } = device;
-  const data = { notificationId: id, userId, link, areas };
-  return (
-    (await pushSender.sendPush({
-      platform,
-      deviceToken,
-      title,
-      body,
-      data,
-    })) !== 'invalid_token'
-  );
+  const result = await pushSender.sendPush({
+    platform: device.platform,
+    deviceToken: device.deviceToken,
+    title,
+    body,
+    data: { notificationId: id, userId, link, areas },
+    sentAt: getCurrentTime(),
+  });
+  return result !== 'invalid_token';
 }
 
 /** Sends a notification to its user's devices at most once. A transport failure is logged and not retried. */

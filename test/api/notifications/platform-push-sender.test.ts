@@ -48,6 +48,7 @@ const data = {
 const createMessage = (platform) => ({
   platform,
   deviceToken: 'a1b2c3',
+  sentAt: '2027-01-11T09:00:00.000Z',
   title: 'Siân Pritchard',
   body: 'Sent you a message',
   data,
@@ -71,6 +72,7 @@ describe('APNs', () => {
       'apns-topic': 'example.shiftlark',
       'apns-push-type': 'alert',
       'apns-collapse-id': 'n1',
+      'apns-expiration': String(Date.parse('2027-01-12T09:00:00Z') / 1000),
     });
     expect(body).toEqual({
       aps: {

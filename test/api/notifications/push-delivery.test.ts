@@ -50,6 +50,7 @@ test('each device receives one push, however often the trigger fires', async () 
       deviceToken,
       title: 'Rota published',
       body: 'You have 3 shifts next week',
+      sentAt: server.getCurrentTime(),
       data: {
         notificationId: ids.notificationId,
         userId: user.id,
