@@ -43,6 +43,12 @@ async function createEveningOrg() {
   };
 }
 
+async function clockInOffline(page, user) {
+  await signInToClock(page, user);
+  await setOffline(page, true);
+  await pressClockButton(page, 'Clock in');
+}
+
 async function clockWorkingDay(page, getInstant) {
   for (const [time, buttonName] of WORKING_DAY) {
     await page.clock.setSystemTime(getInstant(time));
@@ -71,10 +77,7 @@ test('acceptance 1: an offline clock-in is queued, then sent and listed in Who�
     startTime: '20:00',
     endTime: '23:30',
   });
-  await signInToClock(page, employee);
-  await setOffline(page, true);
-
-  await pressClockButton(page, 'Clock in');
+  await clockInOffline(page, employee);
   await expect(getClockEvents(page)).toHaveText([/Clocked in.*Queued/]);
   expect((await getStandInState(page, 'liveActivity')).subtitle).toContain(
     'Finish 23:30',
@@ -143,9 +146,7 @@ test('a rejected event shows its reason and opens a prefilled correction', async
 }) => {
   const { org, employee, getInstant } = await createEveningOrg();
   await page.emulateMedia({ colorScheme: 'dark' });
-  await signInToClock(page, employee);
-  await setOffline(page, true);
-  await pressClockButton(page, 'Clock in');
+  await clockInOffline(page, employee);
   await recordClockEvents(org, employee.id, [['in', getInstant('19:00')]]);
 
   await setOffline(page, false);
@@ -168,9 +169,7 @@ test('a forgotten clock-out expires offline, and the user can clock in again', a
 }) => {
   const { employee, getInstant } = await createEveningOrg();
   await page.clock.install({ time: addMinutes(getInstant('20:00'), -24 * 60) });
-  await signInToClock(page, employee);
-  await setOffline(page, true);
-  await pressClockButton(page, 'Clock in');
+  await clockInOffline(page, employee);
 
   await page.clock.fastForward('23:58:00');
   await expect(page.getByText('You didn’t clock out')).toBeVisible();
@@ -186,9 +185,7 @@ test('queued events schedule a notification, survive sign-out and are sent only 
   page,
 }) => {
   const { org, employee } = await createEveningOrg();
-  await signInToClock(page, employee);
-  await setOffline(page, true);
-  await pressClockButton(page, 'Clock in');
+  await clockInOffline(page, employee);
   await setForeground(page, false);
   await setForeground(page, true);
   expect(await getStandInState(page, 'unsentCount')).toBe(1);
@@ -234,9 +231,7 @@ test('a deactivated user’s queued events are sent before the app signs out', a
   page,
 }) => {
   const { org, employee } = await createEveningOrg();
-  await signInToClock(page, employee);
-  await setOffline(page, true);
-  await pressClockButton(page, 'Clock in');
+  await clockInOffline(page, employee);
   await org.db.users
     .doc(employee.id)
     .update({ status: 'deactivated', deactivatedAt: new Date().toISOString() });

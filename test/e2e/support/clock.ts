@@ -3,6 +3,7 @@ import { openTab, signIn } from './app';
 
 export async function signInToClock(page, user) {
   await signIn(page, user);
+  await expect(page.getByTestId('today-card')).toBeVisible();
   await openTab(page, 'Clock');
 }
 

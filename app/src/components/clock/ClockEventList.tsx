@@ -97,6 +97,19 @@ const ClockEventRow = memo(function ClockEventRow({
   );
 });
 
+const EventListHeading = memo(function EventListHeading({
+  title,
+}: {
+  title: string;
+}) {
+  return (
+    <Section
+      title={title}
+      action={{ label: 'Timesheet', onPress: () => openScreen('Timesheet') }}
+    />
+  );
+});
+
 /** Today's events and those of a work period that began earlier, newest first. */
 export function ClockEventList({
   clock: { data, workPeriod, queuedCount },
@@ -117,10 +130,10 @@ export function ClockEventList({
       : midnight,
   );
   return (
-    <Section
-      title={events.every(({ at }) => at >= midnight) ? 'Today' : 'Recent'}
-      action={{ label: 'Timesheet', onPress: () => openScreen('Timesheet') }}
-    >
+    <>
+      <EventListHeading
+        title={events.every(({ at }) => at >= midnight) ? 'Today' : 'Recent'}
+      />
       {events.length === 0 && (
         <Text variant="small" color="secondary">
           Nothing yet. You can clock in without signal.
@@ -144,7 +157,7 @@ export function ClockEventList({
           ))
           .reverse()}
       </ListGroup>
-    </Section>
+    </>
   );
 }
 

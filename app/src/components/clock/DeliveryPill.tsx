@@ -1,7 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { StatusPill, type StatusPillProps } from '@/components/common';
-import type { DeviceClock } from '@/hooks/clock/useClockState';
+import {
+  useDeferredClockState,
+  type DeviceClock,
+} from '@/hooks/clock/useClockState';
 import { useIsOnline } from '@/hooks/common';
 import { SYNC_STATE_PILLS } from './clock-presentation';
 
@@ -19,9 +23,9 @@ function getPillProps(
 }
 
 /** Summarises delivery in the header, since a small phone shows the event list only after scrolling. */
-export function DeliveryPill({ clock }: { clock: DeviceClock }) {
-  const pillProps = getPillProps(clock, useIsOnline());
+export const DeliveryPill = memo(function DeliveryPill() {
+  const pillProps = getPillProps(useDeferredClockState(), useIsOnline());
   return pillProps && <StatusPill {...pillProps} style={styles.pill} />;
-}
+});
 
 const styles = StyleSheet.create({ pill: { marginRight: 10 } });

@@ -1,6 +1,6 @@
 import type { Site } from '@shiftlark/domain/org';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import {
   IconTile,
   ListGroup,
@@ -8,12 +8,13 @@ import {
   SelectSheet,
   Text,
 } from '@/components/common';
-import type { ClockActions } from '@/hooks/clock/useClockActions';
 import { useSession } from '@/hooks/common';
 
 interface SiteBarProps {
   site: Site;
-  actions: ClockActions;
+  acceptsLocation: boolean;
+  acceptsPlate: boolean;
+  isLocating: boolean;
   /** Omitted while the user is clocked in. */
   onSelectSite?: (siteId: string) => void;
 }
@@ -21,9 +22,9 @@ interface SiteBarProps {
 function getEvidenceText({
   acceptsLocation,
   acceptsPlate,
-  pendingAttempt,
-}: ClockActions): string | undefined {
-  if (pendingAttempt?.method === 'location') return 'Checking your location…';
+  isLocating,
+}: SiteBarProps): string | undefined {
+  if (isLocating) return 'Checking your location…';
   if (acceptsLocation)
     return acceptsPlate
       ? 'Location check or plate'
@@ -31,7 +32,8 @@ function getEvidenceText({
   return acceptsPlate ? 'Tap the plate at the entrance' : undefined;
 }
 
-export function SiteBar({ site, actions, onSelectSite }: SiteBarProps) {
+export const SiteBar = memo(function SiteBar(props: SiteBarProps) {
+  const { site, onSelectSite } = props;
   const { sites } = useSession();
   const [isSelecting, setIsSelecting] = useState(false);
   const canSelect = onSelectSite !== undefined && sites.length > 1;
@@ -40,7 +42,7 @@ export function SiteBar({ site, actions, onSelectSite }: SiteBarProps) {
       <ListGroup>
         <ListRow
           title={site.name}
-          description={getEvidenceText(actions)}
+          description={getEvidenceText(props)}
           leading={<IconTile icon={MapPin} size={36} />}
           hasChevron={false}
           trailing={
@@ -65,4 +67,4 @@ export function SiteBar({ site, actions, onSelectSite }: SiteBarProps) {
       )}
     </>
   );
-}
+});

@@ -43,7 +43,7 @@ export function useClockState() {
   return useDerivedClockState(queue, useStore(queue));
 }
 
-/** Updates in a transition, so that a screen behind Clock does not delay the response to a tap. */
+/** Updates in a transition, so that secondary content does not delay the response to a tap. */
 export function useDeferredClockState() {
   const queue = getClockQueue(useSession().user.id);
   const [storedData, setStoredData] = useState(queue.getState);

@@ -32,7 +32,7 @@ export function ClockScreen() {
   return (
     <ScrollScreen
       title="Clock"
-      actions={<DeliveryPill clock={clock} />}
+      actions={<DeliveryPill />}
       footer={<ClockButtons state={state} actions={actions} />}
       onRefresh={() => invalidateAreas(queryClient, ['auth'])}
     >
@@ -55,7 +55,9 @@ export function ClockScreen() {
       {site && (
         <SiteBar
           site={site}
-          actions={actions}
+          acceptsLocation={actions.acceptsLocation}
+          acceptsPlate={actions.acceptsPlate}
+          isLocating={actions.pendingAttempt?.method === 'location'}
           onSelectSite={workPeriod ? undefined : setSelectedSiteId}
         />
       )}
