@@ -34,7 +34,7 @@ function readBackendSettings() {
       apiKey: readVariable('SHIFTLARK_FIREBASE_API_KEY'),
     },
     functionsUrl: readHttpsUrl('SHIFTLARK_FUNCTIONS_URL'),
-    consoleUrl: readHttpsUrl('SHIFTLARK_CONSOLE_URL'),
+    consoleUrl: `${readHttpsUrl('SHIFTLARK_CONSOLE_URL')}/`,
   };
 }
 

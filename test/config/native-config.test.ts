@@ -52,7 +52,7 @@ describe('introspected config', () => {
     expect(config.extra).toMatchObject({
       firebase: { projectId: 'example-project', apiKey: 'example-key' },
       functionsUrl: 'https://functions.example',
-      consoleUrl: 'https://console.example',
+      consoleUrl: 'https://console.example/',
     });
   });
 

@@ -15,9 +15,9 @@ export function Panel({ onClose }: { onClose: () => void }) {
         </a>
       </header>
       <div className="panel-sections">
+        <NetworkSection />
         <LoginsSection onSubmit={onClose} />
         <MailSection onSubmit={onClose} />
-        <NetworkSection />
         <ClockSection />
         <BiometricsSection />
         <NotificationsSection />

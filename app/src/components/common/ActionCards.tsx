@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { IconTile } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 export interface ActionCardItem {
   title: string;
@@ -27,7 +28,7 @@ export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
               key={title}
               onPress={onPress}
               gap={10}
-              style={styles.card}
+              style={styles.fill}
               contentStyle={!description && styles.inlineContent}
             >
               <IconTile
@@ -36,14 +37,13 @@ export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
                 size={description ? 44 : 36}
                 isRound
               />
-              <Column gap={2} fill={!description}>
-                <Text variant={description ? 'heading' : 'label'}>{title}</Text>
-                {description ? (
-                  <Text variant="small" color="secondary">
-                    {description}
-                  </Text>
-                ) : null}
-              </Column>
+              {description ? (
+                <TitleBlock title={title} description={description} />
+              ) : (
+                <Text variant="label" style={styles.fill}>
+                  {title}
+                </Text>
+              )}
             </Card>
           ))}
         </Row>
@@ -53,7 +53,7 @@ export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  fill: { flex: 1 },
   inlineContent: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { Badge } from './Badge';
 import { Icon, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 export function ListTitle({ title }: { title: string }) {
@@ -96,16 +97,12 @@ export function ListRow({
         (icon && (
           <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
         ))}
-      <Column gap={2} fill>
-        <Text weight="medium" color={isDestructive ? 'danger' : 'default'}>
-          {title}
-        </Text>
-        {description ? (
-          <Text variant="small" color="secondary">
-            {description}
-          </Text>
-        ) : null}
-      </Column>
+      <TitleBlock
+        fill
+        title={title}
+        description={description}
+        color={isDestructive ? 'danger' : 'default'}
+      />
       {trailing}
       <Badge count={badgeCount} />
       {hasChevron && <Icon icon={ChevronRight} size={18} />}

@@ -67,6 +67,8 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
     track: {
       flexDirection: 'row',
       borderRadius: radii.control,
+      borderWidth: 1,
+      borderColor: colors.outline,
       backgroundColor: trackColor,
     },
     tab: {
@@ -79,8 +81,8 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
       minWidth: 80,
       minHeight: MIN_TOUCH_SIZE,
       paddingHorizontal: spacing.sm - 2,
-      borderRadius: radii.control,
-      borderWidth: 3,
+      borderRadius: radii.control - 1,
+      borderWidth: 2,
       borderColor: trackColor,
     },
     equalTab: { flexBasis: 0 },

@@ -3,8 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, spacing, useTheme, type Tone } from '@/theme';
 import { IconTile } from './Icon';
-import { Column } from './Layout';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 export interface SwitchRowProps {
   label: string;
@@ -43,14 +42,7 @@ export function SwitchRow({
         style={[styles.row, styles.label]}
       >
         {icon && <IconTile icon={icon} tone={tone} />}
-        <Column gap={2} fill>
-          <Text weight="medium">{label}</Text>
-          {description ? (
-            <Text variant="small" color="secondary">
-              {description}
-            </Text>
-          ) : null}
-        </Column>
+        <TitleBlock fill title={label} description={description} />
       </Pressable>
       <Switch
         {...thumbColors}

@@ -66,7 +66,7 @@ function listHoursAndAbsenceItems({
         'timesheet query',
         'timesheet queries',
       ),
-      description: 'Answer to get the hours approved',
+      description: 'Reply so it can be approved',
       icon: Clock,
       tone: 'danger',
       link: {
@@ -133,7 +133,7 @@ function listSwapItems({
     pendingSwapCount > 0 && {
       ...swapFields,
       title: formatCount(pendingSwapCount, 'pending swap'),
-      description: 'Your shifts stay as they are for now',
+      description: 'Not confirmed yet',
     },
   ];
 }

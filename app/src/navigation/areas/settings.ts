@@ -14,7 +14,7 @@ export const settingsArea: AreaDefinition = {
       menu: {
         group: 'app',
         title: 'Settings',
-        description: 'Appearance, security, sign out',
+        description: 'Appearance and security',
         icon: Settings,
         tone: 'neutral',
       },

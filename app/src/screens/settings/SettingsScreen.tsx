@@ -49,11 +49,11 @@ export function SettingsScreen() {
           onChange={setAppearance}
         />
       </Column>
-      <ListGroup title="Alerts">
+      <ListGroup title="Updates">
         {screens.has('NotificationSettings') && (
           <ListRow
             title="Notifications"
-            description="What you hear about, and when"
+            description="Alerts and reminders"
             icon={Bell}
             tone="warning"
             onPress={() => openScreen('NotificationSettings')}
@@ -64,7 +64,7 @@ export function SettingsScreen() {
         {(lock.biometricKind !== null || lock.isEnabled) && (
           <SwitchRow
             label={`Unlock with ${biometricTerms.name}`}
-            description={`Locks after ${LOCK_TIMEOUT_MIN} minutes away`}
+            description={`After ${LOCK_TIMEOUT_MIN} minutes away`}
             icon={biometricTerms.icon}
             tone="success"
             value={lock.isEnabled}

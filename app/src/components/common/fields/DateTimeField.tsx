@@ -45,6 +45,9 @@ function DateTimeField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const value = (field.value as string | null | undefined) || null;
 
+  // A half-width field has no room for both a date and an icon.
+  const dateIcon = frameProps.fill ? undefined : Calendar;
+
   function formatValue(): string {
     if (!value) return 'Choose';
     if (mode === 'time') return value;
@@ -72,7 +75,7 @@ function DateTimeField<Values extends FieldValues>({
           }}
         >
           <PickerBox
-            icon={mode === 'date' ? Calendar : Clock}
+            icon={mode === 'date' ? dateIcon : Clock}
             text={formatValue()}
             isPlaceholder={!value}
             hasError={fieldState.invalid}
