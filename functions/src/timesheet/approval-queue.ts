@@ -4,6 +4,7 @@ import { listPage } from '../db/pagination';
 import { countRecords } from '../db/read';
 import type { Handler } from '../http/handler';
 import { queryUserEntries, type EntryQuery } from './entry-queries';
+import { toRejectedEvent } from './event-views';
 
 function queryTeamQueue({ db, user }: RequestContext): EntryQuery {
   return db.timesheetEntries
@@ -77,7 +78,7 @@ export const listQueriedEntries: Handler<'listQueriedEntries'> = async (
   return listPage(query, { orderField: 'start', direction: 'asc', cursor });
 };
 
-/** Newest first. The response has no position or plate id. */
+/** Newest first. */
 export const listRejectedClockEvents: Handler<
   'listRejectedClockEvents'
 > = async ({ db, user }, { cursor }) => {
@@ -89,30 +90,5 @@ export const listRejectedClockEvents: Handler<
     orderField: 'receivedAt',
     cursor,
   });
-  return {
-    items: items.map(
-      ({
-        id,
-        userId,
-        userName,
-        type,
-        at,
-        receivedAt,
-        syncState,
-        rejectReason,
-        rejectDetails,
-      }) => ({
-        id,
-        userId,
-        userName,
-        type,
-        at,
-        receivedAt,
-        syncState,
-        rejectReason,
-        rejectDetails,
-      }),
-    ),
-    nextCursor,
-  };
+  return { items: items.map(toRejectedEvent), nextCursor };
 };

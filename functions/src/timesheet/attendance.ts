@@ -11,6 +11,7 @@ import type { OrgContext } from '../context';
 import { listRecords, listRecordsByIds } from '../db/read';
 import { listSiteAbsences } from '../leave/absence-queries';
 import { listSiteShifts } from '../rota/shift-queries';
+import { pickFields } from './pick-fields';
 
 /** `updatedAt` is a request's start time, so a cursor overlaps by more than the longest request. */
 const CURSOR_OVERLAP_MIN = 1.5;
@@ -24,16 +25,6 @@ const RECORD_FIELDS = [
   'lastClockOutAt',
   'revision',
 ] satisfies (keyof AttendanceRecord)[];
-
-function toAttendanceRecord({
-  userId,
-  userName,
-  workPeriod,
-  lastClockOutAt,
-  revision,
-}: AttendanceRecord): AttendanceRecord {
-  return { userId, userName, workPeriod, lastClockOutAt, revision };
-}
 
 /** Returns the users of `siteIds` whose state changed after `updatedAfter`, or without it those who are clocked in, by name. */
 export async function listAttendanceRecords(
@@ -91,7 +82,10 @@ export async function getAttendanceSnapshot(
   ))
     namesById.set(id, name);
   return {
-    records: [...records, ...clockedOutStates.map(toAttendanceRecord)],
+    records: [
+      ...records,
+      ...clockedOutStates.map((state) => pickFields(state, RECORD_FIELDS)),
+    ],
     cursor,
     shifts: shifts.flatMap(({ userId, siteId, start, end }) => {
       const userName = userId && namesById.get(userId);

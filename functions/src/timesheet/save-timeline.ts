@@ -1,7 +1,4 @@
-import {
-  MAX_RECENT_EVENT_COUNT,
-  type ClockEventSummary,
-} from '@shiftlark/domain/clock';
+import { MAX_RECENT_EVENT_COUNT } from '@shiftlark/domain/clock';
 import { normalizeSearchText } from '@shiftlark/domain/common';
 import { addMinutes, getWeekStart } from '@shiftlark/domain/time';
 import {
@@ -18,6 +15,7 @@ import type {
 } from '../db/collections/clock';
 import { publishChange } from '../notifications/publish-change';
 import { scheduleTask, type TaskDefinition } from '../scheduler/tasks';
+import { toEventSummaries } from './event-views';
 import { listEntryShifts, type Timeline } from './timeline';
 
 export const UNFINISHED_ENTRY_TASK_KIND = 'unfinished_entry';
@@ -122,35 +120,6 @@ function writeEntry(timeline: Timeline, changedEntry: TimesheetEntry): void {
       },
     );
   }
-}
-
-function toEventSummaries(records: ClockEventRecord[]): ClockEventSummary[] {
-  return records.flatMap(
-    ({
-      id,
-      siteId,
-      type,
-      at,
-      method,
-      syncState,
-      rejectReason,
-      rejectDetails,
-      receivedAt,
-    }) =>
-      siteId && type && at && method
-        ? {
-            id,
-            siteId,
-            type,
-            at,
-            method,
-            syncState,
-            rejectReason,
-            rejectDetails,
-            receivedAt,
-          }
-        : [],
-  );
 }
 
 function buildClockState(

@@ -5,26 +5,17 @@ import {
   buildTimes,
   clockOnline,
   createTeam,
+  createWorkedDay,
   decideEntry,
   editTimes,
   getWeeklyTotals,
   getWorkPeriod,
-  listEntries,
   listNotificationTitles,
   proposeTimes,
-  replyToEntry,
   sendEvents,
   setTime,
   toJanuaryInstant,
-  toTarget,
 } from './fixtures';
-
-async function createWorkedDay() {
-  const team = await createTeam();
-  const entry = await clockOnline(team.employee, 'in 09:00', 'out 17:00');
-  setTime('20:00');
-  return { ...team, entry };
-}
 
 describe("an employee's proposal", () => {
   it('changes no figure until it is approved, and keeps the original times', async () => {
@@ -273,132 +264,5 @@ describe("a manager's edit", () => {
     expect(await clockOnline(employee, 'in 20:00')).toMatchObject({
       status: 'running',
     });
-  });
-});
-
-describe('a late event', () => {
-  it.each([['08:00'], ['07:30'], ['09:00'], ['14:00']])(
-    'flags a manual entry that starts at %s and adds no second one',
-    async (startTime) => {
-      const { manager, employee } = await createTeam();
-      setTime('18:00');
-      const { workedMin } = await editTimes(
-        manager,
-        employee,
-        null,
-        buildTimes(startTime, '16:00'),
-      );
-      for (const text of [
-        'in 08:00',
-        'break_start 12:00',
-        'break_end 12:30',
-        'out 16:20',
-      ]) {
-        expect((await sendEvents(employee, [text])).outcomes).toEqual(['sent']);
-        expect(await listEntries(employee)).toMatchObject([
-          { workedMin, flags: ['late_event', 'unscheduled'] },
-        ]);
-      }
-      expect(await getWorkPeriod(employee)).toBeNull();
-    },
-  );
-
-  it('forms its own entry when it does not overlap a manual entry of the same day', async () => {
-    const { manager, employee } = await createTeam();
-    setTime('21:00');
-    await editTimes(manager, employee, null, buildTimes('14:00', '20:00'));
-    await sendEvents(employee, [
-      'in 06:00',
-      'break_start 07:00',
-      'break_end 07:15',
-      'out 09:00',
-    ]);
-    expect(await listEntries(employee)).toMatchObject([
-      { workedMin: 165 },
-      { workedMin: 360, flags: ['unscheduled'] },
-    ]);
-  });
-
-  it('leaves approved figures unchanged and returns the entry to the queue', async () => {
-    const { manager, employee, entry } = await createWorkedDay();
-    await decideEntry(manager, entry, 'approve');
-    await sendEvents(employee, ['break_start 12:00', 'break_end 12:30']);
-    const [flagged] = (await manager.api.listTimesheetApprovals()).items;
-    expect(flagged).toMatchObject({
-      status: 'approved',
-      workedMin: 480,
-      flags: ['late_event', 'unscheduled'],
-      events: { length: 4 },
-    });
-    expect(await decideEntry(manager, flagged, 'approve')).toMatchObject({
-      workedMin: 480,
-      needsReview: false,
-    });
-  });
-});
-
-it("hides an entry from colleagues, other sites' managers and other organisations", async () => {
-  const {
-    org,
-    manager,
-    employee,
-    entry: pendingEntry,
-  } = await createWorkedDay();
-  const entry = await decideEntry(manager, pendingEntry, 'reject');
-  const otherSite = await org.createSite();
-  const colleague = await org.createEmployee();
-  const outsideManagers = [
-    await org.createManager({ siteIds: [otherSite.id] }),
-    (await createTeam()).manager,
-  ];
-  const storedData = await org.readAllData();
-  const times = buildTimes('08:00', '17:00');
-  const timesheetInput = {
-    userId: employee.id,
-    startDate: entry.date,
-    endDate: entry.date,
-  };
-
-  for (const outsider of [colleague, ...outsideManagers]) {
-    await expectApiError(
-      outsider.api.getTimesheet(timesheetInput),
-      'not_found',
-    );
-    await expectApiError(
-      outsider.api.getTimesheetEntry({ entryId: entry.id }),
-      'not_found',
-    );
-    await expectApiError(proposeTimes(outsider, entry, times), 'not_found');
-    await expectApiError(replyToEntry(outsider, entry), 'not_found');
-  }
-  for (const outsider of outsideManagers) {
-    await expectApiError(
-      editTimes(outsider, employee, entry, times),
-      'not_found',
-    );
-    await expectApiError(
-      editTimes(outsider, outsider, entry, times),
-      'not_found',
-    );
-    await expectApiError(decideEntry(outsider, entry, 'approve'), 'not_found');
-    await expectApiError(
-      outsider.api.approveTimesheetEntries({
-        id: randomUUID(),
-        targets: [toTarget(entry)],
-      }),
-      'not_found',
-    );
-  }
-  await expectApiError(
-    proposeTimes(employee, null, buildTimes('05:00', '06:00'), {
-      siteId: otherSite.id,
-    }),
-    'not_found',
-  );
-  expect(await org.readAllData()).toEqual(storedData);
-  expect(await manager.api.getTimesheet(timesheetInput)).toEqual({
-    user: { id: employee.id, name: 'Amy Lee', siteIds: employee.siteIds },
-    entries: [entry],
-    canDecide: true,
   });
 });

@@ -150,3 +150,10 @@ export function replyToEntry(user, entry) {
     note: 'Handover ran late',
   });
 }
+
+export async function createWorkedDay() {
+  const team = await createTeam();
+  const entry = await clockOnline(team.employee, 'in 09:00', 'out 17:00');
+  setTime('20:00');
+  return { ...team, entry };
+}

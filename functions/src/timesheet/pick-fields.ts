@@ -1,0 +1,8 @@
+export function pickFields<Source, Field extends keyof Source>(
+  source: Source,
+  fields: readonly Field[],
+): Pick<Source, Field> {
+  return Object.fromEntries(
+    fields.map((field) => [field, source[field]]),
+  ) as Pick<Source, Field>;
+}
