@@ -23,6 +23,7 @@ export const {
     createProductionDependencies({
       managerCodeSecret: readManagerCodeSecret(),
       apnsKey: readApnsKey(),
+      getCurrentTime: () => new Date().toISOString(),
     }),
   { secrets },
 );

@@ -1,8 +1,7 @@
 import { mergeConfig } from 'vite';
-import consoleConfig from '../../admin/vite.config.mts';
-import { CONSOLE_PATH } from '../gateway-contract.ts';
+import consoleConfig from '../../admin/vite.config.mjs';
 
 export default mergeConfig(consoleConfig, {
   root: import.meta.dirname,
-  base: CONSOLE_PATH,
+  base: '/console/',
 });

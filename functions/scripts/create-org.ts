@@ -56,6 +56,7 @@ runMain(async () => {
   const dependencies = createProductionDependencies({
     managerCodeSecret: '',
     apnsKey: '',
+    getCurrentTime: () => new Date().toISOString(),
   });
   await createOrgWithAdmin(dependencies, orgId, settings, admin);
   console.log(

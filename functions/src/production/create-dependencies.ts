@@ -12,9 +12,11 @@ import { readPublicSettings, readSmtpUrl } from './settings';
 export function createProductionDependencies({
   managerCodeSecret,
   apnsKey,
+  getCurrentTime,
 }: {
   managerCodeSecret: string;
   apnsKey: string;
+  getCurrentTime: Dependencies['getCurrentTime'];
 }): Dependencies {
   const { consoleUrl, filesBucket, mailFromAddress, apns } =
     readPublicSettings();
@@ -33,6 +35,6 @@ export function createProductionDependencies({
     }),
     fileStore: createCloudStorageFileStore(getStorage(app).bucket(filesBucket)),
     config: { managerCodeSecret, consoleUrl },
-    getCurrentTime: () => new Date().toISOString(),
+    getCurrentTime,
   };
 }

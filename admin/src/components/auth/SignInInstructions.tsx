@@ -16,7 +16,7 @@ export function SignInInstructions({
       description="Now sign in on your phone."
     >
       <List type="ordered" spacing="sm">
-        <List.Item>Install the Shiftlark app and open it.</List.Item>
+        <List.Item>Install the Shiftlark app.</List.Item>
         <List.Item>
           Enter the organisation code{' '}
           {orgCode ? (

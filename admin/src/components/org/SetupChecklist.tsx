@@ -1,4 +1,5 @@
 import {
+  Box,
   Button,
   Card,
   Divider,
@@ -120,7 +121,7 @@ export function SetupChecklist({ staff }: { staff: User[] }) {
             {steps.map(({ isDone, title, hint, path, linkLabel }, index) => (
               <Fragment key={title}>
                 <Divider />
-                <Group px="lg" py="sm" wrap="nowrap">
+                <Group px="lg" py="sm">
                   <ThemeIcon
                     variant="light"
                     color={isDone ? 'green' : 'gray'}
@@ -135,7 +136,9 @@ export function SetupChecklist({ staff }: { staff: User[] }) {
                       index + 1
                     )}
                   </ThemeIcon>
-                  <CaptionedText caption={hint}>{title}</CaptionedText>
+                  <Box flex="1 1 200px">
+                    <CaptionedText caption={hint}>{title}</CaptionedText>
+                  </Box>
                   <Button
                     component={Link}
                     to={path}

@@ -74,7 +74,8 @@ export function ImportTable({ rows }: { rows: ImportRow[] }) {
       heading: 'Role and sites',
       width: '16%',
       renderCell: ({ profile, status }) =>
-        status !== 'invalid' && (
+        status !== 'invalid' &&
+        status !== 'existing' && (
           <CaptionedText caption={formatSiteNames(profile.siteIds, sites)}>
             {ROLE_LABELS[profile.role]}
           </CaptionedText>
@@ -82,8 +83,8 @@ export function ImportTable({ rows }: { rows: ImportRow[] }) {
     },
     {
       heading: 'Details',
-      renderCell: ({ profile, problems }) =>
-        problems.length === 0 ? (
+      renderCell: ({ profile, problems, status }) =>
+        problems.length === 0 && status !== 'existing' ? (
           <CaptionedText caption={describeOtherFields(profile)}>
             {describeEmployment(profile)}
           </CaptionedText>

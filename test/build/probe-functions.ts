@@ -1,8 +1,10 @@
 // Runs in a copy of functions/dist outside the repository.
-const assert = require('node:assert/strict');
-const { once } = require('node:events');
-const { createServer } = require('node:http');
-const functions = require('./index.js');
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
+
+const functions = createRequire(__filename)('./index.js');
 
 async function main() {
   assert.deepEqual(Object.keys(functions).sort(), [
