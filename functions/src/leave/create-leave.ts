@@ -36,6 +36,12 @@ function createLeave(
   const draft = { ...fields, workDates };
   const isRecorded = event.action === 'recorded';
   return db.runTransaction(async (transaction) => {
+    const account = await getLeaveAccount(
+      context,
+      owner,
+      draft.startDate,
+      transaction,
+    );
     const existingRequest = await findCreatedRecord(
       db.leaveRequests.doc(fields.id),
       owner,
@@ -55,12 +61,7 @@ function createLeave(
         { startDate, endDate, halfStart, halfEnd },
       );
     }
-    const account = await getLeaveAccount(
-      context,
-      owner,
-      draft.startDate,
-      transaction,
-    );
+
     assertNoViolation(
       findRequestViolation(draft, account, { allowsPastDates: isRecorded }),
     );

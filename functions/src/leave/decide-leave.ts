@@ -7,8 +7,9 @@ import {
 } from '@shiftlark/domain/leave';
 import { authorizeDecision } from '../approvals/authorize-decision';
 import { assertNoViolation } from '../assert-no-violation';
+import { createNotFoundError } from '../db/read';
 import type { Handler } from '../http/handler';
-import { runRecordTransaction } from './absence-access';
+import { getOwnedRecord, runRecordTransaction } from './absence-access';
 import { openAffectedShifts } from './affected-shifts';
 import { getLeaveAccount } from './leave-account';
 import { writeLeaveEvent } from './write-leave-event';
@@ -27,45 +28,49 @@ function assertPending({ status, events }: LeaveRequest): void {
   });
 }
 
-export const decideLeaveRequest: Handler<'decideLeaveRequest'> = (
+export const decideLeaveRequest: Handler<'decideLeaveRequest'> = async (
   context,
   { requestId, decision, note, workDates, openShiftIds },
-) =>
-  runRecordTransaction(
+) => {
+  const [{ startDate }, owner] = await getOwnedRecord(
     context,
     context.db.leaveRequests.doc(requestId),
-    async (transaction, request, owner) => {
-      const event = {
-        action: decision,
-        note,
-        ...(await authorizeDecision(context, [owner.id])),
-      };
-      assertPending(request);
-      if (decision === 'rejected')
-        return writeLeaveEvent(context, transaction, request, event);
-
-      const account = await getLeaveAccount(
-        context,
-        owner,
-        request.startDate,
-        transaction,
-      );
-      assertNoViolation(findApprovalViolation(request, account, workDates));
-      const openedShiftCount = await openAffectedShifts(
-        context,
-        transaction,
-        toLeaveAbsence(request),
-        openShiftIds,
-      );
-      const charge = calculateApprovalCharge(request, account, workDates);
-      return writeLeaveEvent(
-        context,
-        transaction,
-        { ...request, ...charge },
-        { ...event, openedShiftCount },
-      );
-    },
   );
+  const event = {
+    action: decision,
+    note,
+    ...(await authorizeDecision(context, [owner.id])),
+  };
+  return context.db.runTransaction(async (transaction) => {
+    // One query locks the request and the balance, so a concurrent decision never holds one lock while waiting for the other.
+    const account = await getLeaveAccount(
+      context,
+      owner,
+      startDate,
+      transaction,
+    );
+    const request = account.requests.find(({ id }) => id === requestId);
+    if (!request) throw createNotFoundError();
+    assertPending(request);
+    if (decision === 'rejected')
+      return writeLeaveEvent(context, transaction, request, event);
+
+    assertNoViolation(findApprovalViolation(request, account, workDates));
+    const openedShiftCount = await openAffectedShifts(
+      context,
+      transaction,
+      toLeaveAbsence(request),
+      openShiftIds,
+    );
+    const charge = calculateApprovalCharge(request, account, workDates);
+    return writeLeaveEvent(
+      context,
+      transaction,
+      { ...request, ...charge },
+      { ...event, openedShiftCount },
+    );
+  });
+};
 
 /** A user cancels their own pending request. Cancelling approved leave is a manager's decision. */
 export const cancelLeaveRequest: Handler<'cancelLeaveRequest'> = (
