@@ -16,6 +16,7 @@ import {
   type ShiftFormValues,
 } from '@shiftlark/domain/rota';
 import type { Transaction } from 'firebase-admin/firestore';
+import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { createNotFoundError, listRecordsByIds } from '../db/read';
 import { assertFeatureEnabled } from '../http/authorize';
@@ -25,11 +26,7 @@ import { writeAuditRecord } from '../org/write-audit-record';
 import { propagateShiftChange } from './propagate-shift-change';
 import { publishShiftChange } from './rota-notifications';
 import { loadSchedule } from './schedules';
-import {
-  assertNoViolation,
-  assertShiftVersion,
-  getManagedShift,
-} from './shift-access';
+import { assertShiftVersion, getManagedShift } from './shift-access';
 import { writeShift } from './write-shift';
 
 interface ShiftVersion {

@@ -13,12 +13,12 @@ import {
 } from '@shiftlark/domain/rota';
 import { addMinutes, type Interval } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
+import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { createNotFoundError, findRecord, getRecord } from '../db/read';
 import type { Handler } from '../http/handler';
 import { sendRotaNotification, SWAPS_LINK } from './rota-notifications';
 import { getShiftWeeks, getUserSchedule, loadSchedules } from './schedules';
-import { assertNoViolation } from './shift-access';
 import { listPendingSwaps } from './swap-queries';
 import { writeSwap } from './write-swap';
 

@@ -4,6 +4,7 @@ import {
   excludeDrafts,
   formatShift,
 } from '@shiftlark/domain/rota';
+import { assertNoViolation } from '../assert-no-violation';
 import { listPage } from '../db/pagination';
 import { getRecord } from '../db/read';
 import type { Handler } from '../http/handler';
@@ -11,7 +12,7 @@ import { getTeamUser, listSiteManagers } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
 import { createShiftLink, sendRotaNotification } from './rota-notifications';
 import { loadSchedule } from './schedules';
-import { assertNoViolation, assertShiftVersion } from './shift-access';
+import { assertShiftVersion } from './shift-access';
 import { transferShift } from './transfer-shift';
 
 export const listOpenShifts: Handler<'listOpenShifts'> = async (

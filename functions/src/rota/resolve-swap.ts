@@ -14,6 +14,7 @@ import {
 } from '@shiftlark/domain/rota';
 import type { Transaction } from 'firebase-admin/firestore';
 import { authorizeDecision } from '../approvals/authorize-decision';
+import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { getRecord, listRecordsByIds } from '../db/read';
 import type { Handler } from '../http/handler';
@@ -26,7 +27,6 @@ import {
   loadSchedule,
   loadSchedules,
 } from './schedules';
-import { assertNoViolation } from './shift-access';
 import { listPendingSwaps } from './swap-queries';
 import { transferShift } from './transfer-shift';
 import { rejectSwapsOfShifts, writeSwap } from './write-swap';

@@ -1,4 +1,4 @@
-import { ApiError, type CodedError } from '@shiftlark/api';
+import { ApiError } from '@shiftlark/api';
 import type { User } from '@shiftlark/domain/org';
 import type { Shift } from '@shiftlark/domain/rota';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -29,15 +29,6 @@ export function listShiftUsers(
     db.users,
     shifts.flatMap(({ userId }) => userId ?? []),
   );
-}
-
-export function assertNoViolation(violation: CodedError | null): void {
-  if (violation)
-    throw new ApiError(
-      violation.code,
-      `The request violates rota rule ${violation.code}`,
-      violation.details,
-    );
 }
 
 export function assertShiftVersion(

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createOrgContext } from '@shiftlark/functions/context';
 import { server } from '../../support/api-test';
+import { createTestShifts, offerTestSwap } from '../../support/rota';
 
 export const WEEK_START = '2027-01-18';
 
@@ -66,6 +68,30 @@ export async function createRotaTeam(settings = {}) {
       (await org.db.auditRecords.where('action', '==', action).get()).docs.map(
         (snapshot) => snapshot.data(),
       ),
+  };
+}
+
+export async function createSwapTeam() {
+  const team = await createRotaTeam();
+  const { org, amy, ben, manager } = team;
+  const [amyShift, benShift] = await createTestShifts(org, [
+    { userId: amy.id, date: WEEK_START },
+    { userId: ben.id, date: '2027-01-20' },
+  ]);
+  return {
+    ...team,
+    amyShift,
+    benShift,
+    createContext: (user) => ({
+      ...createOrgContext(server.dependencies, org),
+      user,
+    }),
+    async createAcceptedSwap(colleague = ben, colleagueShift = benShift) {
+      const { id } = await offerTestSwap(amy, amyShift, colleagueShift);
+      return colleague.api.answerSwap({ swapId: id, status: 'accepted' });
+    },
+    approveSwap: ({ id }, caller = manager) =>
+      caller.api.decideSwap({ swapId: id, status: 'approved' }),
   };
 }
 

@@ -1,4 +1,3 @@
-import { createOrgContext } from '@shiftlark/functions/context';
 import {
   countSwapApprovals,
   getRotaSummary,
@@ -11,31 +10,7 @@ import {
   createTestShifts,
   offerTestSwap,
 } from '../../support/rota';
-import { createRotaTeam, listOutcomes, WEEK_START } from './fixtures';
-
-async function createSwapTeam() {
-  const team = await createRotaTeam();
-  const { org, amy, ben, manager } = team;
-  const [amyShift, benShift] = await createTestShifts(org, [
-    { userId: amy.id, date: WEEK_START },
-    { userId: ben.id, date: '2027-01-20' },
-  ]);
-  return {
-    ...team,
-    amyShift,
-    benShift,
-    createContext: (user) => ({
-      ...createOrgContext(server.dependencies, org),
-      user,
-    }),
-    async createAcceptedSwap(colleague = ben, colleagueShift = benShift) {
-      const { id } = await offerTestSwap(amy, amyShift, colleagueShift);
-      return colleague.api.answerSwap({ swapId: id, status: 'accepted' });
-    },
-    approveSwap: ({ id }, caller = manager) =>
-      caller.api.decideSwap({ swapId: id, status: 'approved' }),
-  };
-}
+import { createSwapTeam, listOutcomes, WEEK_START } from './fixtures';
 
 test('an accepted and approved swap exchanges the users', async () => {
   const {

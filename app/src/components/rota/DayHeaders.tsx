@@ -23,8 +23,9 @@ interface DayHeadersProps {
   onSelect: (date: LocalDate) => void;
 }
 
-/** `74h30` or `8h`, which fit a seventh of the screen's width. */
+/** `74h30` or `8h`, which fit a seventh of the screen's width. Longer totals wrap at a space. */
 function formatCompactDuration(totalMinutes: number): string {
+  if (totalMinutes >= 1000 * 60) return formatDuration(totalMinutes);
   const minutes = totalMinutes % 60;
   return `${Math.floor(totalMinutes / 60)}h${minutes > 0 ? String(minutes).padStart(2, '0') : ''}`;
 }

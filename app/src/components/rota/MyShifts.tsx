@@ -119,7 +119,11 @@ export function MyShifts({ period, date, onSelectDate }: MyShiftsProps) {
       {isLoaded && shifts.length > 0 && (
         <SummaryTiles
           tiles={[
-            { label: 'Shifts', value: shifts.length, tone: 'primary' },
+            {
+              label: shifts.length === 1 ? 'Shift' : 'Shifts',
+              value: shifts.length,
+              tone: 'primary',
+            },
             {
               label: 'Hours',
               value: formatDuration(sumBy(shifts, getScheduledMinutes)),

@@ -41,7 +41,7 @@ export function ShiftCard({
   const details = [
     useSiteName(shift.siteId),
     formatBreak(shift.breakMin),
-    endDate !== date && `ends ${formatWeekday(endDate).slice(0, 3)}`,
+    endDate !== date && `ends\u00a0${formatWeekday(endDate).slice(0, 3)}`,
   ];
   return (
     <Card
