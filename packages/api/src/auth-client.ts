@@ -80,6 +80,8 @@ export function createAuthClient({
   auth: Auth;
   functionsUrl: string;
 }) {
+  let signInCount = 0;
+
   function getAuthUser(): AuthUser {
     if (!auth.currentUser)
       throw new ApiError('unauthenticated', 'auth.currentUser is null');
@@ -95,6 +97,7 @@ export function createAuthClient({
     /** Leaves no user signed in if `orgCode` is wrong or the response arrives after the timeout. */
     signIn(credentials: Credentials) {
       const { orgCode, email, password } = credentialsSchema.cast(credentials);
+      const attemptNumber = ++signInCount;
       return runAuthOperation(async (signal) => {
         const { user } = await signInWithEmailAndPassword(
           auth,
@@ -104,7 +107,8 @@ export function createAuthClient({
         const { claims } = await user.getIdTokenResult();
         if (claims.orgId === orgCode && !signal.aborted)
           return { authUser: user, orgId: orgCode };
-        await signOut(auth);
+        // A late response must not end the session that a retry has started.
+        if (attemptNumber === signInCount) await signOut(auth);
         throw new ApiError(
           'invalid_credentials',
           'orgCode differs from the orgId claim',
