@@ -1,10 +1,6 @@
-import { sumBy } from '@shiftlark/domain/common';
 import type { EntryPrefill } from '@shiftlark/domain/timesheet';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
-import { TimesheetFollowUpScreen } from '@/screens/approvals/TimesheetFollowUpScreen';
 import { ProposeEntryScreen } from '@/screens/timesheet/ProposeEntryScreen';
 import { TimesheetEntryScreen } from '@/screens/timesheet/TimesheetEntryScreen';
 import { TimesheetScreen } from '@/screens/timesheet/TimesheetScreen';
@@ -16,30 +12,11 @@ declare global {
     ProposeEntry:
       | (Partial<EntryPrefill> & { entryId?: string; userId?: string })
       | undefined;
-    TimesheetFollowUp: undefined;
   }
 }
 
 export const timesheetArea: AreaDefinition = {
   screens: {
-    Approvals: {
-      component: ApprovalsScreen,
-      path: 'approvals',
-      role: 'manager',
-      menu: {
-        group: 'team',
-        title: 'Approvals',
-        description: 'Requests waiting for you',
-        icon: ClipboardCheck,
-        tone: 'warning',
-        getBadgeCount: ({ team }) =>
-          sumBy(Object.values(team?.approvalCounts ?? {}), Number),
-      },
-    },
-    TimesheetFollowUp: {
-      component: TimesheetFollowUpScreen,
-      role: 'manager',
-    },
     WhosIn: {
       component: WhosInScreen,
       path: 'whos-in',
