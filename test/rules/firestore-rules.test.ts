@@ -176,6 +176,7 @@ describe.each([
   });
 
   test('has no access to any collection that the server writes', async () => {
+    await assertNoAccess(clients[name].doc('emailReservations/owner'));
     for (const collectionName of SERVER_COLLECTION_NAMES) {
       await assertNoAccess(
         clients[name].doc(`orgs/acme/${collectionName}/owner`),

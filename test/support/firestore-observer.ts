@@ -1,5 +1,13 @@
 import { recordQuery } from './index-coverage';
 
+const GRPC_STATUS_ABORTED = 10;
+
+/** For a transaction that lost a conflict, production returns ABORTED, which the SDK retries; the emulator can return INVALID_ARGUMENT. */
+function translateContentionError(error) {
+  if (error.message.includes('Transaction is invalid or closed'))
+    error.code = GRPC_STATUS_ABORTED;
+}
+
 /** Counts the billed operations of a Firestore client at the gRPC layer, and records each query's shape. */
 export function observeFirestore(firestore) {
   const totals = { readCount: 0, writeCount: 0 };
@@ -30,6 +38,7 @@ export function observeFirestore(firestore) {
   firestore.settings({
     'grpc.callInvocationTransformer': (callProperties) => {
       observeCall(callProperties);
+      callProperties.call.on('error', translateContentionError);
       return callProperties;
     },
   });
