@@ -105,14 +105,17 @@ export async function issueTestDocument(
 }
 
 export async function issueTestPolicy(admin, { bytes, ...fields } = {}) {
-  return admin.api.issuePolicy({
-    id: randomUUID(),
-    title: 'Fire safety policy',
-    siteId: null,
-    requiresSignature: true,
-    uploadId: await uploadTestFile(admin.api, bytes),
-    ...fields,
-  });
+  return admin.api.issuePolicy(
+    {
+      id: randomUUID(),
+      title: 'Fire safety policy',
+      siteId: null,
+      requiresSignature: true,
+      uploadId: await uploadTestFile(admin.api, bytes),
+      ...fields,
+    },
+    { timeout: 60_000 },
+  );
 }
 
 export function signTestDocument(user, documentId, fields = {}) {

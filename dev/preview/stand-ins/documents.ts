@@ -1,6 +1,7 @@
 import { CameraPreview } from '@/adapters/documents/CameraPreview';
 import { mediaPicker } from '@/adapters/documents/media-picker';
 import type { DocumentsAdapters, FileSharer } from '@/adapters/documents/types';
+import { showSnackbar } from '@/services/common';
 
 /** Downloads the file in place of the share sheet. */
 const fileSharer: FileSharer = {
@@ -22,7 +23,13 @@ const fileSharer: FileSharer = {
 
 /** The pickers and the camera have browser implementations, so the preview uses the production adapters. */
 export const documentsStandIns: DocumentsAdapters = {
-  mediaPicker,
+  mediaPicker: {
+    ...mediaPicker,
+    openSettings: () =>
+      Promise.resolve(
+        showSnackbar('Allow the camera in your browser’s site settings.'),
+      ),
+  },
   CameraPreview,
   fileSharer,
 };

@@ -1,4 +1,7 @@
-import type { ComplianceDocument } from '@shiftlark/domain/compliance';
+import {
+  COMPLIANCE_DOCUMENT_FIELDS,
+  type ComplianceDocument,
+} from '@shiftlark/domain/compliance';
 import type { UserDocument } from '@shiftlark/domain/documents';
 import type { LocalDate } from '@shiftlark/domain/time';
 import {
@@ -43,31 +46,11 @@ export function writeComplianceDocument(
   transaction: Transaction,
   document: UserDocument,
 ): void {
-  const {
-    id,
-    kind,
-    title,
-    expiresAt,
-    requiresSignature,
-    signedAt,
-    source,
-    checkedAt,
-    createdAt,
-  } = document;
+  const entry = Object.fromEntries(
+    COMPLIANCE_DOCUMENT_FIELDS.map((field) => [field, document[field]]),
+  );
   mergeComplianceStatus(context, transaction, document.userId, {
-    documentsById: {
-      [id]: {
-        id,
-        kind,
-        title,
-        expiresAt,
-        requiresSignature,
-        signedAt,
-        source,
-        checkedAt,
-        createdAt,
-      },
-    },
+    documentsById: { [document.id]: entry },
   });
 }
 

@@ -34,3 +34,12 @@ export async function createRotatedPhoto(page) {
   const bytes = Buffer.from(dataUrl.split(',')[1], 'base64');
   return Buffer.concat([bytes.subarray(0, 2), EXIF_SEGMENT, bytes.subarray(2)]);
 }
+
+/** Returns the RGBA value at (100, 100) of the only page in the PDF viewer. */
+export function readPagePixel(page) {
+  return page
+    .locator('.page canvas')
+    .evaluate((canvas) => [
+      ...canvas.getContext('2d').getImageData(100, 100, 1, 1).data,
+    ]);
+}

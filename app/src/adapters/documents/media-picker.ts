@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
 import type { MediaPicker } from './types';
 
 export const mediaPicker: MediaPicker = {
@@ -25,4 +26,5 @@ export const mediaPicker: MediaPicker = {
       byteCount: size,
     }));
   },
+  openSettings: () => Linking.openSettings(),
 };

@@ -7,10 +7,12 @@ export interface PickedFile {
   byteCount?: number;
 }
 
-/** Each method resolves to an empty array if the user cancels. */
+/** A pick resolves to an empty array if the user cancels. */
 export interface MediaPicker {
   pickPhotos(maxCount: number): Promise<PickedFile[]>;
   pickFiles(maxCount: number): Promise<PickedFile[]>;
+  /** Opens the system page where the user grants camera access. */
+  openSettings(): Promise<void>;
 }
 
 export interface SharedFile {

@@ -28,7 +28,8 @@ export function CheckFooter({ document }: { document: UserDocument }) {
       {checkedAt ? (
         <Notice
           tone="success"
-          message={`Checked by ${checkedBy?.name} on ${formatDateWithYear(toLocalDate(checkedAt, org.timezone))}`}
+          title={`Checked by ${checkedBy?.name}`}
+          message={formatDateWithYear(toLocalDate(checkedAt, org.timezone))}
         />
       ) : screens.has('Compliance') ? (
         <Button label="Mark as checked" onPress={() => setIsChecking(true)} />

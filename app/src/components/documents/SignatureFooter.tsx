@@ -48,7 +48,7 @@ export function SignedFooter({
         tone="success"
         icon={Lock}
         title={`Signed on ${formatDateWithYear(signedDate)}`}
-        message={`Read-only · ${document.signedName}`}
+        message={`Read-only · \u2068${document.signedName}\u2069`}
         action={{
           label: 'Certificate',
           onPress: () => setIsCertificateOpen(true),

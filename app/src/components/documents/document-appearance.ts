@@ -43,7 +43,8 @@ export function getDocumentStatus(
     return { label: 'Expired', tone: 'danger' };
   if (isAwaitingCheck(document))
     return { label: 'Awaiting check', tone: 'warning' };
-  if (isReplaced) return { label: 'Replaced', tone: 'neutral' };
+  if (isReplaced && expiryStatus && expiryStatus !== 'valid')
+    return { label: 'Replaced', tone: 'neutral' };
   if (expiryStatus === 'expiring')
     return { label: 'Expiring soon', tone: 'warning' };
   if (document.signedAt) return { label: 'Signed', tone: 'success' };

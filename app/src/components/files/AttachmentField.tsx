@@ -101,7 +101,8 @@ export function AttachmentField({
 
 const useStyles = createThemedStyles(({ tones }) => ({
   source: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.card,

@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useRef, useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type {
   CameraHandle,
   CameraStatus,
@@ -8,6 +8,7 @@ import type {
 } from '@/adapters/documents/types';
 import { BottomSheet, Button, EmptyState } from '@/components/common';
 import { useAdapters } from '@/hooks/common';
+import { showError } from '@/services/common';
 import { radii, spacing } from '@/theme';
 
 interface CameraSheetProps {
@@ -16,7 +17,7 @@ interface CameraSheetProps {
 }
 
 export function CameraSheet({ onCapture, onClose }: CameraSheetProps) {
-  const { CameraPreview } = useAdapters();
+  const { CameraPreview, mediaPicker } = useAdapters();
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus | 'capturing'>('starting');
 
@@ -32,7 +33,7 @@ export function CameraSheet({ onCapture, onClose }: CameraSheetProps) {
 
   function openSettings() {
     onClose();
-    return Linking.openSettings();
+    return mediaPicker.openSettings().catch(showError);
   }
 
   if (status === 'denied' || status === 'unavailable') {

@@ -1,3 +1,4 @@
+import type { CHECK_KINDS } from '@shiftlark/domain/documents';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { ComplianceScreen } from '@/screens/compliance/ComplianceScreen';
 import { RecordCheckScreen } from '@/screens/compliance/RecordCheckScreen';
@@ -6,7 +7,11 @@ import type { AreaDefinition } from '../area-definition';
 
 declare global {
   interface AppScreenParams {
-    RecordCheck: { userId: string; userName: string };
+    RecordCheck: {
+      userId: string;
+      userName: string;
+      kind?: (typeof CHECK_KINDS)[number];
+    };
   }
 }
 

@@ -28,14 +28,17 @@ const REVIEW_DATE_TEXTS = {
 };
 const EXPIRY_DATE_TEXTS = {
   label: 'Expiry date',
-  hint: 'Leave this empty if their right to work has no time limit.',
+  hint: 'Leave this empty if there’s no time limit.',
 };
 
 export function RecordCheckScreen({
   route: { params },
 }: ScreenProps<'RecordCheck'>) {
   const id = useUuid();
-  const form = useSchemaForm(recordedCheckSchema, { expiresAt: null });
+  const form = useSchemaForm(recordedCheckSchema, {
+    kind: params.kind,
+    expiresAt: null,
+  });
   const { isDirty } = useFormState({ control: form.control });
   const kind = useWatch({ control: form.control, name: 'kind' });
   const attachments = useAttachments({ maxCount: 1 });

@@ -3,6 +3,7 @@ import {
   type UserCompliance,
 } from '@shiftlark/domain/compliance';
 import {
+  CHECK_KINDS,
   isPersonalKind,
   selectCurrentDocuments,
 } from '@shiftlark/domain/documents';
@@ -95,6 +96,9 @@ function ComplianceActions({ user, findings, remindedAt }: UserCompliance) {
   const { user: viewer, org } = useSession();
   const today = useToday();
   const sendReminder = useSendComplianceReminder();
+  const outstandingKind = CHECK_KINDS.find((kind) =>
+    findings.some((finding) => 'kind' in finding && finding.kind === kind),
+  );
   const isRemindedToday =
     remindedAt !== null && toLocalDate(remindedAt, org.timezone) === today;
   return (
@@ -113,7 +117,11 @@ function ComplianceActions({ user, findings, remindedAt }: UserCompliance) {
         fill
         label="Record check"
         onPress={() =>
-          openScreen('RecordCheck', { userId: user.id, userName: user.name })
+          openScreen('RecordCheck', {
+            userId: user.id,
+            userName: user.name,
+            kind: outstandingKind,
+          })
         }
       />
     </Row>

@@ -70,7 +70,7 @@ export function AddDocumentScreen({ route }: ScreenProps<'AddDocument'>) {
         <AttachmentField
           attachments={attachments}
           label="Photo or file"
-          hint="A clear photo of the whole page, or a PDF up to 10 MB."
+          hint="A clear photo, or a PDF up to 10 MB."
           errorText={
             isSubmitted && !hasFile ? 'Add a photo or a file' : undefined
           }

@@ -24,8 +24,8 @@ const MARGIN = 56;
 const TEXT_COLOR = rgb(0.07, 0.09, 0.15);
 const PRIMARY_COLOR = rgb(0.15, 0.39, 0.92);
 const OUTLINE_COLOR = rgb(0.82, 0.84, 0.86);
-const LABEL_STYLE = { size: 9, color: rgb(0.35, 0.38, 0.44) };
-const VALUE_STYLE = { size: 11, color: TEXT_COLOR };
+const LABEL_STYLE = { size: 10, color: rgb(0.35, 0.38, 0.44) };
+const VALUE_STYLE = { size: 12, color: TEXT_COLOR };
 const SIGNATURE_BOX_HEIGHT = 120;
 const SIGNATURE_PADDING = 14;
 

@@ -3,17 +3,21 @@ import type { DocumentKind, UserDocument } from '../documents';
 import type { Instant, LocalDate } from '../time';
 
 /** The fields of a document that the compliance rules read. */
+export const COMPLIANCE_DOCUMENT_FIELDS = [
+  'id',
+  'kind',
+  'title',
+  'expiresAt',
+  'requiresSignature',
+  'signedAt',
+  'source',
+  'checkedAt',
+  'createdAt',
+] as const;
+
 export type ComplianceDocument = Pick<
   UserDocument,
-  | 'id'
-  | 'kind'
-  | 'title'
-  | 'expiresAt'
-  | 'requiresSignature'
-  | 'signedAt'
-  | 'source'
-  | 'checkedAt'
-  | 'createdAt'
+  (typeof COMPLIANCE_DOCUMENT_FIELDS)[number]
 >;
 
 interface DocumentFinding {

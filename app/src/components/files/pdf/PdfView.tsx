@@ -47,9 +47,7 @@ export default function PdfView({
           onEvent: reportEvent,
         });
         await viewerRef.current.pagesPromise;
-      } catch (error) {
-        if (!signal.aborted)
-          console.warn('pdf.js failed to open the file', error);
+      } catch {
         reportError();
       }
     },

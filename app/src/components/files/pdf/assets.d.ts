@@ -8,4 +8,6 @@ declare module '*.pfb' {
   export default url;
 }
 
-declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs' {
+  export const WorkerMessageHandler: unknown;
+}

@@ -1,15 +1,18 @@
-// Importing the worker module makes pdf.js parse on this thread: a WebView cannot start a worker from a file URL.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {
   fetchData,
   getDocument,
   PasswordResponses,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { WorkerMessageHandler } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import dingbatsUrl from 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb';
 import symbolUrl from 'pdfjs-dist/standard_fonts/FoxitSymbol.pfb';
 import jbig2Url from 'pdfjs-dist/wasm/jbig2.wasm';
 import openjpegUrl from 'pdfjs-dist/wasm/openjpeg.wasm';
+
+// With this global, pdf.js parses on the main thread: a WebView cannot start a worker from a file URL.
+// The worker module also sets it, but tree shaking can remove an import that has no specifier.
+Object.assign(globalThis, { pdfjsWorker: { WorkerMessageHandler } });
 
 /** The other standard fonts are replaced by system fonts. */
 const ASSET_URLS: Record<string, string> = {
