@@ -25,7 +25,7 @@ async function installAssets(exportDirectory, directory) {
 
 function installBridgeStub(base64) {
   const initialProps = {
-    props: { title: 'Scan', zoom: 1 },
+    props: { zoom: 1 },
     names: ['getBase64', 'requestPassword', 'onEvent'],
   };
   window.viewerEvents = [];

@@ -43,9 +43,7 @@ test('acceptance 8: a contract is signed only after scrolling to its end, and is
   await expect(getButton(page, 'Sign')).toBeDisabled();
   await expectNoAxeViolations(page);
 
-  await page
-    .getByRole('document', { name: 'Employment contract' })
-    .press('End');
+  await page.getByRole('document', { name: 'Pages' }).press('End');
   await expect(page.getByText('Page 12 of 12')).toBeVisible();
   await getButton(page, 'Sign').click();
   await getButton(page, 'Confirm and sign').click();

@@ -39,6 +39,10 @@ export function syncPolicyCopy(
       findRecord(db.documents.doc(id), transaction),
     ]);
     const isRecipient = isPolicyRecipient(policy, user, today);
+    // A former employee's records are kept.
+    const isObsolete =
+      policy.withdrawnAt !== null ||
+      (!isRecipient && isCurrentEmployee(user, today));
     if (isRecipient && !copy) {
       const { title, file, requiresSignature } = policy;
       const document = createDocumentRecord(context, transaction, {
@@ -51,7 +55,7 @@ export function syncPolicyCopy(
         requiresSignature,
       });
       notifyDocumentIssued(context, transaction, document);
-    } else if (!isRecipient && copy?.signedAt === null) {
+    } else if (isObsolete && copy?.signedAt === null) {
       deleteDocumentRecord(context, transaction, copy);
       publishChange(context, transaction, ['documents', 'home'], {
         userIds: [user.id],

@@ -77,6 +77,16 @@ test('a later starter receives the policies, and a change of site updates them',
   expect(await listTitles(starter)).toEqual(['General', 'Second site']);
 });
 
+test('deactivation keeps an unsigned copy', async () => {
+  const { org, admin, amy } = await createFixture();
+  await issueTestPolicy(admin);
+  await syncUserDocuments(org.createContext(), {
+    ...amy,
+    status: 'deactivated',
+  });
+  expect(await listTitles(amy)).toEqual(['Fire safety policy']);
+});
+
 test('the admin sees who has signed', async () => {
   const { admin, amy } = await createFixture();
   const { id: policyId } = await issueTestPolicy(admin);

@@ -67,10 +67,6 @@ export function SignSheet({
           onChange={strokeField.onChange}
         />
       </FieldFrame>
-      <Text variant="small" color="secondary">
-        By confirming, you agree that you’ve read this {document.kind} and are
-        signing it electronically. You can’t undo this.
-      </Text>
       {errorText && <Notice tone="danger" message={errorText} />}
       <Button
         label="Confirm and sign"
@@ -87,6 +83,10 @@ export function SignSheet({
       onClose={onClose}
       footer={footer}
     >
+      <Text variant="small" color="secondary">
+        By confirming, you agree that you’ve read this {document.kind} and are
+        signing it electronically. You can’t undo this.
+      </Text>
       <TextField
         control={form.control}
         name="signedName"

@@ -74,7 +74,6 @@ export function PdfViewer({ source, onReadChange }: PdfViewerProps) {
             <Suspense>
               <PdfView
                 dom={WEB_VIEW_PROPS}
-                title={source.title}
                 zoom={zoom}
                 getBase64={() => Promise.resolve(base64)}
                 requestPassword={requestPassword}

@@ -30,11 +30,11 @@ const DEFAULT_TITLES = {
 };
 
 export function AddDocumentScreen({ route }: ScreenProps<'AddDocument'>) {
-  const { kind, title = DEFAULT_TITLES[kind ?? 'other'] } = route.params ?? {};
+  const { kind, title } = route.params ?? {};
   const id = useUuid();
   const form = useSchemaForm(personalDocumentSchema, {
     kind,
-    title,
+    title: title ?? DEFAULT_TITLES[kind ?? 'other'],
     expiresAt: null,
   });
   const { isDirty, isSubmitted } = useFormState({ control: form.control });

@@ -6,8 +6,8 @@ import { loadPdf } from './load-pdf';
 import { mountPdfViewer, type PdfViewerEvent } from './mount-pdf-viewer';
 import { PDF_VIEW_CSS } from './pdf-view-css';
 
+/** No prop may hold user text: react-native-webview inserts the initial props into a template literal without escaping. */
 interface PdfViewProps {
-  title: string;
   zoom: number;
   /** A function, because the bridge sends every other prop again on each render. */
   getBase64: () => Promise<string>;
@@ -18,7 +18,6 @@ interface PdfViewProps {
 
 /** An Expo DOM component: on a phone, this module and pdf.js are a separate bundle that runs in a WebView. */
 export default function PdfView({
-  title,
   zoom,
   getBase64,
   requestPassword,
@@ -67,7 +66,7 @@ export default function PdfView({
       ref={containerRef}
       className="pdfContainer"
       role="document"
-      aria-label={title}
+      aria-label="Pages"
       tabIndex={0}
     >
       <div className="pdfViewer" />
