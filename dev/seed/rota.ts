@@ -14,7 +14,7 @@ import {
   toInstant,
   type LocalDate,
 } from '@shiftlark/domain/time';
-import { writeShift } from '@shiftlark/functions/rota/write-shift';
+import { writeShifts } from '@shiftlark/functions/rota/write-shifts';
 import type { SeededOrg, SeededStaffMember } from './org';
 import type { ShiftPattern as PatternName } from './organisations';
 import { seedSwaps } from './swaps';
@@ -128,9 +128,7 @@ export async function seedRota(seededOrg: SeededOrg): Promise<void> {
 
   await db.runTransaction((transaction) =>
     Promise.resolve(
-      [...shifts, ...openShifts].map((shift) =>
-        writeShift(context, transaction, shift),
-      ),
+      writeShifts(context, transaction, [...shifts, ...openShifts], []),
     ),
   );
   if (org.features.swaps) await seedSwaps(seededOrg, shifts);

@@ -4,7 +4,7 @@ import {
   createShiftInterval,
   publishDraftShift,
 } from '@shiftlark/domain/rota';
-import { writeShift } from '@shiftlark/functions/rota/write-shift';
+import { writeShifts } from '@shiftlark/functions/rota/write-shifts';
 
 /** `fields` has either `date`, with optional local times, or `start` and `end`. A null `userId` gives an open shift. */
 export function buildTestShift(
@@ -41,8 +41,11 @@ export function buildTestShift(
 export function createTestShifts(org, fieldsList) {
   const context = org.createContext();
   return org.db.runTransaction(async (transaction) =>
-    fieldsList.map((fields) =>
-      writeShift(context, transaction, buildTestShift(org, fields)),
+    writeShifts(
+      context,
+      transaction,
+      fieldsList.map((fields) => buildTestShift(org, fields)),
+      [],
     ),
   );
 }

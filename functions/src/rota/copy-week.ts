@@ -14,16 +14,19 @@ import {
   type WeekCopyResult,
 } from '@shiftlark/domain/rota';
 import { diffDays, formatDayMonth, getWeekRange } from '@shiftlark/domain/time';
+import pMap from 'p-map';
 import type { RequestContext } from '../context';
 import { listRecords, listRecordsByIds } from '../db/read';
 import type { Handler } from '../http/handler';
 import { resolveSiteIds } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
 import { publishShiftChange } from './rota-notifications';
-import { loadSchedules } from './schedules';
+import { loadTeamSchedules } from './schedules';
 import { listShiftUsers } from './shift-access';
 import { MAX_DISJUNCTION_COUNT, querySiteRota } from './shift-queries';
-import { writeShift } from './write-shift';
+import { writeShifts } from './write-shifts';
+
+const COPY_CONCURRENCY = 4;
 
 /** A deterministic id identifies an earlier copy even after it was edited or reassigned. */
 function createCopyId(source: Shift, weekStart: string): string {
@@ -43,7 +46,7 @@ function storeCopies(
   return db.runTransaction(async (transaction) => {
     const users = await listShiftUsers(context, copies);
     const [schedules, earlierCopies, unassignedShifts] = await Promise.all([
-      loadSchedules(context, users, week, transaction),
+      loadTeamSchedules(context, users, week, transaction),
       listRecordsByIds(
         db.shifts,
         copies.map(({ id }) => id),
@@ -70,7 +73,7 @@ function storeCopies(
       skipReason ? [] : copy,
     );
     if (drafts.length > 0) {
-      for (const draft of drafts) writeShift(context, transaction, draft);
+      writeShifts(context, transaction, drafts, []);
       publishShiftChange(context, transaction, drafts);
       writeAuditRecord(context, transaction, {
         action: 'shifts_copied',
@@ -116,12 +119,17 @@ export const copyRotaWeek: Handler<'copyRotaWeek'> = async (
       context.now,
     ),
   );
-  const skippedShifts = [];
-  for (const batch of splitIntoChunks(
-    [...groupBy(copies, ({ userId }) => userId).values()],
-    MAX_DISJUNCTION_COUNT,
-  )) {
-    skippedShifts.push(...(await storeCopies(context, siteWeek, batch.flat())));
-  }
+  const copiesByUserId = groupBy(copies, ({ userId }) => userId);
+  const unassignedCopies = copiesByUserId.get(null);
+  copiesByUserId.delete(null);
+  const results = await pMap(
+    splitIntoChunks([...copiesByUserId.values()], MAX_DISJUNCTION_COUNT),
+    (batch) => storeCopies(context, siteWeek, batch.flat()),
+    { concurrency: COPY_CONCURRENCY, stopOnError: false },
+  );
+  // This batch queries `shifts` in its transaction, so it runs alone.
+  if (unassignedCopies)
+    results.push(await storeCopies(context, siteWeek, unassignedCopies));
+  const skippedShifts = results.flat();
   return { copiedCount: copies.length - skippedShifts.length, skippedShifts };
 };

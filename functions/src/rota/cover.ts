@@ -5,7 +5,7 @@ import {
   type ShiftSummary,
 } from '@shiftlark/domain/rota';
 import type { OrgContext } from '../context';
-import { getShiftWeeks, loadSchedules } from './schedules';
+import { getShiftWeeks, loadTeamSchedules } from './schedules';
 import { listCurrentStaff } from './site-staff';
 
 /** Ranks the other users of the site of `shift`. Only that site's managers may see the result. */
@@ -15,7 +15,7 @@ export async function listCoverCandidates(
 ): Promise<CoverCandidate[]> {
   const users = await listCurrentStaff(context, shift.siteId, [shift.userId]);
   return rankCoverCandidates(
-    await loadSchedules(context, users, getShiftWeeks(context, [shift])),
+    await loadTeamSchedules(context, users, getShiftWeeks(context, [shift])),
     shift,
     context.org.timezone,
   );

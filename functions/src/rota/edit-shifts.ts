@@ -27,7 +27,7 @@ import { propagateShiftChange } from './propagate-shift-change';
 import { publishShiftChange } from './rota-notifications';
 import { loadSchedule } from './schedules';
 import { assertShiftVersion, getManagedShift } from './shift-access';
-import { writeShift } from './write-shift';
+import { toShiftRecord, writeShifts } from './write-shifts';
 
 interface ShiftVersion {
   shiftId: string;
@@ -106,7 +106,7 @@ export const createShifts: Handler<'createShifts'> = (context, input) =>
       transaction,
     );
     assertNoViolation(blocker);
-    for (const draft of newDrafts) writeShift(context, transaction, draft);
+    writeShifts(context, transaction, newDrafts, []);
     publishShiftChange(context, transaction, newDrafts);
     writeAuditRecord(context, transaction, {
       action: 'shifts_created',
@@ -173,7 +173,8 @@ function changeShift(
       next,
       { overriddenWarnings: warnings },
     );
-    return writeShift(context, transaction, next);
+    writeShifts(context, transaction, [next], [previous]);
+    return toShiftRecord(next);
   });
 }
 
@@ -205,8 +206,7 @@ export const deleteShift: Handler<'deleteShift'> = (
     const isDraft = previous.status === 'draft';
 
     await propagateShiftChange(context, transaction, previous, next);
-    if (isDraft) transaction.delete(context.db.shifts.doc(shiftId));
-    else writeShift(context, transaction, next);
+    writeShifts(context, transaction, isDraft ? [] : [next], [previous]);
     auditShiftEdit(
       context,
       transaction,

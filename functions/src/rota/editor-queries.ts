@@ -17,7 +17,7 @@ import { listPage } from '../db/pagination';
 import { countRecords, listRecords } from '../db/read';
 import type { Handler } from '../http/handler';
 import { resolveSiteIds } from '../org/team';
-import { loadSchedules } from './schedules';
+import { loadTeamSchedules } from './schedules';
 import { listShiftUsers } from './shift-access';
 import { querySiteRota, queryWeekDrafts } from './shift-queries';
 
@@ -58,7 +58,7 @@ export const listRotaRows: Handler<'listRotaRows'> = async (
       ...createPageOptions(cursor),
     },
   );
-  const items = (await loadSchedules(context, users, week)).flatMap(
+  const items = (await loadTeamSchedules(context, users, week)).flatMap(
     (schedule) => {
       const { user, absences } = schedule;
       const weekShifts = filterShiftsByStart(schedule.shifts, interval);
@@ -90,7 +90,7 @@ export const listRotaDayRows: Handler<'listRotaDayRows'> = async (
       ...createPageOptions(cursor),
     },
   );
-  const schedules = await loadSchedules(
+  const schedules = await loadTeamSchedules(
     context,
     await listShiftUsers(context, shifts),
     getWeekRange(date),

@@ -27,10 +27,10 @@ import {
   listOpenShiftRecipientIds,
   sendRotaNotification,
 } from './rota-notifications';
-import { loadSchedules } from './schedules';
+import { loadTeamSchedules } from './schedules';
 import { listShiftUsers } from './shift-access';
 import { queryWeekDrafts } from './shift-queries';
-import { writeShift } from './write-shift';
+import { writeShifts } from './write-shifts';
 
 const PUBLISH_CONCURRENCY = 20;
 
@@ -48,7 +48,7 @@ async function planPublication(
   drafts: Shift[],
 ) {
   const draftsByUserId = groupBy(drafts, ({ userId }) => userId);
-  const schedules = await loadSchedules(
+  const schedules = await loadTeamSchedules(
     context,
     await listShiftUsers(context, drafts),
     getWeekRange(weekStart),
@@ -114,11 +114,14 @@ function publishDrafts(
       [...versionsById.keys()],
       transaction,
     );
-    const shifts = storedShifts
-      .filter(({ id, version }) => version === versionsById.get(id))
-      .map((draft) => publishDraftShift(draft, now));
+    const unchangedDrafts = storedShifts.filter(
+      ({ id, version }) => version === versionsById.get(id),
+    );
+    const shifts = unchangedDrafts.map((draft) =>
+      publishDraftShift(draft, now),
+    );
     if (shifts.length === 0) return [];
-    for (const shift of shifts) writeShift(context, transaction, shift);
+    writeShifts(context, transaction, shifts, unchangedDrafts);
     notifyRecipients(transaction, shifts);
     const overrideText =
       warnings.length > 0

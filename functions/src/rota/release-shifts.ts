@@ -10,7 +10,7 @@ import {
   publishShiftChange,
 } from './rota-notifications';
 import { listPendingSwaps } from './swap-queries';
-import { writeShift } from './write-shift';
+import { writeShifts } from './write-shifts';
 import { rejectSwapsOfShifts } from './write-swap';
 
 /**
@@ -28,16 +28,15 @@ export async function releaseShifts(
   shifts: readonly Shift[],
 ): Promise<Shift[]> {
   const { org, now } = context;
-  const releasedShifts = shifts
-    .filter(
-      (shift) =>
-        shift.userId === userId &&
-        shift.status !== 'cancelled' &&
-        shift.end > now,
-    )
-    .map((shift) =>
-      applyShiftChange(shift, { userId: null }, now, org.timezone),
-    );
+  const assignedShifts = shifts.filter(
+    (shift) =>
+      shift.userId === userId &&
+      shift.status !== 'cancelled' &&
+      shift.end > now,
+  );
+  const releasedShifts = assignedShifts.map((shift) =>
+    applyShiftChange(shift, { userId: null }, now, org.timezone),
+  );
   if (releasedShifts.length === 0) return [];
   const shiftIds = releasedShifts.map(({ id }) => id);
 
@@ -53,7 +52,7 @@ export async function releaseShifts(
       siteShifts,
     );
   }
-  for (const shift of releasedShifts) writeShift(context, transaction, shift);
+  writeShifts(context, transaction, releasedShifts, assignedShifts);
   rejectSwapsOfShifts(
     context,
     transaction,

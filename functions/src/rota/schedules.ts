@@ -1,12 +1,10 @@
 import { groupBy, splitIntoChunks } from '@shiftlark/domain/common';
 import type { User } from '@shiftlark/domain/org';
-import { MAX_SHIFT_MIN, type Schedule } from '@shiftlark/domain/rota';
+import type { Schedule, Shift } from '@shiftlark/domain/rota';
 import {
   addDays,
-  addMinutes,
   getWeekRange,
   getWeekStart,
-  toInterval,
   toLocalDate,
   type DateRange,
   type Interval,
@@ -16,8 +14,15 @@ import type { OrgContext } from '../context';
 import { createNotFoundError } from '../db/read';
 import { listAbsencesOfUsers } from '../leave/absence-queries';
 import { listAssignedShifts, MAX_DISJUNCTION_COUNT } from './shift-queries';
+import { getScheduleInterval, listUserWeekShifts } from './user-weeks';
 
-const LONGEST_DAILY_REST_MIN = 12 * 60;
+/** Loads what the rules need for any shift that starts in `weeks`, drafts included, in the order of `users`. */
+type ScheduleLoader = (
+  context: OrgContext,
+  users: User[],
+  weeks: DateRange,
+  transaction?: Transaction,
+) => Promise<Schedule[]>;
 
 /** Returns the whole weeks that `shifts` touch, or the current week if there are none. */
 export function getShiftWeeks(
@@ -32,23 +37,18 @@ export function getShiftWeeks(
   };
 }
 
-/** Loads what the rules need for any shift that starts in `weeks`, drafts included, in the order of `users`. */
-export async function loadSchedules(
+async function assembleSchedules(
   context: OrgContext,
   users: User[],
   weeks: DateRange,
-  transaction?: Transaction,
+  transaction: Transaction | undefined,
+  listShifts: (userIds: string[]) => Promise<Shift[]>,
 ): Promise<Schedule[]> {
   const { timezone } = context.org;
   const userIds = users.map(({ id }) => id);
-  const { start, end } = toInterval(weeks, timezone);
-  const shiftInterval = {
-    start: addMinutes(start, -LONGEST_DAILY_REST_MIN),
-    end: addMinutes(end, MAX_SHIFT_MIN + LONGEST_DAILY_REST_MIN),
-  };
   const absenceRange = { ...weeks, endDate: addDays(weeks.endDate, 1) };
   const [shifts, ...absenceChunks] = await Promise.all([
-    listAssignedShifts(context, userIds, shiftInterval, transaction),
+    listShifts(userIds),
     ...splitIntoChunks(userIds, MAX_DISJUNCTION_COUNT).map((chunk) =>
       listAbsencesOfUsers(context, chunk, absenceRange, transaction),
     ),
@@ -66,6 +66,33 @@ export async function loadSchedules(
     timezone,
   }));
 }
+
+/** Reads one record per shift. Use it where `weeks` can be long, or where the shifts are written back. */
+export const loadSchedules: ScheduleLoader = (
+  context,
+  users,
+  weeks,
+  transaction,
+) =>
+  assembleSchedules(context, users, weeks, transaction, (userIds) =>
+    listAssignedShifts(
+      context,
+      userIds,
+      getScheduleInterval(weeks, context.org.timezone),
+      transaction,
+    ),
+  );
+
+/** Reads one record per user and week. Use it for many users in one or two weeks. */
+export const loadTeamSchedules: ScheduleLoader = (
+  context,
+  users,
+  weeks,
+  transaction,
+) =>
+  assembleSchedules(context, users, weeks, transaction, (userIds) =>
+    listUserWeekShifts(context, userIds, weeks, transaction),
+  );
 
 /** Loads the schedule of one user around `shifts`. */
 export async function loadSchedule(

@@ -9,7 +9,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import { listSiteManagers } from '../org/team';
 import { publishShiftChange, sendRotaNotification } from './rota-notifications';
-import { writeShift } from './write-shift';
+import { writeShifts } from './write-shifts';
 
 /**
  * Gives `shift` to the user of `schedule` after a pick-up or a swap. Staff cannot see
@@ -32,12 +32,13 @@ export async function transferShift(
   const overlappingDrafts = shifts.filter(
     (other) => other.status === 'draft' && hasOverlap(other, shift),
   );
-  writeShift(context, transaction, transferredShift);
+  writeShifts(context, transaction, [transferredShift], [shift]);
   for (const draft of overlappingDrafts) {
-    writeShift(
+    writeShifts(
       context,
       transaction,
-      applyShiftChange(draft, { userId: null }, now, timezone),
+      [applyShiftChange(draft, { userId: null }, now, timezone)],
+      [draft],
     );
     const managers = await listSiteManagers(context, [draft.siteId]);
     sendRotaNotification(
