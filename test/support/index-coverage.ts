@@ -2,6 +2,8 @@ import { appendFileSync, readFileSync } from 'node:fs';
 import indexConfig from '../../firestore.indexes.json';
 
 const EQUALITY_OPERATORS = ['EQUAL', 'IN', 'IS_NULL', 'IS_NAN'];
+const MAX_DISJUNCTION_COUNT = 30;
+const MAX_COMPONENT_COUNT = 100;
 const recordedLines = new Set();
 
 function flattenFilters(filter) {
@@ -61,7 +63,47 @@ export function getRequiredIndex(
   };
 }
 
+/** Returns why production would refuse a query that the emulator accepts, or `undefined`. */
+export function findQueryViolation(
+  structuredQuery,
+  aggregations,
+  fieldOverrides = indexConfig.fieldOverrides,
+) {
+  const {
+    from: [{ collectionId }],
+    where,
+    orderBy = [],
+  } = structuredQuery;
+  const filters = flattenFilters(where);
+  const disjunctionCount = filters
+    .filter(({ op }) => op === 'IN' || op === 'ARRAY_CONTAINS_ANY')
+    .reduce((count, { value }) => count * value.arrayValue.values.length, 1);
+  if (disjunctionCount > MAX_DISJUNCTION_COUNT)
+    return `A query of ${collectionId} has ${disjunctionCount} disjunctions`;
+
+  // Filters are counted in disjunctive normal form, and the parent path counts as 1.
+  const componentCount = disjunctionCount * filters.length + orderBy.length + 1;
+  if (componentCount > MAX_COMPONENT_COUNT)
+    return `A query of ${collectionId} has ${componentCount} components`;
+
+  if (getRequiredIndex(structuredQuery, aggregations)) return undefined;
+  const exemption = fieldOverrides.find(
+    ({ collectionGroup, fieldPath, indexes }) =>
+      collectionGroup === collectionId &&
+      indexes.every(({ queryScope }) => queryScope === 'COLLECTION_GROUP') &&
+      [...filters, ...orderBy].some(({ field }) =>
+        `${field.fieldPath}.`.startsWith(`${fieldPath}.`),
+      ),
+  );
+  return (
+    exemption &&
+    `A query of ${collectionId} needs the exempted index of ${exemption.fieldPath}`
+  );
+}
+
 export function recordQuery(structuredQuery, aggregations) {
+  const violation = findQueryViolation(structuredQuery, aggregations);
+  if (violation) throw new Error(violation);
   const line = JSON.stringify(getRequiredIndex(structuredQuery, aggregations));
   if (!line || !process.env.SHIFTLARK_QUERY_LOG || recordedLines.has(line))
     return;

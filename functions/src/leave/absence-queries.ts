@@ -12,7 +12,7 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import { listRecords } from '../db/read';
 
-/** `userIds` has at most 30 elements. */
+/** `userIds` has at most `MAX_DISJUNCTION_COUNT` elements. */
 export type AbsenceScope =
   | { userId: string }
   | { userIds: readonly string[] }
@@ -108,7 +108,7 @@ export function listUserAbsences(
   return listAbsences(context, { userId }, range, transaction);
 }
 
-/** `listUserAbsences` for up to 30 users. */
+/** `listUserAbsences` for up to `MAX_DISJUNCTION_COUNT` users. */
 export function listAbsencesOfUsers(
   context: OrgContext,
   userIds: readonly string[],

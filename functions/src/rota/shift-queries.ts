@@ -18,7 +18,8 @@ import { listRecords } from '../db/read';
 
 type ShiftQuery = Query<ShiftRecord, ShiftRecord>;
 
-export const MAX_DISJUNCTION_COUNT = 30;
+/** Firestore allows 100 filters and orderings in all, and each value of an `in` filter repeats the query's filters: up to 5 here. */
+export const MAX_DISJUNCTION_COUNT = 19;
 
 /** Restricts `query` to the shifts that start in `interval`. */
 export function filterByStart(
