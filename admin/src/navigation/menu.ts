@@ -1,6 +1,7 @@
 import {
   Building2,
   FilePenLine,
+  FileSpreadsheet,
   History,
   LayoutDashboard,
   MapPin,
@@ -8,6 +9,7 @@ import {
   ScrollText,
   Users,
 } from 'lucide-react';
+import { PayrollExportPage } from '../pages/analytics/PayrollExportPage';
 import { ContractsPage } from '../pages/documents/ContractsPage';
 import { PayslipsPage } from '../pages/documents/PayslipsPage';
 import { PoliciesPage } from '../pages/documents/PoliciesPage';
@@ -64,6 +66,12 @@ export const MENU_SECTIONS = [
   {
     title: 'Records',
     items: [
+      {
+        path: '/payroll-export',
+        label: 'Payroll export',
+        Icon: FileSpreadsheet,
+        Component: PayrollExportPage,
+      },
       {
         path: '/audit-log',
         label: 'Audit log',
