@@ -1,20 +1,37 @@
+import type { LeaveRequest } from '@shiftlark/domain/leave';
 import type { User } from '@shiftlark/domain/org';
+import { toLocalDate } from '@shiftlark/domain/time';
 import type { RequestContext } from '../context';
 import { listRecords } from '../db/read';
 import { toAbsenceOwner } from './absence-access';
 import { publishAbsenceChange } from './absence-notifications';
-import { writeLeaveEvent } from './write-leave-event';
 import { writeSickness } from './write-sickness';
 
+/** Returns whether `request` starts after the user's last date and needs no manager's decision. */
+function isRequestSuspended(
+  { startDate, status }: LeaveRequest,
+  { employmentEndDate, deactivatedAt }: User,
+  timezone: string,
+): boolean {
+  const lastDate =
+    employmentEndDate ??
+    (deactivatedAt && toLocalDate(deactivatedAt, timezone));
+  return (
+    lastDate !== null &&
+    startDate > lastDate &&
+    (deactivatedAt !== null || status !== 'pending')
+  );
+}
+
 /**
- * Copies the name and sites of `user` into their records. For a deactivated user it also
- * cancels pending requests and leave that has not started, and closes open sickness.
+ * Copies the name and sites of `user` into their records, and closes a deactivated user's open sickness.
+ * A suspended request gets no sites, which removes it from team queries until `user` changes again.
  */
 export function syncLeaveUser(
   context: RequestContext,
   user: User,
 ): Promise<void> {
-  const { db, today } = context;
+  const { db, org, today } = context;
   const owner = toAbsenceOwner(user);
   const isDeactivated = user.status === 'deactivated';
   return db.runTransaction(async (transaction) => {
@@ -26,19 +43,10 @@ export function syncLeaveUser(
       ),
     ]);
     for (const request of requests) {
-      const isOutstanding =
-        request.status === 'pending' ||
-        (request.status === 'approved' && request.startDate > today);
-      if (isDeactivated && isOutstanding) {
-        writeLeaveEvent(
-          context,
-          transaction,
-          { ...request, ...owner },
-          { action: 'cancelled', note: 'The account was deactivated.' },
-        );
-      } else {
-        transaction.update(db.leaveRequests.doc(request.id), { ...owner });
-      }
+      transaction.update(db.leaveRequests.doc(request.id), {
+        ...owner,
+        ...(isRequestSuspended(request, user, org.timezone) && { siteIds: [] }),
+      });
     }
     for (const report of reports) {
       if (isDeactivated && report.status === 'open') {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { syncLeaveUser } from '@shiftlark/functions/leave/sync-user';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { expectApiError, server } from '../../support/api-test';
 import {
   createLeaveTeam,
@@ -107,22 +107,44 @@ it('moves a user’s records to the managers of their new site', async () => {
   ]);
 });
 
-it('cancels outstanding leave and closes sickness on deactivation', async () => {
-  const { org, manager, employee } = await createLeaveTeam(
-    await server.createOrg(),
-  );
-  await recordLeave(manager, employee, '2027-01-04');
-  await recordLeave(manager, employee, '2027-02-08');
-  await requestLeave(employee, '2027-02-01');
-  await reportSickness(employee, '2027-01-08');
+describe('deactivation', () => {
+  async function deactivateUserWithLeave(employeeFields) {
+    const { org, manager, employee } = await createLeaveTeam(
+      await server.createOrg(),
+    );
+    const admin = await org.createAdmin();
+    const userId = employee.id;
+    await recordLeave(manager, employee, '2027-01-04');
+    await recordLeave(manager, employee, '2027-02-01');
+    await requestLeave(employee, '2027-02-08');
+    await reportSickness(employee, '2027-01-08');
+    const { requests } = await employee.api.getLeave();
+    await admin.api.updateUser({ userId, ...employeeFields });
+    await admin.api.deactivateUser({ userId });
+    const listEndDates = async () =>
+      (await manager.api.listTeamAbsences(RANGE)).map(({ endDate }) => endDate);
+    return { admin, manager, employee, requests, listEndDates };
+  }
 
-  await syncLeaveUser(org.createContext(manager), {
-    ...employee,
-    status: 'deactivated',
+  it('closes sickness and hides upcoming leave until reactivation', async () => {
+    const { admin, manager, employee, requests, listEndDates } =
+      await deactivateUserWithLeave({});
+    expect(await listEndDates()).toEqual(['2027-01-04', '2027-01-11']);
+    expect((await manager.api.listLeaveApprovals()).items).toEqual([]);
+
+    await admin.api.reactivateUser({ userId: employee.id });
+    expect((await employee.api.getLeave()).requests).toEqual(requests);
+    expect((await manager.api.listLeaveApprovals()).items).toHaveLength(1);
   });
 
-  expect(await manager.api.listTeamAbsences(RANGE)).toMatchObject([
-    { endDate: '2027-01-04' },
-    { endDate: '2027-01-11' },
-  ]);
+  it('keeps the holiday of a notice period', async () => {
+    const { listEndDates } = await deactivateUserWithLeave({
+      employmentEndDate: '2027-02-05',
+    });
+    expect(await listEndDates()).toEqual([
+      '2027-01-04',
+      '2027-01-11',
+      '2027-02-01',
+    ]);
+  });
 });

@@ -67,10 +67,9 @@ export function StaffMenu({ user }: { user: User }) {
           }
           onClose={confirmation.close}
         >
-          They’ll be signed out, their future shifts will become open shifts,
-          and their upcoming leave will be cancelled. All their records are
-          kept. If they still need their last payslip, set a leaving date
-          instead.
+          They’ll be signed out and their future shifts will become open shifts.
+          All their records are kept. If they still need their last payslip, set
+          a leaving date instead.
         </ConfirmDialog>
       )}
     </>

@@ -30,6 +30,22 @@ describe('calculateLeaveBalance', () => {
     });
   });
 
+  it('charges no day after the leaving date', () => {
+    const account = createAccount({
+      profile: { employmentEndDate: '2027-02-02' },
+      requests: [
+        createRequest('2027-02-01', '2027-02-05'),
+        createRequest('2027-06-07', '2027-06-11', { status: 'pending' }),
+      ],
+    });
+    expect(calculateLeaveBalance(account, 2027)).toMatchObject({
+      entitlementDays: 2.6,
+      bookedDays: 2,
+      pendingDays: 0,
+      remainingDays: 0.6,
+    });
+  });
+
   it('charges each day to the leave year that contains it', () => {
     const requests = [createRequest('2027-12-29', '2028-01-05')];
     expect(calculateCurrentBalances(createAccount({ requests }))).toMatchObject(

@@ -102,12 +102,17 @@ export function calculateLeaveBalance(
     sumBy(adjustments, (adjustment) => adjustment.takenDays),
   );
 
+  // Holiday after the leaving date can no longer be taken.
   const sumHolidayDays = (status: LeaveStatus, countedRange: DateRange) =>
     sumBy(
       requests.filter(
         (request) => request.type === 'holiday' && request.status === status,
       ),
-      (request) => countDaysInRange(request, countedRange),
+      (request) =>
+        countDaysInRange(
+          request,
+          clipRange(countedRange, null, employmentEndDate),
+        ),
     );
 
   const entitlementDays = roundDays(
