@@ -25,3 +25,14 @@ export async function authorizeDecision(
   }
   return { isSelfDecision };
 }
+
+/** Returns whether the caller may decide the items of `userId`, who must be in their team. */
+export async function canDecideForUser(
+  context: RequestContext,
+  userId: string,
+): Promise<boolean> {
+  return (
+    context.user.role === 'manager' &&
+    (userId !== context.user.id || isSoleManager(context))
+  );
+}

@@ -9,22 +9,12 @@ import { authorizeDecision } from '../approvals/authorize-decision';
 import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import type { Handler } from '../http/handler';
-import {
-  findCreatedRecord,
-  resolveOwner,
-  toAbsenceOwner,
-} from './absence-access';
+import { getTeamUser } from '../org/team';
+import { findCreatedRecord, hasFieldValues } from '../retries';
+import { toAbsenceOwner } from './absence-access';
 import { notifyManagers } from './absence-notifications';
 import { getLeaveAccount } from './leave-account';
 import { describeLeave, writeLeaveEvent } from './write-leave-event';
-
-const IDENTITY_FIELDS = [
-  'type',
-  'startDate',
-  'endDate',
-  'halfStart',
-  'halfEnd',
-] as const;
 
 function createLeave(
   context: RequestContext,
@@ -42,22 +32,22 @@ function createLeave(
       draft.startDate,
       transaction,
     );
+    const content = {
+      ...fields,
+      ...calculateLeaveCharge(draft, account),
+      note,
+    };
     const existingRequest = await findCreatedRecord(
       db.leaveRequests.doc(fields.id),
-      owner,
+      owner.id,
       transaction,
     );
     if (existingRequest) {
-      if (
-        IDENTITY_FIELDS.every(
-          (field) => existingRequest[field] === fields[field],
-        )
-      )
-        return existingRequest;
+      if (hasFieldValues(existingRequest, content)) return existingRequest;
       const { startDate, endDate, halfStart, halfEnd } = existingRequest;
       throw new ApiError(
         'leave_already_sent',
-        `Request ${fields.id} exists with another type or period`,
+        `Request ${fields.id} exists with different content`,
         { startDate, endDate, halfStart, halfEnd },
       );
     }
@@ -70,10 +60,8 @@ function createLeave(
       context,
       transaction,
       {
-        ...fields,
+        ...content,
         ...toAbsenceOwner(owner),
-        ...calculateLeaveCharge(draft, account),
-        note,
         restoredDates: [],
         events: [],
         createdAt: now,
@@ -98,7 +86,7 @@ export const recordLeave: Handler<'recordLeave'> = async (
   context,
   { userId, ...input },
 ) =>
-  createLeave(context, await resolveOwner(context, userId), input, {
+  createLeave(context, await getTeamUser(context, userId), input, {
     action: 'recorded',
     ...(await authorizeDecision(context, [userId])),
   });

@@ -1,9 +1,8 @@
 import { toShiftSummary } from '@shiftlark/domain/rota';
 import { toInterval } from '@shiftlark/domain/time';
 import type { HandlerTable } from '../http/handler';
-import { listSiteUsers, resolveSiteIds } from '../org/team';
+import { getTeamUser, listSiteUsers, resolveSiteIds } from '../org/team';
 import { listUserShifts } from '../rota/shift-queries';
-import { resolveOwner } from './absence-access';
 import { listTeamAbsences } from './absence-queries';
 import { recordLeave, requestLeave } from './create-leave';
 import { cancelLeaveRequest, decideLeaveRequest } from './decide-leave';
@@ -38,7 +37,7 @@ export const leaveHandlers = {
   updateExpectedReturn,
 
   async listLeaveShifts(context, { userId, ...range }) {
-    const owner = await resolveOwner(context, userId);
+    const owner = await getTeamUser(context, userId);
     const shifts = await listUserShifts(
       context,
       owner.id,

@@ -1,5 +1,5 @@
 import { isFitNoteDue, type LeaveSummary } from '@shiftlark/domain/leave';
-import { isSoleManager } from '../approvals/authorize-decision';
+import { countDecidableItems } from '../approvals/decidable-items';
 import type { RequestContext } from '../context';
 import { countRecords, listRecords } from '../db/read';
 
@@ -38,7 +38,5 @@ export async function countLeaveApprovals(
     ),
     countRecords(pendingRequests.where('userId', '==', user.id)),
   ]);
-  return ownCount === 0 || (await isSoleManager(context))
-    ? teamCount
-    : teamCount - ownCount;
+  return countDecidableItems(context, teamCount, ownCount);
 }

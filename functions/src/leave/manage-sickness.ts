@@ -5,13 +5,12 @@ import {
   toSicknessAbsence,
 } from '@shiftlark/domain/leave';
 import { toShiftSummary } from '@shiftlark/domain/rota';
-import { authorizeDecision } from '../approvals/authorize-decision';
-import type { Handler } from '../http/handler';
 import {
-  canDecideFor,
-  getOwnedRecord,
-  runRecordTransaction,
-} from './absence-access';
+  authorizeDecision,
+  canDecideForUser,
+} from '../approvals/authorize-decision';
+import type { Handler } from '../http/handler';
+import { getOwnedRecord, runRecordTransaction } from './absence-access';
 import {
   describeOpenedShifts,
   notifyOwner,
@@ -33,7 +32,7 @@ export const getSicknessReport: Handler<'getSicknessReport'> = async (
   const [{ requests }, shifts, canDecide] = await Promise.all([
     getLeaveAccount(context, owner, report.startDate),
     listAffectedShifts(context, toSicknessAbsence(report, today)),
-    canDecideFor(context, owner.id),
+    canDecideForUser(context, owner.id),
   ]);
   return {
     report,

@@ -7,9 +7,11 @@ import {
 } from '@shiftlark/domain/leave';
 import { toShiftSummary } from '@shiftlark/domain/rota';
 import { addDays, addMonths } from '@shiftlark/domain/time';
-import { listPage } from '../db/pagination';
+import { canDecideForUser } from '../approvals/authorize-decision';
+import { listDecidableItems } from '../approvals/decidable-items';
 import type { Handler } from '../http/handler';
-import { canDecideFor, getOwnedRecord, resolveOwner } from './absence-access';
+import { getTeamUser } from '../org/team';
+import { getOwnedRecord } from './absence-access';
 import { listSicknessReports, listTeamAbsences } from './absence-queries';
 import { listAffectedShifts } from './affected-shifts';
 import { getLeaveAccount } from './leave-account';
@@ -17,7 +19,7 @@ import { getLeaveAccount } from './leave-account';
 const APPROVAL_PAGE_SIZE = 20;
 
 export const getLeave: Handler<'getLeave'> = async (context, { userId }) => {
-  const owner = await resolveOwner(context, userId);
+  const owner = await getTeamUser(context, userId);
   const pastYear = {
     startDate: addMonths(context.today, -12),
     endDate: addDays(context.today, 1),
@@ -55,7 +57,7 @@ export const getLeaveRequest: Handler<'getLeaveRequest'> = async (
     isPending && user.role === 'manager'
       ? listTeamAbsences(context, sharedSiteIds, request)
       : [],
-    canDecideFor(context, owner.id),
+    canDecideForUser(context, owner.id),
   ]);
   return {
     request,
@@ -75,7 +77,8 @@ export const listLeaveApprovals: Handler<'listLeaveApprovals'> = async (
 ) => {
   const { db, user } = context;
   if (user.siteIds.length === 0) return { items: [], nextCursor: null };
-  const page = await listPage(
+  return listDecidableItems(
+    context,
     db.leaveRequests
       .where('status', '==', 'pending')
       .where('siteIds', 'array-contains-any', user.siteIds),
@@ -85,15 +88,6 @@ export const listLeaveApprovals: Handler<'listLeaveApprovals'> = async (
       cursor,
       pageSize: APPROVAL_PAGE_SIZE,
     },
+    ({ userId }) => userId === user.id,
   );
-  const items = page.items.filter(({ userId }) => userId !== user.id);
-  if (
-    items.length === page.items.length ||
-    (await canDecideFor(context, user.id))
-  )
-    return page;
-  // An empty page would read as an empty queue.
-  return items.length === 0 && page.nextCursor
-    ? listLeaveApprovals(context, { cursor: page.nextCursor })
-    : { ...page, items };
 };

@@ -13,13 +13,10 @@ import {
 import { addDays, formatDate, toInstant } from '@shiftlark/domain/time';
 import { assertNoViolation } from '../assert-no-violation';
 import type { Handler } from '../http/handler';
+import { getTeamUser } from '../org/team';
+import { assertRetryUnchanged, findCreatedRecord } from '../retries';
 import { scheduleTask } from '../scheduler/tasks';
-import {
-  findCreatedRecord,
-  resolveOwner,
-  runRecordTransaction,
-  toAbsenceOwner,
-} from './absence-access';
+import { runRecordTransaction, toAbsenceOwner } from './absence-access';
 import { notifyManagers, notifyOwner } from './absence-notifications';
 import { listSicknessReports } from './absence-queries';
 import { listAffectedShifts } from './affected-shifts';
@@ -41,7 +38,7 @@ export const reportSickness: Handler<'reportSickness'> = async (
   { userId, ...fields },
 ) => {
   const { db, org, user, now, today } = context;
-  const owner = await resolveOwner(context, userId);
+  const owner = await getTeamUser(context, userId);
   const report: SicknessReport = {
     ...fields,
     ...toAbsenceOwner(owner),
@@ -54,10 +51,13 @@ export const reportSickness: Handler<'reportSickness'> = async (
   return db.runTransaction(async (transaction) => {
     const existingReport = await findCreatedRecord(
       db.sicknessReports.doc(report.id),
-      owner,
+      owner.id,
       transaction,
     );
-    if (existingReport) return existingReport;
+    if (existingReport) {
+      assertRetryUnchanged(existingReport, fields);
+      return existingReport;
+    }
     const range = {
       ...getSicknessStartRange(today),
       startDate: report.startDate,

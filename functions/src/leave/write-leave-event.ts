@@ -101,7 +101,7 @@ export function writeLeaveEvent(
     action: `leave_${action}`,
     recordId: id,
     userIds: [userId],
-    summary: `${auditPrefix} for ${userName}${isSelfDecision ? ', as the sole manager' : ''}: ${description}`,
+    summary: `${auditPrefix} for ${userName}: ${description}`,
     details: { days, chargedDates, restoredDates, isSelfDecision },
   });
   notifyOwner(context, transaction, updatedRequest, {

@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-import { ApiError } from '@shiftlark/api';
 import {
   normalizeSearchText,
   removeDuplicates,
@@ -21,6 +19,7 @@ import { createNotification } from '../notifications/notify-users';
 import { publishChange } from '../notifications/publish-change';
 import { listSiteUsers, resolveSiteIds } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { assertRetryUnchanged } from '../retries';
 import {
   createReceiptId,
   getSiteAnnouncement,
@@ -113,14 +112,7 @@ export const postAnnouncement: Handler<'postAnnouncement'> = async (
     return created;
   });
   if (announcement.authorId !== user.id) throw createNotFoundError();
-  if (
-    !isDeepStrictEqual({ ...announcement, ...input, siteIds }, announcement)
-  ) {
-    throw new ApiError(
-      'already_sent',
-      `Announcement ${input.id} exists with different content`,
-    );
-  }
+  assertRetryUnchanged(announcement, { ...input, siteIds });
 
   await Promise.all(
     splitIntoChunks(recipients, CHUNK_SIZE).map((chunk) =>

@@ -18,12 +18,16 @@ export function resolveSiteIds(
   return [siteId];
 }
 
-/** Returns the caller, or for a manager a user who shares a site, in any status; otherwise throws `not_found`. */
-export function getTeamUser(
+/**
+ * Returns the caller, or for a manager a user who shares a site, in any status; otherwise
+ * throws `not_found`. The caller's record is read again only with `transaction`.
+ */
+export async function getTeamUser(
   { db, user }: RequestContext,
-  userId: string,
+  userId = user.id,
   transaction?: Transaction,
 ): Promise<User> {
+  if (userId === user.id && !transaction) return user;
   return getRecord(
     db.users.doc(userId),
     (candidate) =>

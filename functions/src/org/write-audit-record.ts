@@ -8,6 +8,7 @@ export function writeAuditRecord(
   transaction: Transaction,
   {
     userIds,
+    summary,
     details = {},
     ...fields
   }: Pick<AuditRecord, 'action' | 'recordId' | 'summary' | 'userIds'> & {
@@ -15,9 +16,13 @@ export function writeAuditRecord(
   },
 ): void {
   const reference = db.auditRecords.doc();
+  const isSelfDecision = 'isSelfDecision' in details && details.isSelfDecision;
   transaction.create(reference, {
     ...fields,
     id: reference.id,
+    summary: isSelfDecision
+      ? summary.replace(/\.?$/, ', as the sole manager$&')
+      : summary,
     at: now,
     actorId: user?.id ?? null,
     userIds: removeDuplicates(user ? [user.id, ...userIds] : userIds),

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@shiftlark/api';
 import {
   describeRefusal,
@@ -8,13 +7,14 @@ import {
 } from '@shiftlark/domain/reports';
 import { diffMinutes, type Instant } from '@shiftlark/domain/time';
 import type { RequestContext } from '../context';
-import { createNotFoundError, findRecord, getRecord } from '../db/read';
+import { getRecord } from '../db/read';
 import { attachUploads } from '../files/attachments';
 import type { Handler } from '../http/handler';
 import { notifyUsers } from '../notifications/notify-users';
 import { publishChange } from '../notifications/publish-change';
 import { listSiteManagers } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { assertRetryUnchanged, findCreatedRecord } from '../retries';
 
 type Submission = Pick<Report, 'id' | 'siteId' | 'kind' | 'description'> &
   Partial<
@@ -36,24 +36,17 @@ const SUBMISSION_TEXTS = {
   refused_sale: { title: 'Sale refused', action: 'recorded a refused sale' },
 };
 
-/** A retry after a lost response can carry edits, which must not be reported as saved. */
 function assertSubmissionUnchanged(
   report: Report,
   { occurredAt = report.occurredAt, uploadIds = [], ...fields }: Submission,
 ): void {
-  const isUnchanged =
-    isDeepStrictEqual({ ...report, ...fields }, report) &&
-    isDeepStrictEqual(
-      uploadIds,
-      report.photos.map(({ id }) => id),
-    ) &&
-    // The first request may have used the server's time and the retry the device's.
+  // The first request may have used the server's time and the retry the device's.
+  const isSameTime =
     Math.abs(diffMinutes(report.occurredAt, occurredAt)) <= MAX_CLOCK_SKEW_MIN;
-  if (!isUnchanged)
-    throw new ApiError(
-      'already_sent',
-      `Report ${report.id} exists with different content`,
-    );
+  assertRetryUnchanged(
+    { ...report, uploadIds: report.photos.map(({ id }) => id) },
+    { ...fields, uploadIds, ...(!isSameTime && { occurredAt }) },
+  );
 }
 
 async function submitReport(
@@ -75,11 +68,14 @@ async function submitReport(
   const reference = db.reports.doc(fields.id);
 
   return db.runTransaction(async (transaction) => {
-    const existing = await findRecord(reference, transaction);
-    if (existing) {
-      if (existing.userId !== user.id) throw createNotFoundError();
-      assertSubmissionUnchanged(existing, submission);
-      return existing;
+    const existingReport = await findCreatedRecord(
+      reference,
+      user.id,
+      transaction,
+    );
+    if (existingReport) {
+      assertSubmissionUnchanged(existingReport, submission);
+      return existingReport;
     }
     const report: Report = {
       location: site.name,

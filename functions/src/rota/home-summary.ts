@@ -9,7 +9,7 @@ import {
   toInterval,
   type Interval,
 } from '@shiftlark/domain/time';
-import { isSoleManager } from '../approvals/authorize-decision';
+import { countDecidableItems } from '../approvals/decidable-items';
 import type { RequestContext } from '../context';
 import { countRecords, listRecords } from '../db/read';
 import { listUserShifts, queryUserShifts } from './shift-queries';
@@ -62,7 +62,5 @@ export async function countSwapApprovals(
   const ownCount = ownSwaps.filter(
     ({ status }) => status === 'accepted',
   ).length;
-  return ownCount === 0 || (await isSoleManager(context))
-    ? acceptedCount
-    : acceptedCount - ownCount;
+  return countDecidableItems(context, acceptedCount, ownCount);
 }

@@ -5,7 +5,7 @@ import {
   type SwapRequest,
   type SwapRow,
 } from '@shiftlark/domain/rota';
-import { isSoleManager } from '../approvals/authorize-decision';
+import { listDecidableItems } from '../approvals/decidable-items';
 import type { RequestContext } from '../context';
 import { listPage } from '../db/pagination';
 import { listRecordsByIds } from '../db/read';
@@ -69,21 +69,16 @@ export const listSwapApprovals: Handler<'listSwapApprovals'> = async (
 ) => {
   const { user } = context;
   if (user.siteIds.length === 0) return { items: [], nextCursor: null };
-  const { items, nextCursor } = await listPage(queryAcceptedSwaps(context), {
-    orderField: 'expiresAt',
-    direction: 'asc',
-    cursor,
-    pageSize: SWAP_PAGE_SIZE,
-  });
-  const teamSwaps = items.filter(({ userIds }) => !userIds.includes(user.id));
-  const includesOwn =
-    teamSwaps.length < items.length && (await isSoleManager(context));
-  return {
-    items: await toSwapRows(
-      context,
-      includesOwn ? items : teamSwaps,
-      () => true,
-    ),
-    nextCursor,
-  };
+  const page = await listDecidableItems(
+    context,
+    queryAcceptedSwaps(context),
+    {
+      orderField: 'expiresAt',
+      direction: 'asc',
+      cursor,
+      pageSize: SWAP_PAGE_SIZE,
+    },
+    ({ userIds }) => userIds.includes(user.id),
+  );
+  return { ...page, items: await toSwapRows(context, page.items, () => true) };
 };

@@ -1,4 +1,7 @@
-import { isSoleManager } from '../approvals/authorize-decision';
+import {
+  countDecidableItems,
+  listDecidableItems,
+} from '../approvals/decidable-items';
 import type { RequestContext } from '../context';
 import { listPage } from '../db/pagination';
 import { countRecords } from '../db/read';
@@ -12,17 +15,6 @@ function queryTeamQueue({ db, user }: RequestContext): EntryQuery {
     .where('needsReview', '==', true);
 }
 
-/** Returns whether the caller may edit and decide the entries of `userId`, who must be in scope. */
-export async function canDecideEntries(
-  context: RequestContext,
-  userId: string,
-): Promise<boolean> {
-  return (
-    context.user.role === 'manager' &&
-    (userId !== context.user.id || (await isSoleManager(context)))
-  );
-}
-
 /** Oldest first. The caller's own entries are omitted while another manager can decide them. */
 export const listTimesheetApprovals: Handler<'listTimesheetApprovals'> = async (
   context,
@@ -30,24 +22,12 @@ export const listTimesheetApprovals: Handler<'listTimesheetApprovals'> = async (
 ) => {
   const { user } = context;
   if (user.siteIds.length === 0) return { items: [], nextCursor: null };
-  const page = await listPage(queryTeamQueue(context), {
-    orderField: 'start',
-    direction: 'asc',
-    cursor,
-    pageSize,
-  });
-  const teamEntries = page.items.filter(({ userId }) => userId !== user.id);
-  if (
-    teamEntries.length === page.items.length ||
-    (await isSoleManager(context))
-  )
-    return page;
-  if (teamEntries.length === 0 && page.nextCursor)
-    return listTimesheetApprovals(context, {
-      cursor: page.nextCursor,
-      pageSize,
-    });
-  return { ...page, items: teamEntries };
+  return listDecidableItems(
+    context,
+    queryTeamQueue(context),
+    { orderField: 'start', direction: 'asc', cursor, pageSize },
+    ({ userId }) => userId === user.id,
+  );
 };
 
 export async function countTimesheetApprovals(
@@ -61,9 +41,7 @@ export async function countTimesheetApprovals(
       queryUserEntries(context, user.id).where('needsReview', '==', true),
     ),
   ]);
-  return ownCount === 0 || (await isSoleManager(context))
-    ? teamCount
-    : Math.max(0, teamCount - ownCount);
+  return countDecidableItems(context, teamCount, ownCount);
 }
 
 /** The team's entries that await a reply or a finish time, oldest first. */

@@ -10,10 +10,12 @@ import {
   type TimesheetEntry,
   type WorkTimes,
 } from '@shiftlark/domain/timesheet';
+import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { createNotFoundError, getRecord } from '../db/read';
 import { getTeamUser } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { assertRetryUnchanged } from '../retries';
 import { saveTimeline } from './save-timeline';
 import { loadTimeline, type Timeline } from './timeline';
 
@@ -68,19 +70,17 @@ export async function assertValidTimes(
   times: WorkTimes,
 ): Promise<void> {
   const { now } = timeline.context;
-  const violation =
+  assertNoViolation(
     findTimesViolation(times, now) ??
-    findTimelineViolation(
-      times,
-      { entry, ...(await timeline.findAdjacentEntries(times.start, entry.id)) },
-      now,
-    );
-  if (violation)
-    throw new ApiError(
-      violation.code,
-      `times from ${times.start} to ${times.end} are invalid`,
-      violation.details,
-    );
+      findTimelineViolation(
+        times,
+        {
+          entry,
+          ...(await timeline.findAdjacentEntries(times.start, entry.id)),
+        },
+        now,
+      ),
+  );
 }
 
 /** Writes one audit record for each history item that the change `changeId` added. */
@@ -111,8 +111,8 @@ export function auditEntryChange(
 
 interface EntryChangeRequest {
   owner: User;
-  changeId: string;
-  /** The version that the caller saw, or a new entry whose id is `changeId`. */
+  input: { id: string; note: string; times?: WorkTimes };
+  /** The version that the caller saw, or a new entry whose id is `input.id`. */
   target: { entryId: string; version: number } | { newEntry: TimesheetEntry };
   applyChange: (
     entry: TimesheetEntry,
@@ -122,12 +122,12 @@ interface EntryChangeRequest {
   auditDetails?: object;
 }
 
-/** Runs one change of one entry as a transaction. A retry with the same `changeId` returns the entry unchanged. */
+/** Runs one change of one entry as a transaction. A retry with the same `input` returns the entry unchanged. */
 export function changeEntry(
   context: RequestContext,
   {
     owner,
-    changeId,
+    input: { id: changeId, note, times },
     target,
     applyChange,
     sendNotification,
@@ -142,7 +142,11 @@ export function changeEntry(
     ]);
     const entry = storedEntry ?? (isNew ? target.newEntry : undefined);
     if (entry?.userId !== owner.id) throw createNotFoundError();
-    if (entry.history.some(({ id }) => id === changeId)) return entry;
+    const storedChange = entry.history.find(({ id }) => id === changeId);
+    if (storedChange) {
+      assertRetryUnchanged(storedChange, { note, times: times ?? null });
+      return entry;
+    }
     if (entry.isVoid || entry.version !== (isNew ? 0 : target.version))
       throw createConflictError(entry);
 

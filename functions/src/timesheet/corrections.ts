@@ -80,7 +80,7 @@ export const proposeTimesheetEntry: Handler<'proposeTimesheetEntry'> = async (
 ) =>
   changeEntry(context, {
     owner: context.user,
-    changeId: input.id,
+    input,
     target: await resolveTarget(context, context.user, input),
     async applyChange(entry, timeline) {
       assertBelowChangeLimit(entry);
@@ -111,7 +111,7 @@ export const replyToTimesheetQuery: Handler<'replyToTimesheetQuery'> = async (
 ) =>
   changeEntry(context, {
     owner: context.user,
-    changeId: input.id,
+    input,
     target: input,
     applyChange(entry) {
       assertBelowChangeLimit(entry);
@@ -134,7 +134,7 @@ export const editTimesheetEntry: Handler<'editTimesheetEntry'> = async (
   const source = createChangeSource(context, input);
   return changeEntry(context, {
     owner,
-    changeId: input.id,
+    input,
     auditDetails: await authorizeDecision(context, [owner.id]),
     target: await resolveTarget(context, owner, input),
     async applyChange(entry, timeline) {

@@ -68,6 +68,14 @@ function describeDecision(
   }
 }
 
+function createDecisionError(entry: TimesheetEntry): ApiError {
+  if (entry.status === 'running')
+    return new ApiError('entry_running', 'entry.status is running');
+  return entry.end === null && entry.needsReview
+    ? new ApiError('entry_unfinished', 'entry.end is null')
+    : createConflictError(entry);
+}
+
 export const decideTimesheetEntry: Handler<'decideTimesheetEntry'> = async (
   context,
   input,
@@ -75,15 +83,12 @@ export const decideTimesheetEntry: Handler<'decideTimesheetEntry'> = async (
   const { owner } = await getTeamEntry(context, input.entryId);
   return changeEntry(context, {
     owner,
-    changeId: input.id,
+    input,
     target: input,
     auditDetails: await authorizeDecision(context, [owner.id]),
     async applyChange(entry, timeline) {
-      if (!listAllowedDecisions(entry).includes(input.decision)) {
-        throw entry.status === 'running'
-          ? new ApiError('entry_running', 'The entry has no clock-out yet')
-          : createConflictError(entry);
-      }
+      if (!listAllowedDecisions(entry).includes(input.decision))
+        throw createDecisionError(entry);
       if (input.decision === 'approve' && entry.proposedTimes)
         await assertValidTimes(timeline, entry, entry.proposedTimes);
       return DECISION_RULES[input.decision](

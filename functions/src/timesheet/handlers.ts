@@ -1,7 +1,7 @@
+import { canDecideForUser } from '../approvals/authorize-decision';
 import type { HandlerTable } from '../http/handler';
 import { getTeamUser } from '../org/team';
 import {
-  canDecideEntries,
   listQueriedEntries,
   listRejectedClockEvents,
   listTimesheetApprovals,
@@ -17,14 +17,11 @@ import { approveTimesheetEntries, decideTimesheetEntry } from './decisions';
 import { listEntriesInRange, queryUserEntries } from './entry-queries';
 
 export const timesheetHandlers = {
-  async getTimesheet(context, { userId = context.user.id, ...range }) {
-    const { id, name, siteIds } =
-      userId === context.user.id
-        ? context.user
-        : await getTeamUser(context, userId);
+  async getTimesheet(context, { userId, ...range }) {
+    const { id, name, siteIds } = await getTeamUser(context, userId);
     const [entries, canDecide] = await Promise.all([
       listEntriesInRange(queryUserEntries(context, id), range),
-      canDecideEntries(context, id),
+      canDecideForUser(context, id),
     ]);
     return { user: { id, name, siteIds }, entries, canDecide };
   },
@@ -32,7 +29,7 @@ export const timesheetHandlers = {
     const { entry, owner } = await getTeamEntry(context, entryId);
     return {
       entry: { ...entry, userName: owner.name, userSiteIds: owner.siteIds },
-      canDecide: await canDecideEntries(context, owner.id),
+      canDecide: await canDecideForUser(context, owner.id),
     };
   },
   proposeTimesheetEntry,

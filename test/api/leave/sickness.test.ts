@@ -24,7 +24,10 @@ it('notifies the manager, who opens the affected shifts', async () => {
   const { id: reportId } = await reportSickness(employee, '2027-01-10', {
     expectedReturn: '2027-01-13',
   });
-  await reportSickness(employee, '2027-01-10', { id: reportId });
+  await reportSickness(employee, '2027-01-10', {
+    id: reportId,
+    expectedReturn: '2027-01-13',
+  });
 
   expect(await org.listNotifications(manager)).toMatchObject([
     {

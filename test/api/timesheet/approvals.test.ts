@@ -134,7 +134,10 @@ it('lets only a sole manager decide their own hours, and audits that', async () 
   const { docs } = await org.db.auditRecords
     .where('recordId', '==', entries[0].id)
     .get();
-  expect(docs[0].get('details')).toMatchObject({ isSelfDecision: true });
+  expect(docs[0].data()).toMatchObject({
+    summary: expect.stringContaining('as the sole manager'),
+    details: { isSelfDecision: true },
+  });
 
   const otherManager = await org.createManager();
   await expectApiError(

@@ -1,12 +1,15 @@
 import { expect, it } from 'vitest';
+import { expectApiError } from '../../support/api-test';
 import { createPublishedShift } from '../../support/rota';
 import {
   buildTimes,
   clockOnline,
   createTeam,
+  decideEntry,
   getWorkPeriod,
   listEntries,
   proposeTimes,
+  replyToEntry,
   runTasksAt,
   sendEvents,
   setTime,
@@ -123,5 +126,19 @@ it('keeps a 24-hour shift open beyond 16 hours', async () => {
   expect(await clockOnline(employee, 'out 12T09:05')).toMatchObject({
     workedMin: 1445,
     flags: [],
+  });
+});
+
+it('cannot be approved with 0 minutes after a reply that gives no finish time', async () => {
+  const { org, employee } = await clockInForShift();
+  const manager = await org.createManager();
+  await runTasksAt('12T08:00');
+  const entry = await replyToEntry(employee, (await listEntries(employee))[0]);
+  await expectApiError(
+    decideEntry(manager, entry, 'approve'),
+    'entry_unfinished',
+  );
+  expect(await decideEntry(manager, entry, 'void')).toMatchObject({
+    isVoid: true,
   });
 });

@@ -30,6 +30,8 @@ export const commonErrorTexts = {
     'We couldn’t send the email just now. Please try again in a few minutes.',
   storage_unavailable:
     'Files aren’t available just now. Please try again in a few minutes.',
+  already_sent:
+    'This was already sent, without your latest changes. Go back to check it.',
   already_decided: ({ deciderName }: { deciderName: string }) =>
     `${deciderName} has already decided this.`,
   self_decision_denied:

@@ -9,6 +9,8 @@ export const timesheetErrorTexts = {
   entry_changed: 'These hours have just changed. Check them and try again.',
   entry_running:
     'They’re still clocked in. You can decide once they’ve clocked out.',
+  entry_unfinished:
+    'There’s no finish time, so these hours would count as zero. Open them to add one, or mark them as not worked.',
   entry_ends_before_start: 'The finish time must be after the start time.',
   entry_break_invalid:
     'Each break needs a start and an end within these hours, and can’t overlap another.',

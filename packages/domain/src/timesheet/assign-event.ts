@@ -140,7 +140,10 @@ function assignContinuation(
   if (assignment) return assignment;
 
   if (previous) {
-    const isInside = event.at < (previous.end ?? previous.expiresAt);
+    const isInside =
+      previous.end === null
+        ? event.at <= previous.expiresAt
+        : event.at < previous.end;
     const awaitsClockOut =
       previous.events.at(-1)?.type !== 'out' && event.at < previous.expiresAt;
     if (isLocked(previous) && (isInside || awaitsClockOut))

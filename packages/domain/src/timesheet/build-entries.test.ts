@@ -216,6 +216,12 @@ describe('expiry', () => {
     ]);
   });
 
+  it('counts a clock-out at the instant of expiry', () => {
+    expect(buildEntries(['in 01-11T06:00', 'out 01-11T22:00'])).toMatchObject([
+      { status: 'pending', workedMin: 960 },
+    ]);
+  });
+
   it('ignores a clock-out after the expiry', () => {
     expect(buildEntries(['in 01-11T09:00', 'out 01-12T08:58'])).toMatchObject([
       { status: 'queried', workedMin: 0 },

@@ -165,7 +165,7 @@ export function findStandingDecision({
     : undefined;
 }
 
-/** A queried entry can be approved without a reply, once it has a finish time. */
+/** An expired entry needs a finish time before approval. A queried one needs no reply. */
 export function listAllowedDecisions({
   status,
   end,
@@ -173,7 +173,10 @@ export function listAllowedDecisions({
   isVoid,
 }: TimesheetEntry): EntryDecision[] {
   const isAllowed = {
-    approve: needsReview || (status === 'queried' && end !== null),
+    approve:
+      end === null
+        ? needsReview && status === 'running'
+        : needsReview || status === 'queried',
     reject: needsReview && status !== 'running',
     void: !isVoid,
   };

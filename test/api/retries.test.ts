@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { expectApiError } from '../support/api-test';
+import { reportSickness, requestLeave } from '../support/leave';
+import {
+  buildTimes,
+  createTeam,
+  editTimes,
+  proposeTimes,
+} from './timesheet/fixtures';
+
+/** Each function sends the request `id`, with one value changed if `isEdited`. */
+const requestSenders = {
+  proposeTimesheetEntry: ({ employee }, id, isEdited) =>
+    proposeTimes(
+      employee,
+      null,
+      buildTimes('01:00', isEdited ? '08:00' : '07:00'),
+      { id },
+    ),
+  editTimesheetEntry: ({ manager, employee }, id, isEdited) =>
+    editTimes(
+      manager,
+      employee,
+      null,
+      buildTimes('01:00', isEdited ? '08:00' : '07:00'),
+      { id, isApproved: true },
+    ),
+  requestLeave: ({ employee }, id, isEdited) =>
+    requestLeave(employee, '2027-02-01', '2027-02-02', {
+      id,
+      note: isEdited ? 'Wedding' : '',
+    }),
+  reportSickness: ({ employee }, id, isEdited) =>
+    reportSickness(employee, isEdited ? '2027-01-10' : '2027-01-11', { id }),
+};
+
+it.each(Object.keys(requestSenders))(
+  '%s accepts an identical retry and refuses an edited one',
+  async (routeName) => {
+    const team = await createTeam();
+    const id = randomUUID();
+    const sendRequest = (isEdited) =>
+      requestSenders[routeName](team, id, isEdited);
+    const response = await sendRequest(false);
+    expect(await sendRequest(false)).toEqual(response);
+    await expectApiError(
+      sendRequest(true),
+      routeName === 'requestLeave' ? 'leave_already_sent' : 'already_sent',
+    );
+  },
+);
