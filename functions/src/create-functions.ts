@@ -25,7 +25,8 @@ export function createFunctions(
   const apps = createHttpApps(getDependencies);
 
   return {
-    api: onRequest(options, apps.api),
+    // The default of 60 s is shorter than the app's timeout for an upload.
+    api: onRequest({ ...options, timeoutSeconds: 180 }, apps.api),
     sendManagerCode: onRequest(options, apps.sendManagerCode),
     verifyManagerCode: onRequest(options, apps.verifyManagerCode),
     deliverPush: onDocumentCreated(
