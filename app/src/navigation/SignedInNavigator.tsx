@@ -4,6 +4,7 @@ import { memo, use, useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { renderWithErrorBoundary } from '@/components/common/ErrorBoundary';
 import { FeedbackHost } from '@/components/common/FeedbackHost';
+import { AccessibilityLayer } from '@/components/common/Overlay';
 import { AvailableScreensContext } from '@/contexts/available-screens';
 import { IsLockedContext } from '@/contexts/lock';
 import { useSession, useToday } from '@/hooks/common';
@@ -15,6 +16,12 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { usePendingLink } from './useLinks';
 
 const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 any rightward drag goes back by default, which would interrupt panning a photo.
+  fullScreenGestureEnabled: false,
+};
 
 /** One component per area, so that an area's state changes re-render only its own effects. */
 const effectComponents = areas.flatMap(
@@ -43,18 +50,24 @@ export function SignedInNavigator() {
     <AvailableScreensContext value={screens}>
       <ThemedNavigationContainer onReady={() => setIsReady(true)}>
         <Portal.Host>
-          <Stack.Navigator
-            screenOptions={{ headerShown: false }}
-            screenLayout={renderWithErrorBoundary}
-          >
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {[...screens].map(
-              ([name, { component }]) =>
-                !isTabName(name) && (
-                  <Stack.Screen key={name} name={name} component={component} />
-                ),
-            )}
-          </Stack.Navigator>
+          <AccessibilityLayer>
+            <Stack.Navigator
+              screenOptions={SCREEN_OPTIONS}
+              screenLayout={renderWithErrorBoundary}
+            >
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              {[...screens].map(
+                ([name, { component }]) =>
+                  !isTabName(name) && (
+                    <Stack.Screen
+                      key={name}
+                      name={name}
+                      component={component}
+                    />
+                  ),
+              )}
+            </Stack.Navigator>
+          </AccessibilityLayer>
           {effectComponents.map(
             ({ AreaEffects, allowsLeaver }, index) =>
               (allowsLeaver || !hasEmploymentEnded(session.user, today)) && (

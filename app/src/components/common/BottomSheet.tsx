@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Keyboard, ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -33,7 +33,6 @@ export function BottomSheet({
   const [translateY] = useState(() => new Animated.Value(120));
 
   useEffect(() => {
-    Keyboard.dismiss();
     Animated.timing(translateY, {
       toValue: 0,
       duration: 160,
@@ -48,7 +47,10 @@ export function BottomSheet({
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={styles.modal}
-        contentContainerStyle={[styles.container, isFullHeight && styles.fill]}
+        contentContainerStyle={[
+          styles.container,
+          isFullHeight && styles.fullContainer,
+        ]}
       >
         <Animated.View
           role="dialog"
@@ -102,6 +104,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.section,
   },
   container: { flexShrink: 1, maxHeight: '100%' },
+  // On iOS, Paper's Surface is two views, and the inner one stretches with `height` but not with `flex`.
+  fullContainer: { height: '100%' },
   fill: { flex: 1 },
   sheet: {
     flexShrink: 1,

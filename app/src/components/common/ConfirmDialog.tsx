@@ -82,7 +82,10 @@ export function ConfirmDialog({ request }: { request: ConfirmationRequest }) {
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '94%',
+    // On iOS, a percentage is relative to the outer view of Paper's Surface, so less than 100% clips the content.
+    maxHeight: '100%',
+    flexShrink: 1,
+    marginVertical: spacing.md,
     marginHorizontal: spacing.screen,
     borderRadius: radii.group,
   },

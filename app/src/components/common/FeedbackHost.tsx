@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { useStore } from '@/hooks/common';
+import { Portal, Snackbar } from 'react-native-paper';
+import { useKeyboardTop, useStore } from '@/hooks/common';
 import {
   confirmationStore,
   snackbarStore,
@@ -9,20 +9,21 @@ import {
 } from '@/services/common';
 import { radii, spacing } from '@/theme';
 import { ConfirmDialog } from './ConfirmDialog';
-import { Overlay } from './Overlay';
 
 const MIN_SNACKBAR_DURATION_MS = 4000;
 const READING_MS_PER_CHARACTER = 80;
 
 function SnackbarView({ text, action }: SnackbarMessage) {
+  // iOS reports 0 while Prefer Cross-Fade Transitions is enabled.
+  const maxHeight = useKeyboardTop() || undefined;
   useEffect(() => {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 
   return (
-    <Overlay>
-      <View style={styles.area}>
+    <Portal>
+      <View style={[styles.area, { maxHeight }]}>
         <Snackbar
           visible
           action={action}
@@ -37,7 +38,7 @@ function SnackbarView({ text, action }: SnackbarMessage) {
           {text}
         </Snackbar>
       </View>
-    </Overlay>
+    </Portal>
   );
 }
 

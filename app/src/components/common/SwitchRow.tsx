@@ -47,7 +47,8 @@ export function SwitchRow({
       <Switch
         {...thumbColors}
         trackColor={{ true: colors.primary, false: colors.inputOutline }}
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         accessibilityHint={description}
         value={value}
         disabled={isDisabled}

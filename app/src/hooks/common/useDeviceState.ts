@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { use } from 'react';
+import { Keyboard } from 'react-native';
 import { IsLockedContext } from '@/contexts/lock';
 import type { ReadonlyStore } from '@/services/common/store';
 import { useStore } from './useStore';
@@ -14,6 +15,23 @@ const foregroundStore: ReadonlyStore<boolean> = {
   subscribe: (listener) => focusManager.subscribe(listener),
   getState: () => focusManager.isFocused(),
 };
+
+const keyboardTopStore: ReadonlyStore<number | undefined> = {
+  subscribe(listener) {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', listener),
+      Keyboard.addListener('keyboardDidHide', listener),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+  getState: () =>
+    Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
+};
+
+/** The y coordinate of the keyboard's top edge, or `undefined` while it is closed. */
+export function useKeyboardTop(): number | undefined {
+  return useStore(keyboardTopStore);
+}
 
 export function useIsOnline(): boolean {
   return useStore(onlineStore);

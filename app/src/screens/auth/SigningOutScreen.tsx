@@ -4,7 +4,7 @@ import { AuthLayout } from '@/components/auth/AuthLayout';
 export function SigningOutScreen() {
   return (
     <AuthLayout message="Signing you out…">
-      <ActivityIndicator aria-label="Signing out" />
+      <ActivityIndicator accessibilityLabel="Signing out" />
     </AuthLayout>
   );
 }
