@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { PrivacyCover } from '@/components/auth/PrivacyCover';
 import { IsLockedContext, LockServiceContext } from '@/contexts/lock';
 import { useLockLifecycle } from '@/hooks/auth/useLockLifecycle';
@@ -14,7 +14,11 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <LockServiceContext value={lockService}>
       <IsLockedContext value={isLocked}>
-        <View style={isLocked ? styles.hidden : styles.visible}>
+        <View
+          collapsable={false}
+          aria-hidden={isLocked}
+          style={isLocked ? styles.hidden : styles.visible}
+        >
           {children}
         </View>
         {status === 'locked' && <UnlockScreen />}
@@ -27,5 +31,9 @@ export function LockGate({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  hidden: { display: 'none' },
+  // On iOS, `display: 'none'` destroys the native views, with their scroll positions and any open PDF.
+  hidden:
+    Platform.OS === 'ios'
+      ? { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });
