@@ -7,10 +7,25 @@ import { Button, Dialog, Portal } from 'react-native-paper';
 import { fonts, radii } from '@/theme';
 import type { DateTimePickerProps } from './types';
 
-/**
- * Opens the system dialog on Android, and the system picker in a dialog on iOS. The picker
- * runs in UTC, so its value is independent of the device's time zone and of daylight saving.
- */
+const CODECS_BY_MODE = {
+  // Android applies the date limits in the device's time zone, whatever `timeZoneName` is.
+  date: {
+    timeZoneName: undefined,
+    parseValue: (value: string) => new Date(`${value}T12:00:00`),
+    formatValue: (date: Date) =>
+      new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
+        .toISOString()
+        .slice(0, 10),
+  },
+  // UTC has no skipped or repeated times.
+  time: {
+    timeZoneName: 'UTC',
+    parseValue: (value: string) => new Date(`2000-01-01T${value}:00Z`),
+    formatValue: (date: Date) => date.toISOString().slice(11, 16),
+  },
+};
+
+/** Opens the system dialog on Android, and the system picker in a dialog on iOS. */
 export function NativeDateTimePicker({
   mode,
   label,
@@ -25,20 +40,13 @@ export function NativeDateTimePicker({
   /** The unconfirmed selection while the iOS dialog is open. */
   const [draftValue, setDraftValue] = useState<string | null>(null);
   const selectedValue = draftValue ?? value ?? initialValue;
-  const formatValue = (date: Date) =>
-    mode === 'date'
-      ? date.toISOString().slice(0, 10)
-      : date.toISOString().slice(11, 16);
+  const { timeZoneName, parseValue, formatValue } = CODECS_BY_MODE[mode];
   const pickerProps = {
     mode,
-    timeZoneName: 'UTC',
-    value: new Date(
-      mode === 'date'
-        ? `${selectedValue}T12:00:00Z`
-        : `2000-01-01T${selectedValue}:00Z`,
-    ),
-    minimumDate: minDate ? new Date(`${minDate}T12:00:00Z`) : undefined,
-    maximumDate: maxDate ? new Date(`${maxDate}T12:00:00Z`) : undefined,
+    timeZoneName,
+    value: parseValue(selectedValue),
+    minimumDate: minDate ? parseValue(minDate) : undefined,
+    maximumDate: maxDate ? parseValue(maxDate) : undefined,
   };
 
   function openPicker() {

@@ -44,20 +44,21 @@ test('connectivityMonitor reports an unknown state as online', () => {
 test.each([
   [
     'date',
+    undefined,
     '2027-06-01',
-    '2027-06-01T12:00Z',
-    '2027-06-07T12:00Z',
+    '2027-06-01T12:00',
+    '2027-06-07T00:00',
     '2027-06-07',
   ],
-  ['time', '09:00', '2000-01-01T09:00Z', '2000-01-01T23:45Z', '23:45'],
+  ['time', 'UTC', '09:00', '2000-01-01T09:00Z', '2000-01-01T23:45Z', '23:45'],
 ])(
-  'the Android %s picker exchanges values in UTC',
-  (mode, value, expectedOpenTime, pickedTime, expectedValue) => {
+  'the Android %s picker exchanges values with timeZoneName %s',
+  (mode, timeZoneName, value, expectedOpenTime, pickedTime, expectedValue) => {
     const onChange = openPicker('android', { mode, value });
     const [options] = DateTimePickerAndroid.open.mock.lastCall;
     expect(options).toMatchObject({
       mode,
-      timeZoneName: 'UTC',
+      timeZoneName,
       is24Hour: true,
       value: new Date(expectedOpenTime),
     });
@@ -72,7 +73,7 @@ test('the iOS picker changes the value only on Done', () => {
     screen.UNSAFE_getByType('SystemPicker'),
     'valueChange',
     {},
-    new Date('2027-06-07T12:00Z'),
+    new Date('2027-06-07T12:00'),
   );
   expect(onChange).not.toHaveBeenCalled();
   fireEvent.press(screen.getByText('Done'));
