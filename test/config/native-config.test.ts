@@ -56,6 +56,12 @@ describe('introspected config', () => {
     });
   });
 
+  test('requires the iOS version whose WebView has the APIs that pdf.js calls', () => {
+    // AbortSignal.any, Promise.withResolvers and ArrayBuffer.transferToFixedLength.
+    const { podfileProperties } = config._internal.modResults.ios;
+    expect(podfileProperties['ios.deploymentTarget']).toBe('17.4');
+  });
+
   test('has its own text for each iOS permission, and no unused permission', () => {
     // expo-dev-client adds NSLocalNetworkUsageDescription and removes it from release builds.
     const keys = Object.keys(infoPlist).filter((key) =>
