@@ -14,7 +14,11 @@ test.use({
   permissions: ['camera'],
   launchOptions: {
     ...launchOptions,
-    args: [...launchOptions.args, '--use-fake-device-for-media-stream'],
+    args: [
+      ...launchOptions.args,
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+    ],
   },
 });
 

@@ -1,3 +1,4 @@
+import { pickFields } from '@shiftlark/domain/common';
 import {
   COMPLIANCE_DOCUMENT_FIELDS,
   type ComplianceDocument,
@@ -46,9 +47,7 @@ export function writeComplianceDocument(
   transaction: Transaction,
   document: UserDocument,
 ): void {
-  const entry = Object.fromEntries(
-    COMPLIANCE_DOCUMENT_FIELDS.map((field) => [field, document[field]]),
-  );
+  const entry = pickFields(document, COMPLIANCE_DOCUMENT_FIELDS);
   mergeComplianceStatus(context, transaction, document.userId, {
     documentsById: { [document.id]: entry },
   });

@@ -1,9 +1,9 @@
 import { sumBy } from '../common';
 import { getAbsentDayPart, type Absence } from '../leave';
 import type { User } from '../org';
+import { isUnder18 } from '../rota';
 import {
   addDays,
-  addMonths,
   diffDays,
   getWeekday,
   getWeekStart,
@@ -58,7 +58,7 @@ function listWeeklyMinutes(history: WorkedHistory): number[] {
 export function hasExcessWeek(history: WorkedHistory): boolean {
   const { dateOfBirth, hasWeeklyHoursOptOut } = history.user;
   const isAdult =
-    dateOfBirth === null || addMonths(dateOfBirth, 18 * 12) <= history.today;
+    dateOfBirth === null || !isUnder18(dateOfBirth, history.today);
   return (
     !(hasWeeklyHoursOptOut && isAdult) &&
     listWeeklyMinutes(history).some(

@@ -203,7 +203,7 @@ const RULE_CHECKS = [
 ];
 
 /** String comparison makes someone born on 29 February 18 on 1 March. */
-function isUnder18(dateOfBirth: LocalDate, date: LocalDate): boolean {
+export function isUnder18(dateOfBirth: LocalDate, date: LocalDate): boolean {
   return (
     date < `${Number(dateOfBirth.slice(0, 4)) + 18}${dateOfBirth.slice(4)}`
   );
