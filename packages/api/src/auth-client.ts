@@ -162,11 +162,16 @@ export function createAuthClient({
     changePassword(currentPassword: string, newPassword: string) {
       return runAuthOperation(async () => {
         const user = getAuthUser();
-        await reauthenticateWithCredential(
-          user,
-          EmailAuthProvider.credential(user.email ?? '', currentPassword),
-        );
+        const reauthenticateUser = (password: string) =>
+          reauthenticateWithCredential(
+            user,
+            EmailAuthProvider.credential(user.email ?? '', password),
+          );
+        await reauthenticateUser(currentPassword);
         await updatePassword(user, newPassword);
+        // The update revokes tokens with an earlier `auth_time`, including the one that it returns.
+        // If this fails, the password has still changed, and the next request signs the user out.
+        await reauthenticateUser(newPassword).catch(() => undefined);
       });
     },
   };
