@@ -1,4 +1,3 @@
-import '@/adapters/common/install-gregorian-calendar';
 import Constants from 'expo-constants';
 import { initializeFirebase } from '@/adapters/auth/initialize-firebase';
 import { nativeAdapters } from '@/adapters/native';

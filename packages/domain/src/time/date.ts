@@ -7,7 +7,7 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 function formatEpochDate(epochMs: number): LocalDate {
   return new Date(epochMs).toISOString().slice(0, 10);

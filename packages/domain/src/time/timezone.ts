@@ -1,6 +1,6 @@
-import { Temporal } from 'temporal-polyfill';
-import { addDays, type DateRange, type LocalDate } from './date';
+import { addDays, MS_PER_DAY, type DateRange, type LocalDate } from './date';
 import { fromEpochMs, type Instant, type Interval } from './instant';
+import { getUtcOffsetMs } from './utc-offset';
 
 /** A wall-clock time as `HH:mm`. */
 export type LocalTime = string;
@@ -15,19 +15,23 @@ export function toInstant({
   time: LocalTime;
   timezone: string;
 }): Instant {
+  const localText = `${date}T${time}`;
+  const localMs = Date.parse(`${localText}Z`);
+  if (!fromEpochMs(localMs).startsWith(localText))
+    throw new RangeError(`"${localText}" is not a valid date and time`);
+  const candidates = [-MS_PER_DAY, MS_PER_DAY].map(
+    (deltaMs) => localMs - getUtcOffsetMs(localMs + deltaMs, timezone),
+  );
   return fromEpochMs(
-    Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timezone)
-      .epochMilliseconds,
+    candidates.find(
+      (epochMs) => epochMs + getUtcOffsetMs(epochMs, timezone) === localMs,
+    ) ?? Math.max(...candidates),
   );
 }
 
 function toLocalIsoString(instant: Instant, timezone: string): string {
   const epochMs = Date.parse(instant);
-  const { offsetNanoseconds } =
-    Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(
-      timezone,
-    );
-  return fromEpochMs(epochMs + offsetNanoseconds / 1e6);
+  return fromEpochMs(epochMs + getUtcOffsetMs(epochMs, timezone));
 }
 
 export function toLocalDate(instant: Instant, timezone: string): LocalDate {
