@@ -1,12 +1,11 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   useForm,
   type DefaultValues,
   type FieldValues,
-  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
+import { createSchemaResolver } from '@/services/common/schema-resolver';
 
 /** A form that validates with `schema` on submit, and on each change after that. */
 export function useSchemaForm<Values extends FieldValues>(
@@ -14,7 +13,7 @@ export function useSchemaForm<Values extends FieldValues>(
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values> {
   return useForm<Values>({
-    resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
+    resolver: createSchemaResolver<Values>(schema as AnyObjectSchema),
     defaultValues,
   });
 }
