@@ -97,6 +97,19 @@ function writeWeeklyTotals({
   }
 }
 
+/** The task of `stored` is deleted at its expiry, and its due time depends on its start. */
+function needsUnfinishedEntryTask(
+  entry: TimesheetEntry,
+  stored: TimesheetEntry | undefined,
+): boolean {
+  if (entry.end !== null) return false;
+  return (
+    stored?.end !== null ||
+    (entry.status === 'running' &&
+      (stored.status !== 'running' || stored.start !== entry.start))
+  );
+}
+
 function writeEntry(timeline: Timeline, changedEntry: TimesheetEntry): void {
   const { context, transaction, user } = timeline;
   const stored = timeline.storedEntries.get(changedEntry.id);
@@ -108,7 +121,7 @@ function writeEntry(timeline: Timeline, changedEntry: TimesheetEntry): void {
   };
   timeline.setEntry(entry);
   transaction.set(context.db.timesheetEntries.doc(entry.id), entry);
-  if (entry.end === null && stored?.end !== null) {
+  if (needsUnfinishedEntryTask(entry, stored)) {
     scheduleTask(
       context,
       transaction,

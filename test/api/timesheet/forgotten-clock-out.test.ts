@@ -6,6 +6,7 @@ import {
   clockOnline,
   createTeam,
   decideEntry,
+  editTimes,
   getWorkPeriod,
   listEntries,
   proposeTimes,
@@ -141,4 +142,18 @@ it('cannot be approved with 0 minutes after a reply that gives no finish time', 
   expect(await decideEntry(manager, entry, 'void')).toMatchObject({
     isVoid: true,
   });
+});
+
+it('expires again after a manager restarts it', async () => {
+  const { org, employee } = await clockInForShift();
+  await runTasksAt('12T08:00');
+  const [entry] = await listEntries(employee);
+  await editTimes(
+    await org.createManager(),
+    employee,
+    entry,
+    buildTimes('21:00', null),
+  );
+  await runTasksAt('12T13:00');
+  expect(await listEntries(employee)).toMatchObject([{ status: 'queried' }]);
 });

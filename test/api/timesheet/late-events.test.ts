@@ -162,6 +162,17 @@ describe('a late event', () => {
     ]);
   });
 
+  it('flags an entry with a manual start that it shortens', async () => {
+    const { manager, employee } = await createTeam();
+    setTime('18:00');
+    await editTimes(manager, employee, null, buildTimes('09:00', null));
+    await sendEvents(employee, ['out 17:00']);
+    await sendEvents(employee, ['out 12:00']);
+    expect(await listEntries(employee)).toMatchObject([
+      { workedMin: 180, flags: ['conflicting_events', 'unscheduled'] },
+    ]);
+  });
+
   it('leaves approved figures unchanged and returns the entry to the queue', async () => {
     const { manager, employee, entry } = await createWorkedDay();
     await decideEntry(manager, entry, 'approve');

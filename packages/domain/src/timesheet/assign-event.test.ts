@@ -30,6 +30,15 @@ const manualEntry = editEntry(
   owner.timezone,
 );
 
+const CLOCK_OUT_PAST_NEXT_ENTRY_ROWS = [
+  ['in', 0],
+  ['out', 51],
+  ['out', 15],
+  ['in', 33],
+  ['out', 63],
+  ['in', 22],
+];
+
 it('keeps entries disjoint, every accepted event stored once and manual hours unchanged, in any order of arrival', () => {
   const rowArbitrary = fc.tuple(
     fc.constantFrom(...CLOCK_EVENT_TYPES),
@@ -86,6 +95,6 @@ it('keeps entries disjoint, every accepted event stored once and manual hours un
         }
       },
     ),
-    { seed: 1, numRuns: 500 },
+    { seed: 1, numRuns: 500, examples: [[CLOCK_OUT_PAST_NEXT_ENTRY_ROWS]] },
   );
 });

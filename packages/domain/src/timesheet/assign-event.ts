@@ -101,7 +101,8 @@ function assignClockIn(
   // Another device's events were assigned to `previous` before its earlier clock-out arrived.
   const laterEvents =
     previous?.events.filter(
-      ({ at, effect }) => at > event.at && effect === 'applied',
+      ({ at, effect }) =>
+        effect === 'applied' && at > event.at && at <= (next?.start ?? at),
     ) ?? [];
   return previous && laterEvents.length > 0
     ? moveEvents(previous, laterEvents, entry, event)

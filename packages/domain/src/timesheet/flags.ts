@@ -15,17 +15,15 @@ function hasConflictingEvents({
   events,
   end,
   breaks,
-  manualTimes,
 }: TimesheetEntry): boolean {
   const types = events
     .filter(({ effect }) => effect === 'applied')
     .map(({ type }) => type);
   return (
     (end !== null && breaks.some((workBreak) => workBreak.end === null)) ||
-    (manualTimes === null &&
-      types
-        .slice(0, -1)
-        .some((type, index) => type === 'out' || type === types[index + 1]))
+    types
+      .slice(0, -1)
+      .some((type, index) => type === 'out' || type === types[index + 1])
   );
 }
 
