@@ -1,5 +1,5 @@
-import { hasJsonBody, type RouteTable } from '@shiftlark/api';
-import { Router } from 'express';
+import { ApiError, hasJsonBody, type RouteTable } from '@shiftlark/api';
+import { Router, type Request } from 'express';
 import type { Dependencies, RequestContext } from '../context';
 import { authenticateCaller } from './authenticate';
 import { authorizeCaller } from './authorize';
@@ -11,6 +11,21 @@ type UntypedHandler = (
   input: never,
   bytes?: Buffer,
 ) => Promise<unknown>;
+
+function getJsonBody(request: Request): object {
+  const body: unknown = request.body;
+  if (
+    request.is('json') &&
+    typeof body === 'object' &&
+    body !== null &&
+    !Array.isArray(body)
+  )
+    return body;
+  throw new ApiError(
+    'invalid_input',
+    'The request body must be an object with Content-Type application/json',
+  );
+}
 
 export function createApiRouter<Routes extends RouteTable>(
   getDependencies: () => Dependencies,
@@ -32,8 +47,9 @@ export function createApiRouter<Routes extends RouteTable>(
         >;
         const body: unknown = request.body;
         const bytes = Buffer.isBuffer(body) ? body : undefined;
-        const fields =
-          hasJsonBody(route) && !bytes ? (body as object) : request.query;
+        const fields = hasJsonBody(route)
+          ? getJsonBody(request)
+          : request.query;
         const input: unknown = validateInput(
           route.input,
           { ...fields, ...pathParameters },

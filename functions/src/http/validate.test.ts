@@ -30,6 +30,12 @@ test('trims text and normalises instants', () => {
   ).toEqual({ note: 'a', at: '2027-06-07T08:00:00.000Z' });
 });
 
+test('replaces a lone surrogate and keeps a surrogate pair', () => {
+  expect(validateInput(schema, { note: '👍\ud83d' })).toEqual({
+    note: '👍\uFFFD',
+  });
+});
+
 test('casts the values of a query string', () => {
   expect(validateInput(schema, { count: '5' }, false)).toEqual({ count: 5 });
 });

@@ -30,9 +30,25 @@ function findAlteredField(
   return undefined;
 }
 
+/** Text cut inside an emoji has a lone surrogate, which is invalid UTF-8 and fails a Firestore commit. */
+function replaceLoneSurrogates(value: unknown): unknown {
+  if (typeof value === 'string')
+    return value.replace(/\p{Surrogate}/gu, '\uFFFD');
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(replaceLoneSurrogates);
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [
+      key,
+      replaceLoneSurrogates(item),
+    ]),
+  );
+}
+
 function castInput(schema: AnyObjectSchema, raw: unknown): unknown {
   try {
-    return schema.validateSync(raw, { stripUnknown: true });
+    return schema.validateSync(replaceLoneSurrogates(raw), {
+      stripUnknown: true,
+    });
   } catch (error) {
     // yup's transforms throw TypeError for some mistyped values, such as an array passed to trim().
     if (!ValidationError.isError(error))
