@@ -19,6 +19,7 @@ const stub = createServer(async (request, response) => {
     url: decodeURIComponent(request.url),
     body: await text(request),
   });
+  if (responseStatus === null) return;
   response
     .writeHead(responseStatus, { 'Content-Type': 'application/json' })
     .end(JSON.stringify({ crc32c: CONTENT_CRC32C }));
@@ -33,9 +34,10 @@ const credential = cert({
   clientEmail: 'signer@demo-storage.example',
   privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }),
 });
-const fileStore = createCloudStorageFileStore(
-  getStorage(initializeApp({ credential }, 'storage-stub')).bucket('files'),
+const bucket = getStorage(initializeApp({ credential }, 'storage-stub')).bucket(
+  'files',
 );
+const fileStore = createCloudStorageFileStore(bucket);
 
 beforeEach(() => {
   requests = [];
@@ -76,6 +78,17 @@ test('deleteFile accepts a missing file and rejects a refusal', async () => {
   await expect(fileStore.deleteFile(PATH)).rejects.toMatchObject({
     code: 'storage_unavailable',
   });
+});
+
+test('a request that gets no response rejects after timeoutMs', async () => {
+  responseStatus = null;
+  await expect(
+    createCloudStorageFileStore(bucket, 300).writeFile(
+      PATH,
+      Buffer.from(CONTENT),
+      'image/png',
+    ),
+  ).rejects.toMatchObject({ code: 'storage_unavailable' });
 });
 
 test('createReadUrl returns a V4 signed URL that lasts until expiresAt', async () => {
