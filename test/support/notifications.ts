@@ -21,3 +21,7 @@ export function publishTestChange(org, areas, audience, changeCount = 1) {
       publishChange(org.createContext(), transaction, areas, audience);
   });
 }
+
+export async function listNotificationTitles(org, user) {
+  return (await org.listNotifications(user)).map(({ title }) => title).sort();
+}

@@ -8,7 +8,7 @@ import { toOpenWorkPeriod } from '@shiftlark/domain/timesheet';
 import type { RequestContext } from '../context';
 import type { ClockStateRecord } from '../db/collections/clock';
 import { findRecord } from '../db/read';
-import { loadSchedule } from '../timesheet/timeline';
+import { applyCurrentSchedule } from '../timesheet/timeline';
 
 export function toClockStatus(
   state: ClockStateRecord | undefined,
@@ -37,7 +37,10 @@ export async function getClockStatus(
     now >= state.latestEntry.expiresAt
   ) {
     return toClockStatus(
-      { ...state, latestEntry: await loadSchedule(context, state.latestEntry) },
+      {
+        ...state,
+        latestEntry: await applyCurrentSchedule(context, state.latestEntry),
+      },
       now,
     );
   }

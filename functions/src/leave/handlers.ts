@@ -1,3 +1,4 @@
+import { toUserSummary } from '@shiftlark/domain/common';
 import { toShiftSummary } from '@shiftlark/domain/rota';
 import { toInterval } from '@shiftlark/domain/time';
 import type { HandlerTable } from '../http/handler';
@@ -48,7 +49,7 @@ export const leaveHandlers = {
 
   async listLeaveUsers(context) {
     const users = await listSiteUsers(context, context.user.siteIds);
-    return users.map(({ id, name }) => ({ id, name }));
+    return users.map(toUserSummary);
   },
 
   listTeamAbsences: (context, { siteId, ...range }) =>

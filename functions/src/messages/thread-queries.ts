@@ -1,8 +1,4 @@
-import {
-  indexById,
-  normalizeSearchText,
-  sortBy,
-} from '@shiftlark/domain/common';
+import { indexById, sortByName, toUserSummary } from '@shiftlark/domain/common';
 import {
   applyReadReceipt,
   canMessageUser,
@@ -64,8 +60,8 @@ export const listMessageContacts: Handler<'listMessageContacts'> = async (
   )(context, user.siteIds);
   const contacts = candidates
     .filter((candidate) => canMessageUser(user, candidate, today))
-    .map(({ id, name }) => ({ id, name }));
-  return sortBy(contacts, ({ name }) => normalizeSearchText(name));
+    .map(toUserSummary);
+  return sortByName(contacts, ({ name }) => name);
 };
 
 export const listThreads: Handler<'listThreads'> = async (
@@ -85,7 +81,7 @@ export const listThreads: Handler<'listThreads'> = async (
     ...page,
     items: page.items.flatMap((thread) => {
       const peer = peersById.get(getPeerId(thread));
-      return peer ? { ...thread, peer: { id: peer.id, name: peer.name } } : [];
+      return peer ? { ...thread, peer: toUserSummary(peer) } : [];
     }),
   };
 };
@@ -109,7 +105,7 @@ export const getConversation: Handler<'getConversation'> = async (
       .limit(MESSAGE_PAGE_SIZE),
   );
   return {
-    thread: { ...thread, peer: { id: peer.id, name: peer.name } },
+    thread: { ...thread, peer: toUserSummary(peer) },
     canSend,
     messages: messages
       .reverse()

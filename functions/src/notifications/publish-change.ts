@@ -58,3 +58,14 @@ export function publishChange(
     ),
   });
 }
+
+/** `publishChange` in its own transaction, for an operation that spans many. */
+export function commitChange(
+  context: OrgContext,
+  areas: Area[],
+  audience: Audience,
+): Promise<void> {
+  return context.db.runTransaction((transaction) =>
+    Promise.resolve(publishChange(context, transaction, areas, audience)),
+  );
+}

@@ -1,5 +1,5 @@
 import { ApiError } from '@shiftlark/api';
-import { normalizeSearchText, sortBy } from '@shiftlark/domain/common';
+import { normalizeSearchText, sortByName } from '@shiftlark/domain/common';
 import {
   MAX_SITES_PER_ORG,
   pickChangedFields,
@@ -13,9 +13,7 @@ import { describeChanges } from './describe-changes';
 import { writeAuditRecord } from './write-audit-record';
 
 export async function listSites({ db }: OrgContext): Promise<Site[]> {
-  return sortBy(await listRecords(db.sites), ({ name }) =>
-    normalizeSearchText(name),
-  );
+  return sortByName(await listRecords(db.sites), ({ name }) => name);
 }
 
 /** The staff import selects a site by name, and the clock selects one by plate, so both are unique. */

@@ -1,4 +1,4 @@
-import { normalizeSearchText, sortBy } from '@shiftlark/domain/common';
+import { sortByName } from '@shiftlark/domain/common';
 import {
   hasEmploymentEnded,
   sharesSite,
@@ -48,7 +48,7 @@ export async function listSiteUsers(
       .where('siteIds', 'array-contains-any', siteIds)
       .where('status', '==', 'active'),
   );
-  return sortBy(users, ({ name }) => normalizeSearchText(name));
+  return sortByName(users, ({ name }) => name);
 }
 
 /** Returns the current managers of `siteIds`. It takes no transaction, so that it locks no user record. */

@@ -2,10 +2,13 @@ import { ApiError } from '@shiftlark/api';
 import {
   describeRefusal,
   isFutureOccurrence,
-  MAX_CLOCK_SKEW_MIN,
   type Report,
 } from '@shiftlark/domain/reports';
-import { diffMinutes, type Instant } from '@shiftlark/domain/time';
+import {
+  diffMinutes,
+  MAX_CLOCK_SKEW_MIN,
+  type Instant,
+} from '@shiftlark/domain/time';
 import type { RequestContext } from '../context';
 import { getRecord } from '../db/read';
 import { attachUploads } from '../files/attachments';

@@ -1,4 +1,5 @@
 import { ApiError } from '@shiftlark/api';
+import { indexById } from '@shiftlark/domain/common';
 import {
   applyShiftChange,
   assessAssignment,
@@ -23,6 +24,7 @@ import { assertFeatureEnabled } from '../http/authorize';
 import type { Handler } from '../http/handler';
 import { getTeamUser, resolveSiteIds } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { assertRetryUnchanged } from '../retries';
 import { propagateShiftChange } from './propagate-shift-change';
 import { publishShiftChange } from './rota-notifications';
 import { loadSchedule } from './schedules';
@@ -93,9 +95,16 @@ export const createShifts: Handler<'createShifts'> = (context, input) =>
     );
     if (storedShifts.some(({ siteId }) => siteId !== input.siteId))
       throw createNotFoundError();
-    const newDrafts = drafts.filter(
-      ({ id }) => !storedShifts.some((shift) => shift.id === id),
-    );
+    const storedShiftsById = indexById(storedShifts);
+    for (const draft of drafts) {
+      const storedShift = storedShiftsById.get(draft.id);
+      if (storedShift)
+        assertRetryUnchanged(storedShift, {
+          ...toShiftContent(draft),
+          userId: draft.userId,
+        });
+    }
+    const newDrafts = drafts.filter(({ id }) => !storedShiftsById.has(id));
     if (newDrafts.length === 0) return storedShifts;
 
     if (!input.userId) assertFeatureEnabled(org, 'openShifts');

@@ -1,3 +1,4 @@
+import { toUserSummary } from '@shiftlark/domain/common';
 import { hasEmploymentEnded } from '@shiftlark/domain/org';
 import {
   filterShiftsByStart,
@@ -65,7 +66,7 @@ export const listRotaRows: Handler<'listRotaRows'> = async (
       const shifts = weekShifts.filter((shift) => shift.siteId === siteId);
       if (shifts.length === 0 && hasEmploymentEnded(user, weekStart)) return [];
       return {
-        user: { id: user.id, name: user.name },
+        user: toUserSummary(user),
         shifts,
         otherSiteShifts: weekShifts
           .filter((shift) => shift.siteId !== siteId)

@@ -1,3 +1,4 @@
+import { toUserSummary } from '@shiftlark/domain/common';
 import { toInterval } from '@shiftlark/domain/time';
 import type { HandlerTable } from '../http/handler';
 import { resolveSiteIds } from '../org/team';
@@ -30,10 +31,7 @@ export const rotaHandlers = {
     ),
   async listSiteStaff(context, { siteId }) {
     resolveSiteIds(context, siteId);
-    return (await listCurrentStaff(context, siteId)).map(({ id, name }) => ({
-      id,
-      name,
-    }));
+    return (await listCurrentStaff(context, siteId)).map(toUserSummary);
   },
   listCoverCandidates: async (context, { shiftId }) =>
     listCoverCandidates(context, await getManagedShift(context, shiftId)),

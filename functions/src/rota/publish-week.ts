@@ -1,8 +1,7 @@
 import {
   formatCount,
   groupBy,
-  normalizeSearchText,
-  sortBy,
+  sortByName,
   sumBy,
 } from '@shiftlark/domain/common';
 import {
@@ -19,7 +18,7 @@ import pMap from 'p-map';
 import type { RequestContext } from '../context';
 import { countRecords, listRecords, listRecordsByIds } from '../db/read';
 import type { Handler } from '../http/handler';
-import { publishChange } from '../notifications/publish-change';
+import { commitChange } from '../notifications/publish-change';
 import { resolveSiteIds } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
 import {
@@ -93,9 +92,7 @@ export const previewPublication: Handler<'previewPublication'> = async (
     userCount: userPlans.length,
     scheduledMin: sumBy(publishableDrafts, getScheduledMinutes),
     unpublishableCount: drafts.length - publishableDrafts.length,
-    userWarnings: sortBy(userWarnings, ({ user }) =>
-      normalizeSearchText(user.name),
-    ),
+    userWarnings: sortByName(userWarnings, ({ user }) => user.name),
   };
 };
 
@@ -146,7 +143,7 @@ export const publishRotaWeek: Handler<'publishRotaWeek'> = async (
   context,
   { reviewedAt, ...siteWeek },
 ) => {
-  const { db, now } = context;
+  const { now } = context;
   const { siteId, weekStart } = siteWeek;
   const drafts = (await listWeekDrafts(context, siteWeek)).filter(
     ({ updatedAt }) => updatedAt <= reviewedAt,
@@ -193,13 +190,7 @@ export const publishRotaWeek: Handler<'publishRotaWeek'> = async (
     { concurrency: PUBLISH_CONCURRENCY, stopOnError: false },
   );
   // One change for the site: one per user would make the site's polls quadratic.
-  await db.runTransaction((transaction) =>
-    Promise.resolve(
-      publishChange(context, transaction, ['rota'], {
-        siteIds: [siteId],
-      }),
-    ),
-  );
+  await commitChange(context, ['rota'], { siteIds: [siteId] });
   return {
     publishedCount: openShifts.length + userShifts.flat().length,
     remainingDraftCount: await countRecords(queryWeekDrafts(context, siteWeek)),

@@ -1,3 +1,4 @@
+import { pickFields } from '@shiftlark/domain/common';
 import { sharesSite } from '@shiftlark/domain/org';
 import { addMinutes, type Instant } from '@shiftlark/domain/time';
 import {
@@ -11,7 +12,6 @@ import type { OrgContext } from '../context';
 import { listRecords, listRecordsByIds } from '../db/read';
 import { listSiteAbsences } from '../leave/absence-queries';
 import { listSiteShifts } from '../rota/shift-queries';
-import { pickFields } from './pick-fields';
 
 /** `updatedAt` is a request's start time, so a cursor overlaps by more than the longest request. */
 const CURSOR_OVERLAP_MIN = 1.5;

@@ -1,4 +1,5 @@
 import { ApiError } from '@shiftlark/api';
+import { toUserSummary } from '@shiftlark/domain/common';
 import type { User } from '@shiftlark/domain/org';
 import { formatDate } from '@shiftlark/domain/time';
 import {
@@ -46,7 +47,7 @@ export function createChangeSource(
   { user, now }: RequestContext,
   { id, note }: { id: string; note: string },
 ): ChangeSource {
-  return { id, note, at: now, actor: { id: user.id, name: user.name } };
+  return { id, note, at: now, actor: toUserSummary(user) };
 }
 
 /** Returns `already_decided` if a decision stands, and otherwise `entry_changed`. */

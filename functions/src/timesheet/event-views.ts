@@ -1,7 +1,7 @@
 import type { ClockEventSummary } from '@shiftlark/domain/clock';
+import { pickFields } from '@shiftlark/domain/common';
 import type { RejectedClockEvent } from '@shiftlark/domain/timesheet';
 import type { ClockEventRecord } from '../db/collections/clock';
-import { pickFields } from './pick-fields';
 
 const RESULT_FIELDS = [
   'id',

@@ -33,7 +33,7 @@ export async function listEntryShifts(
 }
 
 /** Returns `entry` with the schedule and expiry of the current rota. */
-export async function loadSchedule(
+export async function applyCurrentSchedule(
   context: OrgContext,
   entry: TimesheetEntry,
 ): Promise<TimesheetEntry> {
@@ -127,7 +127,7 @@ export class Timeline {
     instant: Instant,
     successorStart?: Instant,
   ): Promise<TimesheetEntry> {
-    let entry = await loadSchedule(this.context, runningEntry);
+    let entry = await applyCurrentSchedule(this.context, runningEntry);
     if (successorStart && successorStart < entry.expiresAt)
       entry = { ...entry, expiresAt: successorStart };
     if (successorStart || instant >= entry.expiresAt)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createOrgContext } from '@shiftlark/functions/context';
 import { server } from '../../support/api-test';
+import { recordLeave } from '../../support/leave';
+import { listNotificationTitles } from '../../support/notifications';
 import { createTestShifts, offerTestSwap } from '../../support/rota';
 
 export const WEEK_START = '2027-01-18';
@@ -50,20 +51,9 @@ export async function createRotaTeam(settings = {}) {
         ...fields,
       }),
     recordLeave: (user, date, fields = {}) =>
-      manager.api.recordLeave({
-        id: randomUUID(),
-        userId: user.id,
-        type: 'holiday',
-        startDate: date,
-        endDate: date,
-        halfStart: false,
-        halfEnd: false,
-        note: '',
-        ...fields,
-      }),
+      recordLeave(manager, user, date, date, fields),
     readShift: async ({ id }) => (await org.db.shifts.doc(id).get()).data(),
-    listTitles: async (user) =>
-      (await org.listNotifications(user)).map(({ title }) => title).sort(),
+    listTitles: (user) => listNotificationTitles(org, user),
     listAuditRecords: async (action) =>
       (await org.db.auditRecords.where('action', '==', action).get()).docs.map(
         (snapshot) => snapshot.data(),
@@ -82,10 +72,7 @@ export async function createSwapTeam() {
     ...team,
     amyShift,
     benShift,
-    createContext: (user) => ({
-      ...createOrgContext(server.dependencies, org),
-      user,
-    }),
+    createContext: org.createContext,
     async createAcceptedSwap(colleague = ben, colleagueShift = benShift) {
       const { id } = await offerTestSwap(amy, amyShift, colleagueShift);
       return colleague.api.answerSwap({ swapId: id, status: 'accepted' });

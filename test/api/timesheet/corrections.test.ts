@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { expectApiError } from '../../support/api-test';
+import { listNotificationTitles } from '../../support/notifications';
 import {
   buildTimes,
   clockOnline,
@@ -10,7 +11,6 @@ import {
   editTimes,
   getWeeklyTotals,
   getWorkPeriod,
-  listNotificationTitles,
   proposeTimes,
   sendEvents,
   setTime,

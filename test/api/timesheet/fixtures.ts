@@ -88,10 +88,6 @@ export async function getWeeklyTotals(org, user) {
   );
 }
 
-export async function listNotificationTitles(org, user) {
-  return (await org.listNotifications(user)).map(({ title }) => title).sort();
-}
-
 export function buildTimes(start, end, ...breaks) {
   const toSpan = (span) => ({
     start: toJanuaryInstant(span[0]),

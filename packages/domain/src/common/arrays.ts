@@ -1,3 +1,5 @@
+import { normalizeSearchText } from './text';
+
 export function sumBy<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number,
@@ -37,6 +39,18 @@ export function sortBy<Item>(
     }
     return 0;
   });
+}
+
+/** Returns a stably sorted copy, ignoring letter case and diacritics. */
+export function sortByName<Item>(
+  items: readonly Item[],
+  getName: (item: Item) => string,
+): Item[] {
+  const keyedItems = items.map((item) => ({
+    item,
+    key: normalizeSearchText(getName(item)),
+  }));
+  return sortBy(keyedItems, ({ key }) => key).map(({ item }) => item);
 }
 
 export function removeDuplicates<Item>(items: readonly Item[]): Item[] {

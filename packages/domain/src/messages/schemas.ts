@@ -1,4 +1,4 @@
-import { array, object, type InferType } from 'yup';
+import { array, object } from 'yup';
 import { createTextSchema, idSchema } from '../common';
 import { MAX_SITES_PER_USER } from '../org';
 
@@ -18,5 +18,3 @@ export const announcementSchema = object({
     .max(MAX_SITES_PER_USER)
     .required(),
 });
-
-export type AnnouncementInput = InferType<typeof announcementSchema>;

@@ -1,5 +1,5 @@
 import { indexById, sortBy } from '../common';
-import { hasEmploymentEnded, sharesSite, type User } from '../org';
+import { isCurrentEmployee, sharesSite, type User } from '../org';
 import type { LocalDate } from '../time';
 import type {
   Conversation,
@@ -44,8 +44,7 @@ export function canMessageUser(
     sender.id !== recipient.id &&
     (sender.role === 'manager' || recipient.role === 'manager') &&
     sharesSite(sender, recipient) &&
-    recipient.status === 'active' &&
-    !hasEmploymentEnded(recipient, today)
+    isCurrentEmployee(recipient, today)
   );
 }
 

@@ -30,6 +30,11 @@ export function hasEmploymentEnded(
   return user.employmentEndDate !== null && user.employmentEndDate < today;
 }
 
+/** Includes a user whose start date is in the future. */
+export function isCurrentEmployee(user: User, today: LocalDate): boolean {
+  return user.status === 'active' && !hasEmploymentEnded(user, today);
+}
+
 export function getUserRegion(
   user: Pick<User, 'region'>,
   org: Pick<Org, 'region'>,

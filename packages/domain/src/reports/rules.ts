@@ -1,5 +1,5 @@
 import type { FeatureName, Features, User } from '../org';
-import { diffMinutes, type Instant } from '../time';
+import { diffMinutes, MAX_CLOCK_SKEW_MIN, type Instant } from '../time';
 import { PRODUCT_CATEGORY_LABELS, REFUSAL_REASON_LABELS } from './labels';
 import {
   REFUSAL_REASONS,
@@ -11,8 +11,6 @@ import {
   type ReportKind,
   type ReportStatus,
 } from './types';
-
-export const MAX_CLOCK_SKEW_MIN = 5;
 
 export const REPORT_KIND_FEATURES: Record<ReportKind, FeatureName> = {
   incident: 'incidents',

@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, string } from 'yup';
 import { createTextSchema, idSchema, noteSchema } from '../common';
 import { listRefusalReasons } from './rules';
 import {
@@ -54,6 +54,3 @@ export const reportReviewSchema = object({
     .required(),
   note: noteSchema,
 });
-
-export type IncidentInput = InferType<typeof incidentSchema>;
-export type RefusedSaleInput = InferType<typeof refusedSaleSchema>;

@@ -2,6 +2,7 @@ import {
   normalizeSearchText,
   sortBy,
   sumBy,
+  toUserSummary,
   type UserSummary,
 } from '../common';
 import { formatDuration, getWeekRange, toInterval, toLocalDate } from '../time';
@@ -34,7 +35,7 @@ export function rankCoverCandidates(
   return sortBy(
     schedules.map((schedule) => ({
       ...assessTransfer(schedule, shift),
-      user: { id: schedule.user.id, name: schedule.user.name },
+      user: toUserSummary(schedule.user),
       weekMin: sumBy(
         filterShiftsByStart(schedule.shifts, week),
         getScheduledMinutes,

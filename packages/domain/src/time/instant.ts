@@ -11,6 +11,8 @@ export interface Interval {
 }
 
 export const MS_PER_MINUTE = 60_000;
+/** The tolerated difference between a device's clock and the server's. */
+export const MAX_CLOCK_SKEW_MIN = 5;
 
 export function fromEpochMs(epochMs: number): Instant {
   return new Date(epochMs).toISOString();

@@ -8,6 +8,7 @@ import type { Org, Site, User } from '../org';
 import {
   addDays,
   addMinutes,
+  MAX_CLOCK_SKEW_MIN,
   MS_PER_MINUTE,
   toInstant,
   type Instant,
@@ -15,7 +16,6 @@ import {
 import { selectFlags } from './flags';
 import type { EntryEvent } from './types';
 
-const MAX_CLOCK_SKEW_MIN = 5;
 const MAX_DELIVERY_DELAY_MIN = 24 * 60;
 const INACTIVE_USER_DELIVERY_MIN = 30 * 24 * 60;
 

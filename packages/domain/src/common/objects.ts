@@ -1,3 +1,5 @@
+import type { UserSummary } from './types';
+
 export function pickFields<Source, Field extends keyof Source>(
   source: Source,
   fields: readonly Field[],
@@ -5,4 +7,9 @@ export function pickFields<Source, Field extends keyof Source>(
   return Object.fromEntries(
     fields.map((field) => [field, source[field]]),
   ) as Pick<Source, Field>;
+}
+
+/** Drops every field that colleagues must not read. */
+export function toUserSummary({ id, name }: UserSummary): UserSummary {
+  return { id, name };
 }
