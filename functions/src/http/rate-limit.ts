@@ -5,15 +5,25 @@ import { findRecord } from '../db/read';
 
 const MS_PER_HOUR = 3_600_000;
 
+/** Returns the caller's counter for `routeName` in the current clock hour, and the end of that hour. */
+export function getRateLimitWindow(
+  { db, user, now }: RequestContext,
+  routeName: string,
+) {
+  const hourIndex = Math.floor(Date.parse(now) / MS_PER_HOUR);
+  return {
+    reference: db.rateLimits.doc(`${user.id}_${routeName}_${hourIndex}`),
+    windowEndMs: (hourIndex + 1) * MS_PER_HOUR,
+  };
+}
+
 /** Increments before it reads, so concurrent requests cannot exceed `hourlyLimit` and need no transaction. */
 export async function enforceRateLimit(
-  { db, user, now }: RequestContext,
+  context: RequestContext,
   routeName: string,
   hourlyLimit: number,
 ): Promise<void> {
-  const hourIndex = Math.floor(Date.parse(now) / MS_PER_HOUR);
-  const windowEndMs = (hourIndex + 1) * MS_PER_HOUR;
-  const reference = db.rateLimits.doc(`${user.id}_${routeName}_${hourIndex}`);
+  const { reference, windowEndMs } = getRateLimitWindow(context, routeName);
   await reference.set(
     {
       requestCount: FieldValue.increment(1),
@@ -27,7 +37,9 @@ export async function enforceRateLimit(
       'rate_limited',
       `${routeName} is limited to ${hourlyLimit} requests per hour`,
       {
-        retryAfterSeconds: Math.ceil((windowEndMs - Date.parse(now)) / 1000),
+        retryAfterSeconds: Math.ceil(
+          (windowEndMs - Date.parse(context.now)) / 1000,
+        ),
       },
     );
   }

@@ -106,6 +106,7 @@ const adminRoutes = {
     method: 'POST',
     path: '/issued-documents',
     role: 'admin',
+    hourlyRateLimit: 10_000,
     input: issuedDocumentSchema,
     response: declareResponse<UserDocument>(),
   },

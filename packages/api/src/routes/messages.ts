@@ -1,4 +1,5 @@
 import {
+  counterSchema,
   cursorSchema,
   idSchema,
   uuidSchema,
@@ -15,13 +16,9 @@ import {
   type Message,
   type ThreadListItem,
 } from '@shiftlark/domain/messages';
-import { number, object, string } from 'yup';
+import { object, string } from 'yup';
 import { declareResponse, type RouteTable } from '../route';
 
-const sequenceNumberSchema = number()
-  .integer()
-  .min(0)
-  .max(Number.MAX_SAFE_INTEGER);
 const threadInput = object({ threadId: idSchema.required() });
 const announcementInput = object({ announcementId: idSchema.required() });
 
@@ -46,8 +43,8 @@ export const messagesRoutes = {
     path: '/threads/:threadId',
     role: 'employee',
     input: threadInput.shape({
-      afterSequenceNumber: sequenceNumberSchema,
-      beforeSequenceNumber: sequenceNumberSchema,
+      afterSequenceNumber: counterSchema,
+      beforeSequenceNumber: counterSchema,
     }),
     response: declareResponse<Conversation>(),
   },
@@ -67,7 +64,7 @@ export const messagesRoutes = {
     path: '/threads/:threadId/read',
     role: 'employee',
     input: threadInput.shape({
-      sequenceNumber: sequenceNumberSchema.required(),
+      sequenceNumber: counterSchema.required(),
     }),
     response: declareResponse(),
   },

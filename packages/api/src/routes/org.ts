@@ -88,6 +88,7 @@ export const orgRoutes = {
     method: 'POST',
     path: '/org/users/:userId/deactivation',
     role: 'admin',
+    hourlyRateLimit: 1000,
     input: userIdSchema,
     response: declareResponse<User>(),
   },

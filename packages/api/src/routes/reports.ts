@@ -88,6 +88,7 @@ export const reportsRoutes = {
     method: 'POST',
     path: '/reports/:reportId/review',
     role: 'manager',
+    hourlyRateLimit: 1000,
     input: reportReviewSchema.shape(reportIdField),
     response: declareResponse<Report>(),
   },

@@ -1,4 +1,5 @@
 import {
+  counterSchema,
   cursorSchema,
   dateRangeSchema,
   dateSchema,
@@ -30,14 +31,14 @@ import {
   type SwapRow,
   type WeekCopyResult,
 } from '@shiftlark/domain/rota';
-import { number, object, string } from 'yup';
+import { object, string } from 'yup';
 import { declareResponse, type RouteTable } from '../route';
 
 const requiredIdSchema = idSchema.required();
 const pageSchema = object({ cursor: cursorSchema });
 const shiftIdSchema = object({ shiftId: requiredIdSchema });
 const shiftVersionSchema = shiftIdSchema.shape({
-  version: number().integer().min(1).required(),
+  version: counterSchema.min(1).required(),
 });
 const swapIdSchema = object({ swapId: requiredIdSchema });
 
@@ -77,6 +78,7 @@ export const rotaRoutes = {
     path: '/open-shifts/:shiftId/pick-up',
     role: 'employee',
     feature: 'openShifts',
+    hourlyRateLimit: 200,
     input: shiftVersionSchema,
     response: declareResponse<Shift>(),
   },
@@ -115,6 +117,7 @@ export const rotaRoutes = {
     path: '/swaps/:swapId/answer',
     role: 'employee',
     feature: 'swaps',
+    hourlyRateLimit: 200,
     input: swapIdSchema.shape({
       status: string()
         .oneOf(['accepted', 'declined'] as const)
@@ -127,6 +130,7 @@ export const rotaRoutes = {
     path: '/swaps/:swapId/withdrawal',
     role: 'employee',
     feature: 'swaps',
+    hourlyRateLimit: 200,
     input: swapIdSchema,
     response: declareResponse<SwapRequest>(),
   },
@@ -143,6 +147,7 @@ export const rotaRoutes = {
     path: '/swaps/:swapId/decision',
     role: 'manager',
     feature: 'swaps',
+    hourlyRateLimit: 1000,
     input: swapIdSchema.shape({
       status: string()
         .oneOf(['approved', 'rejected'] as const)
@@ -201,6 +206,7 @@ export const rotaRoutes = {
     method: 'PUT',
     path: '/shifts/:shiftId',
     role: 'manager',
+    hourlyRateLimit: 1000,
     input: shiftVersionSchema
       .concat(shiftFieldsSchema)
       .shape({ date: dateSchema.required() }),
@@ -210,6 +216,7 @@ export const rotaRoutes = {
     method: 'PUT',
     path: '/shifts/:shiftId/user',
     role: 'manager',
+    hourlyRateLimit: 1000,
     input: shiftVersionSchema.concat(shiftFieldsSchema.pick(['userId'])),
     response: declareResponse<Shift>(),
   },
@@ -217,6 +224,7 @@ export const rotaRoutes = {
     method: 'DELETE',
     path: '/shifts/:shiftId',
     role: 'manager',
+    hourlyRateLimit: 1000,
     input: shiftVersionSchema,
     response: declareResponse(),
   },
@@ -245,6 +253,7 @@ export const rotaRoutes = {
     method: 'POST',
     path: '/rotas/:siteId/weeks/:weekStart/publication',
     role: 'manager',
+    hourlyRateLimit: 200,
     input: siteWeekSchema.shape({ reviewedAt: instantSchema.required() }),
     response: declareResponse<PublicationResult>(),
   },

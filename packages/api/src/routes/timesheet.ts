@@ -51,6 +51,7 @@ export const timesheetRoutes = {
     method: 'POST',
     path: '/timesheet/entries/:entryId/replies',
     role: 'employee',
+    hourlyRateLimit: 200,
     input: replyToQuerySchema,
     response: declareResponse<TimesheetEntry>(),
   },
@@ -58,6 +59,7 @@ export const timesheetRoutes = {
     method: 'POST',
     path: '/timesheet/edits',
     role: 'manager',
+    hourlyRateLimit: 1000,
     input: editEntrySchema,
     response: declareResponse<TimesheetEntry>(),
   },
@@ -65,6 +67,7 @@ export const timesheetRoutes = {
     method: 'POST',
     path: '/timesheet/entries/:entryId/decisions',
     role: 'manager',
+    hourlyRateLimit: 3000,
     input: decideEntrySchema,
     response: declareResponse<TimesheetEntry>(),
   },
@@ -79,6 +82,7 @@ export const timesheetRoutes = {
     method: 'POST',
     path: '/timesheet/approvals',
     role: 'manager',
+    hourlyRateLimit: 1000,
     input: approveEntriesSchema,
     response: declareResponse<{
       approvedCount: number;

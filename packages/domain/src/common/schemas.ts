@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { diffDays, fromEpochMs, isValidDate } from '../time';
 
 export const MAX_NOTE_LENGTH = 500;
@@ -16,6 +16,12 @@ export const uuidSchema = string().matches(
   /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i,
   '${path} must be a UUID',
 );
+
+/** A record's version or a sequence number. */
+export const counterSchema = number()
+  .integer()
+  .min(0)
+  .max(Number.MAX_SAFE_INTEGER);
 
 export const cursorSchema = string().max(1000);
 

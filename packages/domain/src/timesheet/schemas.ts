@@ -1,5 +1,11 @@
-import { array, boolean, number, object, string } from 'yup';
-import { idSchema, instantSchema, noteSchema, uuidSchema } from '../common';
+import { array, boolean, object, string } from 'yup';
+import {
+  counterSchema,
+  idSchema,
+  instantSchema,
+  noteSchema,
+  uuidSchema,
+} from '../common';
 
 export const MAX_BREAK_COUNT = 20;
 export const MAX_BULK_APPROVAL_COUNT = 200;
@@ -12,7 +18,7 @@ export const requiredNoteSchema = noteSchema.required('Add a note to say why');
 /** The version of an entry that the caller saw. */
 const entryVersionSchema = object({
   entryId: idSchema.required(),
-  version: number().integer().min(0).required(),
+  version: counterSchema.required(),
 });
 
 const spanSchema = object({
