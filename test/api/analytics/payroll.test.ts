@@ -136,6 +136,45 @@ it('lists every record that can cause underpayment', async () => {
   });
 });
 
+it('lists an entry with no clock-out after a reply, until it is marked as not worked', async () => {
+  const { org, manager, amy, addShift } = await createTeam();
+  await addShift(amy, '2027-01-05');
+  const { id: entryId } = await recordClockEvents(org, amy.id, [
+    ['in', '2027-01-05T09:00Z'],
+  ]);
+  await server.runDueTasks();
+  async function createChange() {
+    const { entry } = await amy.api.getTimesheetEntry({ entryId });
+    return {
+      id: randomUUID(),
+      entryId,
+      version: entry.version,
+      note: 'Clocked in by mistake',
+    };
+  }
+  const listIssues = async () =>
+    listIssueSummaries((await manager.api.getTeamPayroll(WEEK)).data);
+
+  await amy.api.replyToTimesheetQuery(await createChange());
+  expect(await listIssues()).toEqual(['missing_clock_out 2027-01-05']);
+  await manager.api.decideTimesheetEntry({
+    ...(await createChange()),
+    decision: 'void',
+  });
+  expect(await listIssues()).toEqual([]);
+});
+
+it('counts leave up to the deactivation of a user with no leaving date', async () => {
+  const { admin, manager, amy } = await createTeam();
+  await recordLeave(manager, amy, '2027-01-08', '2027-01-15');
+  await admin.api.deactivateUser({ userId: amy.id });
+  const { data } = await admin.api.getOrgPayroll({
+    ...WEEK,
+    endDate: '2027-01-17',
+  });
+  expect(data.rows).toMatchObject([{ holidayDays: 2 }]);
+});
+
 it('does not list a shift worked from the previous date, worked at another site or replaced by absence', async () => {
   const { org, otherSite, manager, amy, addEntry, addShift, setSites } =
     await createTeam();

@@ -12,6 +12,7 @@ import { spacing, type Tone } from '@/theme';
 
 const ISSUE_TONES: Record<PayrollIssueKind, Tone> = {
   queried: 'danger',
+  missing_clock_out: 'danger',
   running: 'primary',
   missing_entry: 'warning',
   undecided_change: 'warning',

@@ -60,7 +60,7 @@ export function useTableExport(filter: SiteRange) {
 export function usePayrollExport(filter: SiteRange) {
   const shareCsv = useCsvSharer(filter);
   const { query, progress } = useRangeQuery({
-    name: 'payroll',
+    keyPrefix: ['analytics', 'payroll'],
     input: filter,
     fetchPage: useApi().getTeamPayroll,
     mergePages: mergePayrolls,

@@ -1,11 +1,12 @@
 import { fetchRangePages, type RangePage } from '@shiftlark/domain/analytics';
+import type { Area } from '@shiftlark/domain/common';
 import type { DateRange } from '@shiftlark/domain/time';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useIsScreenVisible } from '@/hooks/common';
 
 interface RangeQueryOptions<Input, Data> {
-  name: string;
+  keyPrefix: [Area, string];
   input: Input;
   fetchPage: (
     input: Input,
@@ -17,7 +18,7 @@ interface RangeQueryOptions<Input, Data> {
 
 /** Its data is never a partial range. `progress` is `null` unless a range of several pages is loading. */
 export function useRangeQuery<Input extends DateRange, Data>({
-  name,
+  keyPrefix,
   input,
   fetchPage,
   mergePages,
@@ -25,7 +26,7 @@ export function useRangeQuery<Input extends DateRange, Data>({
 }: RangeQueryOptions<Input, Data>) {
   const [progress, setProgress] = useState<number | null>(null);
   const query = useQuery({
-    queryKey: ['analytics', name, input],
+    queryKey: [...keyPrefix, input],
     async queryFn({ signal }) {
       setProgress(null);
       return mergePages(

@@ -1,7 +1,7 @@
 import {
   groupBy,
-  normalizeSearchText,
   sortBy,
+  sortByName,
   sumBy,
   type UserSummary,
 } from '../common';
@@ -62,18 +62,14 @@ export function getUnapprovedMinutes({
   return pendingMin + queriedMin;
 }
 
-export function sortByName<Row extends UserSummary>(
+/** Equal names are ordered by id, so that the order does not depend on paging. */
+export function sortUserRows<Row extends UserSummary>(
   rows: readonly Row[],
 ): Row[] {
-  const keyedRows = rows.map((row) => ({
-    row,
-    name: normalizeSearchText(row.name),
-  }));
-  return sortBy(
-    keyedRows,
+  return sortByName(
+    sortBy(rows, ({ id }) => id),
     ({ name }) => name,
-    ({ row }) => row.id,
-  ).map(({ row }) => row);
+  );
 }
 
 /** Combines the rows that share an id. Fields that `sumGroup` does not return come from the last row. */
@@ -100,7 +96,7 @@ export function buildHoursReport(
     totals: sumHoursRecords(records),
     dates: sortBy(buildRows('date'), ({ id }) => id),
     sites: sortBy(buildRows('siteId'), ({ id }) => id),
-    users: sortByName(
+    users: sortUserRows(
       buildRows('userId').flatMap((row) => {
         const user = teamUsersById.get(row.id);
         return user ? { ...row, name: user.name } : [];
@@ -123,7 +119,7 @@ export function mergeHoursReports(
       mergeRows(reports.flatMap(({ sites }) => sites)),
       ({ id }) => id,
     ),
-    users: sortByName(mergeRows(reports.flatMap(({ users }) => users))),
+    users: sortUserRows(mergeRows(reports.flatMap(({ users }) => users))),
     outsideTeam: sumHours(reports.map(({ outsideTeam }) => outsideTeam)),
   };
 }

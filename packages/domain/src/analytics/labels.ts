@@ -16,6 +16,11 @@ export const PAYROLL_ISSUE_TEXTS: Record<
     singular: 'queried entry',
     plural: 'queried entries',
   },
+  missing_clock_out: {
+    label: 'No clock-out',
+    singular: 'entry with no clock-out',
+    plural: 'entries with no clock-out',
+  },
   running: {
     label: 'Still clocked in',
     singular: 'entry still clocked in',

@@ -14,6 +14,7 @@ export const PAYROLL_ENTRY_FIELDS = [
   'schedule',
   'flags',
   'needsReview',
+  'isVoid',
 ] as const;
 export type PayrollEntry = Pick<
   TimesheetEntry,
@@ -36,6 +37,8 @@ export function findEntryIssueKind(
 ): PayrollIssueKind | null {
   if (entry.status === 'queried' || entry.status === 'running')
     return entry.status;
+  // A reply makes an expired entry pending while it still has 0 minutes.
+  if (entry.end === null && !entry.isVoid) return 'missing_clock_out';
   return hasUndecidedChange(entry) ? 'undecided_change' : null;
 }
 

@@ -1,15 +1,16 @@
 import { groupBy, sortBy, sumBy } from '../common';
 import {
+  clipRange,
   countAbsenceDays,
   type AbsenceDays,
   type LeaveRequest,
   type SicknessReport,
 } from '../leave';
 import type { Org, User } from '../org';
-import type { DateRange, LocalDate } from '../time';
+import { toLocalDate, type DateRange, type LocalDate } from '../time';
 import {
   mergeRows,
-  sortByName,
+  sortUserRows,
   sumHours,
   sumHoursRecords,
   type HoursShift,
@@ -56,10 +57,13 @@ function includesFirstSite({ siteIds }: PayrollInput, user: User): boolean {
 
 /** Returns the dates on which the export counts the absence of `user`, or `null` if there are none. */
 function findAbsenceRange(input: PayrollInput, user: User): DateRange | null {
-  const { startDate, endDate } = input.range;
-  const lastDate = user.employmentEndDate ?? endDate;
-  if (!includesFirstSite(input, user) || lastDate < startDate) return null;
-  return { startDate, endDate: lastDate < endDate ? lastDate : endDate };
+  const lastDate =
+    user.employmentEndDate ??
+    (user.deactivatedAt && toLocalDate(user.deactivatedAt, input.org.timezone));
+  const range = clipRange(input.range, null, lastDate);
+  return includesFirstSite(input, user) && range.startDate <= range.endDate
+    ? range
+    : null;
 }
 
 function createWorkIssue(
@@ -155,7 +159,7 @@ export function buildPayroll(input: PayrollInput): Payroll {
     return user ? { ...issue, userName: user.name } : [];
   });
   return {
-    rows: sortByName([...teamUsersById.values()].flatMap(buildRow)),
+    rows: sortUserRows([...teamUsersById.values()].flatMap(buildRow)),
     issues: sortIssues(issues),
     outsideTeam: {
       workedMin: sumHoursRecords(
@@ -174,7 +178,7 @@ export function mergePayrolls(payrolls: readonly Payroll[]): Payroll {
       .map((issue) => [getIssueKey(issue), issue]),
   );
   return {
-    rows: sortByName(
+    rows: sortUserRows(
       mergeRows(
         payrolls.flatMap(({ rows }) => rows),
         (group) => ({ ...sumHours(group), ...sumAbsenceDays(group) }),

@@ -58,6 +58,7 @@ export interface PayrollRow extends UserHoursRow, AbsenceDays {
 /** In display order. */
 export const PAYROLL_ISSUE_KINDS = [
   'queried',
+  'missing_clock_out',
   'running',
   'missing_entry',
   'undecided_change',
