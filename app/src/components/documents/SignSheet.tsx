@@ -2,7 +2,6 @@ import {
   signatureSchema,
   type UserDocument,
 } from '@shiftlark/domain/documents';
-import { useSyncExternalStore } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import {
@@ -13,17 +12,9 @@ import {
   Text,
   TextField,
 } from '@/components/common';
-import { useFormSubmit, useSchemaForm } from '@/hooks/common';
+import { useFormSubmit, useKeyboardTop, useSchemaForm } from '@/hooks/common';
 import { useSignDocument } from '@/hooks/documents/useDocuments';
 import { SignaturePad } from './SignaturePad';
-
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
 
 export function SignSheet({
   document,
@@ -48,9 +39,7 @@ export function SignSheet({
         .mutateAsync({ ...values, documentId: document.id })
         .then(onClose),
   );
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () =>
-    Keyboard.isVisible(),
-  );
+  const isKeyboardVisible = useKeyboardTop() !== undefined;
 
   // The pad is in the footer, because a scroll view would intercept its vertical strokes.
   const footer = isKeyboardVisible ? (

@@ -17,7 +17,12 @@ export function UnsignedFooter({
   const [isSigning, setIsSigning] = useState(false);
   return (
     <>
-      <Text variant="small" color="secondary" align="center" aria-live="polite">
+      <Text
+        variant="small"
+        color="secondary"
+        align="center"
+        accessibilityLiveRegion="polite"
+      >
         {isRead ? 'You’ve reached the end' : 'Read to the end to sign'}
       </Text>
       <Button

@@ -25,7 +25,9 @@ interface ViewerFrameProps {
 }
 
 export function ViewerSpinner() {
-  return <ActivityIndicator aria-label="Opening" style={useStyles().fill} />;
+  return (
+    <ActivityIndicator accessibilityLabel="Opening" style={useStyles().fill} />
+  );
 }
 
 /** Downloads `source` and fills its parent with a toolbar above the content. */
