@@ -7,6 +7,7 @@ import type { Shift } from '@shiftlark/domain/rota';
 import { addDays, toInterval } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext, RequestContext } from '../context';
+import { createNotFoundError, listRecordsByIds } from '../db/read';
 import { releaseShifts } from '../rota/release-shifts';
 import { listUserShifts } from '../rota/shift-queries';
 
@@ -39,6 +40,18 @@ export async function listAffectedShifts(
   );
 }
 
+/** Throws `not_found` unless each shift belongs to `ownerId` or to one of the caller's sites. */
+async function assertShiftsInScope(
+  { db, user }: RequestContext,
+  ownerId: string,
+  shiftIds: readonly string[],
+): Promise<void> {
+  const shifts = (await listRecordsByIds(db.shifts, shiftIds)).filter(
+    ({ userId, siteId }) => userId === ownerId || user.siteIds.includes(siteId),
+  );
+  if (shifts.length < new Set(shiftIds).size) throw createNotFoundError();
+}
+
 /**
  * Opens those of `shiftIds` that `absence` affects at the caller's sites, and returns their count.
  * Call it after the transaction's last read and before its first write.
@@ -50,6 +63,7 @@ export async function openAffectedShifts(
   shiftIds: readonly string[] = [],
 ): Promise<number> {
   if (shiftIds.length === 0) return 0;
+  await assertShiftsInScope(context, absence.userId, shiftIds);
   const shifts = (
     await listAffectedShifts(context, absence, transaction)
   ).filter(

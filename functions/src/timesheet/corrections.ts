@@ -90,6 +90,8 @@ export const proposeTimesheetEntry: Handler<'proposeTimesheetEntry'> = async (
           `times.end is null and the entry has status ${entry.status}`,
         );
       }
+      if (input.siteId !== entry.siteId)
+        await getUserSite(context, context.user, input.siteId);
       await assertValidTimes(timeline, entry, input.times);
       return proposeEntryTimes(
         entry,
