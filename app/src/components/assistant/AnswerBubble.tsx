@@ -17,15 +17,7 @@ interface AnswerBubbleProps {
 }
 
 export function AnswerBubble({ query, onAsk }: AnswerBubbleProps) {
-  const {
-    question,
-    answer,
-    interpretation,
-    rows,
-    omittedRowCount,
-    source,
-    choices,
-  } = query;
+  const { question, answer, interpretation, rows, source, choices } = query;
   const isUnknown = query.filters.intent === 'unknown';
   return (
     <MessageBubble isOwn={false} isWide={interpretation !== null} text={answer}>
@@ -41,9 +33,7 @@ export function AnswerBubble({ query, onAsk }: AnswerBubbleProps) {
           <IconText icon={Calendar}>{interpretation.dates}</IconText>
         </Row>
       )}
-      {rows.length > 0 && (
-        <AnswerRows rows={rows} omittedRowCount={omittedRowCount} />
-      )}
+      {rows.length > 0 && <AnswerRows {...query} />}
       {(isUnknown || choices.length > 0) && (
         <Row wrap style={styles.chips}>
           {isUnknown && <SuggestionChips maxCount={3} onAsk={onAsk} />}

@@ -1,17 +1,35 @@
 import type {
   AnswerRow,
-  AssistantAnswer,
+  AssistantQuery,
 } from '@shiftlark/domain/assistant-chat';
+import type { ScreenLink } from '@shiftlark/domain/common';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Column, Icon, Text, Touchable } from '@/components/common';
+import {
+  BottomSheet,
+  Button,
+  Column,
+  Icon,
+  Text,
+  Touchable,
+} from '@/components/common';
 import { openLink } from '@/services/common';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-const COLLAPSED_ROW_COUNT = 4;
+const INLINE_ROW_COUNT = 4;
 
-function AnswerRowView({ title, detail, value, link }: AnswerRow) {
+interface AnswerRowViewProps extends AnswerRow {
+  onOpenLink: (link: ScreenLink) => void;
+}
+
+function AnswerRowView({
+  title,
+  detail,
+  value,
+  link,
+  onOpenLink,
+}: AnswerRowViewProps) {
   const styles = useStyles();
   const content = (
     <>
@@ -37,7 +55,7 @@ function AnswerRowView({ title, detail, value, link }: AnswerRow) {
     </>
   );
   return link ? (
-    <Touchable onPress={() => openLink(link)} style={styles.row}>
+    <Touchable onPress={() => onOpenLink(link)} style={styles.row}>
       {content}
       <Icon icon={ChevronRight} size={16} />
     </Touchable>
@@ -46,36 +64,50 @@ function AnswerRowView({ title, detail, value, link }: AnswerRow) {
   );
 }
 
+/** Further rows open in a sheet, because an inverted list would push them above the viewport. */
 export function AnswerRows({
+  question,
+  answer,
   rows,
   omittedRowCount,
-}: Pick<AssistantAnswer, 'rows' | 'omittedRowCount'>) {
-  const styles = useStyles();
+}: AssistantQuery) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The button is as tall as one row.
-  const [isExpanded, setIsExpanded] = useState(
-    rows.length <= COLLAPSED_ROW_COUNT + 1,
-  );
+  const isTruncated = rows.length > INLINE_ROW_COUNT + 1;
+  const rowViews = rows.map((row, index) => (
+    <AnswerRowView
+      key={index}
+      {...row}
+      onOpenLink={(link) => {
+        setIsSheetOpen(false);
+        openLink(link);
+      }}
+    />
+  ));
+  if (!isTruncated) return <View>{rowViews}</View>;
   return (
     <View>
-      {rows
-        .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
-        .map((row, index) => (
-          <AnswerRowView key={index} {...row} />
-        ))}
-      {!isExpanded && (
-        <Button
-          variant="text"
-          size="small"
-          label={`Show ${rows.length - COLLAPSED_ROW_COUNT} more`}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-      {isExpanded && omittedRowCount > 0 && (
-        <View style={styles.row}>
-          <Text variant="small" color="secondary">
-            And {omittedRowCount} more
-          </Text>
-        </View>
+      {rowViews.slice(0, INLINE_ROW_COUNT)}
+      <Button
+        variant="text"
+        size="small"
+        label={`Show ${rows.length - INLINE_ROW_COUNT} more`}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <BottomSheet
+          title={answer}
+          subtitle={question}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <View>{rowViews}</View>
+          {omittedRowCount > 0 && (
+            <Text variant="small" color="secondary">
+              And {omittedRowCount} more. Add a name or a site to narrow it
+              down.
+            </Text>
+          )}
+        </BottomSheet>
       )}
     </View>
   );

@@ -75,7 +75,7 @@ export function AssistantScreen() {
                   icon={Sparkles}
                   tone="violet"
                   title="What do you need to know?"
-                  message="Ask about your team’s shifts, hours, time off or documents. Add a name, a site or a date to narrow it down."
+                  message="Ask about your team’s shifts, hours, time off or documents. Add a name, site or date."
                 />
                 <Row wrap justify="center">
                   <SuggestionChips onAsk={askQuestion} />

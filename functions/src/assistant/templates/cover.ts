@@ -123,11 +123,12 @@ export const answerCoverCandidates: Template = async (context, scope) => {
     candidates.length > 0
       ? formatCount(candidates.length, 'person', 'people')
       : 'Nobody';
-  const shiftText = formatDetail(
-    scope,
-    shift.siteId,
+  const shiftText = [
     formatShift(shift, context.org.timezone),
-  );
+    formatDetail(scope, shift.siteId),
+  ]
+    .filter(Boolean)
+    .join(' at ');
   const remainder =
     laterShifts.length > 0
       ? ` It’s the first of ${laterShifts.length + 1} in these dates.`
@@ -140,7 +141,7 @@ export const answerCoverCandidates: Template = async (context, scope) => {
       detail: describeCoverCandidate(candidate),
     })),
     source: {
-      label: 'Find cover',
+      label: 'Find Cover',
       link: { screen: 'FindCover', params: { shiftId: shift.id } },
     },
   };

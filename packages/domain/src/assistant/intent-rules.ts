@@ -125,7 +125,7 @@ const INTENT_RULES: [AnswerableIntent, RegExp][] = [
   [
     'pending_approvals',
     compilePattern`
-      approve|approval|pending|request|(?<!(who|anyone) (can|able to) )swap|queue|(not|be|need|been|get|getting) (\S+ )?approved|approved yet
+      approve|approval|pending|request|(?<!(who|anyone) (can|able to) )swap|queue|(not|be|need|been|get|getting) (\S+ )?approved|approved( yet|$)
       |waiting(?! (\S+ ){0,3}(cover|covered|picked|arrive|clock|turn|come))(?<!who is we (still )?waiting)
       |(to|need|for) (my |a )?(review|attention)|(asked|asking|put in) for .*(holiday|off)
       |(anything|what is|holiday|timesheet) (\S+ )?outstanding(?! for USER)|outstanding (timesheet|items)
@@ -177,7 +177,7 @@ const INTENT_RULES: [AnswerableIntent, RegExp][] = [
   [
     'hours_worked',
     compilePattern`
-      hours|timesheet|(how long|how much|total|time) .*worked|(how long|how much) (time )?(did|was) .*(work|does|(?<!(off|sick|away|holiday) .*)(in|on|here) for|on (site|shift))|worked (the )?(most|least|over|more)|total time|work .*(total|altogether)`,
+      hours|timesheet|(how long|how much|total|time) .*worked|(how long|how much) (time )?(did|was) .*(work|does|(?<!(off|sick|away|holiday) .*)(in|on|here) for|on (site|shift))|worked (the )?(most|least|over|more)|total time|USER total(?! \S*holiday)|work .*(total|altogether)`,
   ],
   [
     'on_leave_users',

@@ -34,6 +34,7 @@ const DATE_WORDS = new Set([
 
 const BEFORE_DATE = compilePattern`
   (in|on|off|work|during|since|this|last|next|before|early|mid|between|over|throughout|the|much|expire|due
+  |(booked|planned|off|open shift|unfilled( shift)?) for
   |(${DAY}|end|start|rest|month|all|week|whole|commencing) of|(${MONTH}|${DAY}|now|up) (to|and|-))$
   |(?<!${MONTH} )${DAY}$`;
 const AFTER_DATE = compilePattern`^(${DAY}(?! (of )?${MONTH}| (to|-) ${DAY} ${MONTH}| day| week)|\d{4}|(to|-) ${MONTH})`;

@@ -27,7 +27,7 @@ const EMBEDDED_CHANGE = compilePattern`
   |(?<!(much|many) .*)can (USER|i) (has|take|get|book) (?!.*(who|list|shift)).*(off|holiday)(?! balance)
   |can USER (swap|go|holiday|finish|start|move)
   |(approve|cancel|log|record|book|mark|remind|chase|message|delete) (it|him|that)
-  |^(a )?new shift (for|on|DATE)|^USER (want|need) (to|DATE off|a day off)
+  |^cover .* with USER|^holiday an?|^(a )?new shift (for|on|DATE)|^USER (want|need) (to|DATE off|a day off)
   |(USER|shift|holiday) need (taking|to be (taken|put)|putting|moving|cancelling|changing|adding|removing|deleting|booking)`;
 
 /** Returns whether any clause of `text` asks for something to be changed or sent. */
