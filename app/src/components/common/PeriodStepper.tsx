@@ -77,7 +77,7 @@ export function PeriodStepper({
           variant="label"
           weight="semibold"
           align="center"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.label}
         >
           {formatPeriod(date) + yearSuffix}

@@ -26,7 +26,7 @@ export function LeavePreviewCard({
       gap={spacing.md}
       testID="leave-preview"
     >
-      <Text variant="figure" aria-live="polite">
+      <Text variant="figure" accessibilityLiveRegion="polite">
         {formatDays(preview.days)} counted
       </Text>
       <ZeroDaysFact days={preview.days} />
