@@ -7,6 +7,7 @@ import { FeedbackHost } from '@/components/common/FeedbackHost';
 import { AccessibilityLayer } from '@/components/common/Overlay';
 import { AvailableScreensContext } from '@/contexts/available-screens';
 import { IsLockedContext } from '@/contexts/lock';
+import { useIsFinishingLastShift } from '@/hooks/clock/useIsFinishingLastShift';
 import { useSession, useToday } from '@/hooks/common';
 import { isTabName } from '@/services/common';
 import { areas } from './areas';
@@ -39,9 +40,10 @@ export function SignedInNavigator() {
   const session = useSession();
   const today = useToday();
   const isLocked = use(IsLockedContext);
+  const isFinishingLastShift = useIsFinishingLastShift();
   const screens = useMemo(
-    () => selectAvailableScreens(session, today),
-    [session, today],
+    () => selectAvailableScreens(session, today, isFinishingLastShift),
+    [session, today, isFinishingLastShift],
   );
   const [isReady, setIsReady] = useState(false);
   usePendingLink(screens, isReady && !isLocked);

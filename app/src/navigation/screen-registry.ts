@@ -14,6 +14,7 @@ export const screenEntries = areas.flatMap((area) =>
 export function selectAvailableScreens(
   { user, org }: Session,
   today: LocalDate,
+  isFinishingLastShift: boolean,
 ): ScreenMap {
   const isAvailable = ({
     role = 'employee',
@@ -23,5 +24,10 @@ export function selectAvailableScreens(
     hasRole(user, role) &&
     (features?.some((feature) => org.features[feature]) ?? true) &&
     (allowsLeaver || !hasEmploymentEnded(user, today));
-  return new Map(screenEntries.filter(([, screen]) => isAvailable(screen)));
+  return new Map(
+    screenEntries.filter(
+      ([name, screen]) =>
+        isAvailable(screen) || (name === 'Clock' && isFinishingLastShift),
+    ),
+  );
 }

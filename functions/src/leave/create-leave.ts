@@ -1,4 +1,4 @@
-import { ApiError, type RouteInput } from '@shiftlark/api';
+import { ApiError, assertNoViolation, type RouteInput } from '@shiftlark/api';
 import {
   calculateLeaveCharge,
   findRequestViolation,
@@ -6,7 +6,6 @@ import {
 } from '@shiftlark/domain/leave';
 import type { User } from '@shiftlark/domain/org';
 import { authorizeDecision } from '../approvals/authorize-decision';
-import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import type { Handler } from '../http/handler';
 import { getTeamUser } from '../org/team';

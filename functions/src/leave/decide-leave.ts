@@ -1,4 +1,4 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import {
   calculateApprovalCharge,
   findApprovalViolation,
@@ -6,7 +6,6 @@ import {
   type LeaveRequest,
 } from '@shiftlark/domain/leave';
 import { authorizeDecision } from '../approvals/authorize-decision';
-import { assertNoViolation } from '../assert-no-violation';
 import { createNotFoundError } from '../db/read';
 import type { Handler } from '../http/handler';
 import { getOwnedRecord, runRecordTransaction } from './absence-access';

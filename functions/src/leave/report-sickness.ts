@@ -1,4 +1,4 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import { formatCount } from '@shiftlark/domain/common';
 import {
   findExpectedReturnViolation,
@@ -11,7 +11,6 @@ import {
   type SicknessReport,
 } from '@shiftlark/domain/leave';
 import { addDays, formatDate, toInstant } from '@shiftlark/domain/time';
-import { assertNoViolation } from '../assert-no-violation';
 import type { Handler } from '../http/handler';
 import { getTeamUser } from '../org/team';
 import { assertRetryUnchanged, findCreatedRecord } from '../retries';

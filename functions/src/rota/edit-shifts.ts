@@ -1,4 +1,4 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import { indexById } from '@shiftlark/domain/common';
 import {
   applyShiftChange,
@@ -17,7 +17,6 @@ import {
   type ShiftFormValues,
 } from '@shiftlark/domain/rota';
 import type { Transaction } from 'firebase-admin/firestore';
-import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { createNotFoundError, listRecordsByIds } from '../db/read';
 import { assertFeatureEnabled } from '../http/authorize';

@@ -1,4 +1,4 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import { sharesSite } from '@shiftlark/domain/org';
 import {
   assessSwap,
@@ -13,7 +13,6 @@ import {
 } from '@shiftlark/domain/rota';
 import { addMinutes, type Interval } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
-import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { createNotFoundError, findRecord, getRecord } from '../db/read';
 import type { Handler } from '../http/handler';

@@ -1,10 +1,9 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import {
   assessTransfer,
   excludeDrafts,
   formatShift,
 } from '@shiftlark/domain/rota';
-import { assertNoViolation } from '../assert-no-violation';
 import { listPage } from '../db/pagination';
 import { getRecord } from '../db/read';
 import type { Handler } from '../http/handler';

@@ -1,4 +1,4 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import { indexById, removeDuplicates } from '@shiftlark/domain/common';
 import { sharesSite } from '@shiftlark/domain/org';
 import {
@@ -14,7 +14,6 @@ import {
 } from '@shiftlark/domain/rota';
 import type { Transaction } from 'firebase-admin/firestore';
 import { authorizeDecision } from '../approvals/authorize-decision';
-import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { getRecord, listRecordsByIds } from '../db/read';
 import type { Handler } from '../http/handler';

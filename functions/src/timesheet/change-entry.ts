@@ -1,4 +1,4 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import { toUserSummary } from '@shiftlark/domain/common';
 import type { User } from '@shiftlark/domain/org';
 import { formatDate } from '@shiftlark/domain/time';
@@ -11,7 +11,6 @@ import {
   type TimesheetEntry,
   type WorkTimes,
 } from '@shiftlark/domain/timesheet';
-import { assertNoViolation } from '../assert-no-violation';
 import type { RequestContext } from '../context';
 import { createNotFoundError, getRecord } from '../db/read';
 import { getTeamUser } from '../org/team';

@@ -21,6 +21,15 @@ export class ApiError extends Error {
   }
 }
 
+export function assertNoViolation(violation: CodedError | null): void {
+  if (violation)
+    throw new ApiError(
+      violation.code,
+      `The input violates rule ${violation.code}`,
+      violation.details,
+    );
+}
+
 export function isCodedError(value: unknown): value is CodedError {
   return (
     typeof value === 'object' &&

@@ -126,7 +126,7 @@ describe('evidence', () => {
     'accepts and flags a clock-in after a change of %s that the device had not seen',
     async (_name, applyChange) => {
       const { org, employee } = await createCheckedEmployee(location);
-      await applyChange(org, toJanuaryInstant('08:30'), employee);
+      await applyChange(org, toJanuaryInstant('07:30'), employee);
       await sendEvents(employee, [
         buildEvent(employee, 'in 08:00', {
           ...createPosition(140),

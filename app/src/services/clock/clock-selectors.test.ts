@@ -1,11 +1,13 @@
-import type {
-  ClockEventSummary,
-  ClockEventType,
+import {
+  applyClockEvent,
+  type ClockEventSummary,
+  type ClockEventType,
 } from '@shiftlark/domain/clock';
 import { expect, it } from 'vitest';
-import { EMPTY_CLOCK_DATA } from './clock-data';
+import { EMPTY_CLOCK_DATA, type ClockData } from './clock-data';
 import {
   countRecentRejections,
+  hasClockActivitySince,
   selectCorrectionTimes,
   selectVisibleEvents,
 } from './clock-selectors';
@@ -65,4 +67,25 @@ it.each([
   ['2027-01-12T10:00:00.000Z', 0],
 ])('countRecentRejections at %s is %i', (now, expected) => {
   expect(countRecentRejections(data, now)).toBe(expected);
+});
+
+it('finds activity after midnight during a night shift and after its clock-out only', () => {
+  const hasActivity = (fields: Partial<ClockData>) =>
+    hasClockActivitySince(
+      { ...EMPTY_CLOCK_DATA, ...fields },
+      '2027-01-12T00:00:00.000Z',
+      '2027-01-12T06:00:00.000Z',
+    );
+  const serverWorkPeriod = applyClockEvent(
+    null,
+    createEvent('in', '11T22:00'),
+    [],
+  );
+  expect(hasActivity({ serverWorkPeriod })).toBe(true);
+  expect(
+    hasActivity({ answeredEvents: [createEvent('out', '12T06:00')] }),
+  ).toBe(true);
+  expect(
+    hasActivity({ answeredEvents: [createEvent('out', '11T17:00')] }),
+  ).toBe(false);
 });

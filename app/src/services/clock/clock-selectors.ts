@@ -116,3 +116,15 @@ export function countRecentRejections(
     )
     .filter(({ receivedAt }) => receivedAt >= startAt).length;
 }
+
+/** Returns whether the user is clocked in at `now`, or has an event from `startAt` on. */
+export function hasClockActivitySince(
+  data: ClockData,
+  startAt: Instant,
+  now: Instant,
+): boolean {
+  return (
+    selectWorkPeriods(data, [], now).workPeriod !== null ||
+    selectEvents(data).some(({ at }) => at >= startAt)
+  );
+}

@@ -53,7 +53,7 @@ function createDevice(requiresEvidence = false) {
     plateClock: requiresEvidence,
   };
   const session = {
-    user: { id: 'user' },
+    user: { id: 'user', updatedAt: UPDATED_AT },
     org: { features, clockSettingsUpdatedAt: UPDATED_AT },
     sites,
   } as Session;

@@ -1,4 +1,4 @@
-import { ApiError } from '@shiftlark/api';
+import { ApiError, assertNoViolation } from '@shiftlark/api';
 import type { Session } from '@shiftlark/domain/auth';
 import {
   findEvidenceViolation,
@@ -8,7 +8,6 @@ import {
   hasPlate,
   type ClockEventType,
   type ClockEvidence,
-  type ClockViolation,
   type ScheduledShift,
 } from '@shiftlark/domain/clock';
 import type { Instant } from '@shiftlark/domain/time';
@@ -31,15 +30,6 @@ interface ClockEventRequest {
   /** A plate in `evidence` selects its own site instead. */
   siteId: string;
   evidence: ClockEvidence;
-}
-
-function assertNoViolation(violation: ClockViolation | null): void {
-  if (violation)
-    throw new ApiError(
-      violation.code,
-      `The clock event violates ${violation.code}`,
-      violation.details,
-    );
 }
 
 function isRepeatedPlateRead(data: ClockData, at: Instant): boolean {
@@ -92,7 +82,9 @@ export async function recordClockEvent(
       siteId: site?.id ?? siteId,
       type,
       at,
-      settingsUpdatedAt: site ? getClockSettingsUpdatedAt(org, site) : null,
+      settingsUpdatedAt: site
+        ? getClockSettingsUpdatedAt(org, site, user)
+        : null,
     };
   });
 }

@@ -1,4 +1,4 @@
-import type { Features, Org, Site } from '../org';
+import type { Features, Org, Site, User } from '../org';
 import type { Instant } from '../time';
 import { checkGeofence } from './geofence';
 import { hasPlate, normalizePlateId } from './plate-id';
@@ -79,12 +79,13 @@ export function findEvidenceViolation({
   return acceptsLocation ? { code: 'location_required' } : null;
 }
 
-/** Returns the last change of any setting that `findEvidenceViolation` reads. */
+/** Returns the last change of any setting that a clock-in is checked against, including `user.siteIds`. */
 export function getClockSettingsUpdatedAt(
   org: Pick<Org, 'clockSettingsUpdatedAt'>,
   site: Pick<Site, 'updatedAt'>,
+  user: Pick<User, 'updatedAt'>,
 ): Instant {
-  return org.clockSettingsUpdatedAt > site.updatedAt
-    ? org.clockSettingsUpdatedAt
-    : site.updatedAt;
+  return [org.clockSettingsUpdatedAt, site.updatedAt, user.updatedAt].reduce(
+    (latest, instant) => (instant > latest ? instant : latest),
+  );
 }

@@ -23,11 +23,7 @@ export interface EventDelivery {
   org: Pick<Org, 'features' | 'clockSettingsUpdatedAt' | 'timezone'>;
   user: Pick<
     User,
-    | 'siteIds'
-    | 'deactivatedAt'
-    | 'employmentEndDate'
-    | 'createdAt'
-    | 'updatedAt'
+    'siteIds' | 'deactivatedAt' | 'employmentEndDate' | 'updatedAt'
   >;
   /** The site that the event names, if it exists. */
   site: Site | undefined;
@@ -49,28 +45,24 @@ function getAccessEnd({
     .sort()[0];
 }
 
-/** `isCacheStale` means that the failed setting has changed since the device cached it. */
+/** `isCacheStale` means that the settings have changed since the device cached them. */
 function checkSite(
   payload: ClockEventPayload,
   { org, user, site }: EventDelivery,
 ): { violation: ClockViolation | null; isCacheStale: boolean } {
-  if (!site || !user.siteIds.includes(site.id)) {
-    const wasEditedSince =
-      user.updatedAt > payload.at && user.updatedAt > user.createdAt;
-    return {
-      violation: { code: 'clock_site_unassigned' },
-      isCacheStale: site !== undefined && wasEditedSince,
-    };
-  }
   return {
-    violation: findEvidenceViolation({
-      features: org.features,
-      site,
-      evidence: payload,
-    }),
+    violation:
+      site && user.siteIds.includes(site.id)
+        ? findEvidenceViolation({
+            features: org.features,
+            site,
+            evidence: payload,
+          })
+        : { code: 'clock_site_unassigned' },
     isCacheStale:
+      site !== undefined &&
       payload.settingsUpdatedAt !== null &&
-      payload.settingsUpdatedAt < getClockSettingsUpdatedAt(org, site),
+      payload.settingsUpdatedAt < getClockSettingsUpdatedAt(org, site, user),
   };
 }
 
