@@ -82,3 +82,24 @@ test('conversion is correct if formatToParts types parts by position, as Hermes 
   );
   expect(formatToParts).toHaveBeenCalled();
 });
+
+test('conversion is correct if midnight is hour 24, as in Hermes on Android', () => {
+  const { formatToParts } = Intl.DateTimeFormat.prototype;
+  const spy = vi
+    .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+    .mockImplementation(function (epochMs) {
+      return formatToParts
+        .call(this, epochMs)
+        .map((part) =>
+          part.type === 'hour' && part.value === '00'
+            ? { ...part, value: '24' }
+            : part,
+        );
+    });
+  onTestFinished(() => spy.mockRestore());
+
+  expect(toLocalDate('2040-01-11T09:00:00Z', 'Europe/London')).toBe(
+    '2040-01-11',
+  );
+  expect(spy).toHaveBeenCalled();
+});

@@ -26,7 +26,8 @@ function createOffsetReader(timeZone: string): OffsetReader {
       getPart('year'),
       getPart('month') - 1,
       getPart('day'),
-      getPart('hour'),
+      // Hermes on Android formats h23 with the symbol `k`, for which midnight is 24.
+      getPart('hour') % 24,
       getPart('minute'),
       getPart('second'),
     );
