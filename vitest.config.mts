@@ -24,6 +24,10 @@ export default defineConfig({
         extends: true,
         test: { name: 'api', include: ['test/{api,rules}/**/*.test.ts'] },
       },
+      {
+        extends: true,
+        test: { name: 'faults', include: ['test/faults/**/*.test.ts'] },
+      },
     ],
   },
 });

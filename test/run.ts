@@ -48,6 +48,11 @@ const SUITES = {
   timezones: { run: runTimezoneTests },
   component: { run: (runnerArguments) => runCommand('jest', runnerArguments) },
   api: { run: runApiTests, usesEmulators: true },
+  faults: {
+    run: (runnerArguments) =>
+      runCommand('vitest', ['run', '--project', 'faults', ...runnerArguments]),
+    usesEmulators: true,
+  },
   e2e: {
     run: (runnerArguments) => runBrowserTests('e2e', runnerArguments),
     usesEmulators: true,

@@ -1,0 +1,3 @@
+import { defineRestartTests } from './support/restart-tests';
+
+defineRestartTests({ staffCount: 28, leavesLocks: false });
