@@ -1,10 +1,8 @@
 import { getErrorText } from '@shiftlark/api';
 import {
   diffMinutes,
-  formatDateTime,
   toInstant,
   toLocalDate,
-  toLocalTime,
   type Instant,
 } from '@shiftlark/domain/time';
 import { memo, useMemo } from 'react';
@@ -20,7 +18,12 @@ import {
 } from '@/components/common';
 import { EVENT_LABELS } from '@/components/timesheet/entry-labels';
 import type { DeviceClock } from '@/hooks/clock/useClockState';
-import { useIsOnline, useTimezone, useToday } from '@/hooks/common';
+import {
+  useIsOnline,
+  useTimestampFormat,
+  useTimezone,
+  useToday,
+} from '@/hooks/common';
 import {
   selectCorrectionTimes,
   selectVisibleEvents,
@@ -45,13 +48,8 @@ const ClockEventRow = memo(function ClockEventRow({
   ...correctionTimes
 }: ClockEventRowProps) {
   const timezone = useTimezone();
-  const today = useToday();
+  const { formatRecentTime } = useTimestampFormat();
   const { icon, tone } = CLOCK_ACTIONS[event.type];
-  const formatTime = (instant: Instant) =>
-    (toLocalDate(instant, timezone) === today ? toLocalTime : formatDateTime)(
-      instant,
-      timezone,
-    );
   const isDelayed =
     event.syncState !== 'queued' &&
     diffMinutes(event.at, event.receivedAt) >= MIN_REPORTED_DELAY_MINUTES;
@@ -59,7 +57,7 @@ const ClockEventRow = memo(function ClockEventRow({
     <View testID="clock-event">
       <ListRow
         title={EVENT_LABELS[event.type]}
-        description={`${formatTime(event.at)}${isDelayed ? ` · arrived ${formatTime(event.receivedAt)}` : ''}`}
+        description={`${formatRecentTime(event.at)}${isDelayed ? ` · arrived ${formatRecentTime(event.receivedAt)}` : ''}`}
         leading={
           <IconTile
             icon={icon}

@@ -1,16 +1,12 @@
 import { getErrorText, hasErrorCode } from '@shiftlark/api';
-import {
-  formatDateTime,
-  fromEpochMs,
-  toLocalDate,
-  toLocalTime,
-} from '@shiftlark/domain/time';
+import { fromEpochMs } from '@shiftlark/domain/time';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useIsOnline, useTimezone, useToday } from '@/hooks/common';
+import { useIsOnline, useTimestampFormat } from '@/hooks/common';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Notice } from './Notice';
+import { ScrollScreen } from './Screen';
 import { Skeleton } from './Skeleton';
 
 /** The fields that the kit reads from a TanStack Query result. */
@@ -39,14 +35,9 @@ export function useIsOutdated(query: QueryState<unknown>): boolean {
 /** Shows when `query` was last updated, if the device is offline or the last refetch failed. */
 export function OfflineNotice({ query }: { query: QueryState<unknown> }) {
   const isOnline = useIsOnline();
-  const timezone = useTimezone();
-  const today = useToday();
+  const { formatRecentTime } = useTimestampFormat();
   if (!useIsOutdated(query)) return null;
-  const updatedAt = fromEpochMs(query.dataUpdatedAt);
-  const timeText =
-    toLocalDate(updatedAt, timezone) === today
-      ? toLocalTime(updatedAt, timezone)
-      : formatDateTime(updatedAt, timezone);
+  const timeText = formatRecentTime(fromEpochMs(query.dataUpdatedAt));
   return (
     <Notice
       tone="neutral"
@@ -92,6 +83,21 @@ export function QueryFallback({
         isLoading: query.isFetching,
       }}
     />
+  );
+}
+
+/** Replaces a screen whose header or form needs the data of `query`. */
+export function QueryFallbackScreen({
+  title,
+  query,
+}: {
+  title: string;
+  query: QueryState<unknown>;
+}) {
+  return (
+    <ScrollScreen title={title}>
+      <QueryFallback query={query} />
+    </ScrollScreen>
   );
 }
 

@@ -12,7 +12,12 @@ import { Icon } from './Icon';
 import { ListGroup, ListRow } from './List';
 import { SearchField } from './TextInput';
 
-const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
+export const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
+export const NO_MATCHES_STATE = {
+  icon: Search,
+  title: 'No matches',
+  message: 'Check the spelling, or try part of the name.',
+};
 
 export interface SelectOption<Value> {
   value: Value;
@@ -93,13 +98,7 @@ export function SelectSheet<Value>({
         renderItem={({ item }) => renderOption(item)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title="No matches"
-            message="Check the spelling, or try part of the name."
-          />
-        }
+        ListEmptyComponent={<EmptyState {...NO_MATCHES_STATE} />}
       />
     </BottomSheet>
   );

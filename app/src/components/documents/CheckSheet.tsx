@@ -3,14 +3,8 @@ import {
   recordedCheckSchema,
   type UserDocument,
 } from '@shiftlark/domain/documents';
-import {
-  BottomSheet,
-  Button,
-  DateField,
-  Notice,
-  Text,
-} from '@/components/common';
-import { useFormSubmit, useSchemaForm } from '@/hooks/common';
+import { DateField, FormSheet, Text } from '@/components/common';
+import { useSchemaForm } from '@/hooks/common';
 import { useMarkDocumentChecked } from '@/hooks/compliance/useCompliance';
 
 const expirySchema = recordedCheckSchema.pick(['expiresAt']);
@@ -24,24 +18,15 @@ export function CheckSheet({
 }) {
   const form = useSchemaForm(expirySchema, { expiresAt: document.expiresAt });
   const markChecked = useMarkDocumentChecked();
-  const { submitForm, isSubmitting, errorText } = useFormSubmit(
-    form,
-    (values) =>
-      markChecked
-        .mutateAsync({ ...values, documentId: document.id })
-        .then(onClose),
-  );
   return (
-    <BottomSheet
+    <FormSheet
       title="Mark as checked"
       subtitle={`${DOCUMENT_KIND_LABELS[document.kind]} · ${document.title}`}
       onClose={onClose}
-      footer={
-        <Button
-          label="Confirm check"
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+      form={form}
+      submitLabel="Confirm check"
+      onSubmit={(values) =>
+        markChecked.mutateAsync({ ...values, documentId: document.id })
       }
     >
       <DateField
@@ -55,7 +40,6 @@ export function CheckSheet({
         Your name and today’s date are recorded with the check. After that, the
         document can’t be deleted.
       </Text>
-      {errorText && <Notice tone="danger" message={errorText} />}
-    </BottomSheet>
+    </FormSheet>
   );
 }

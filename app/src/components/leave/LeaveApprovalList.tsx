@@ -8,21 +8,13 @@ import {
 } from '@shiftlark/domain/leave';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import {
-  Avatar,
-  Card,
-  Column,
-  QueryList,
-  Row,
-  Text,
-} from '@/components/common';
+import { Card, PersonHeading, QueryList, Text } from '@/components/common';
 import { useToday } from '@/hooks/common';
 import {
   useLeaveApprovals,
   useLeaveRequest,
 } from '@/hooks/leave/useLeaveRequests';
 import { openScreen } from '@/services/common';
-import { spacing } from '@/theme';
 import {
   BalanceFacts,
   OtherAbsencesFact,
@@ -46,15 +38,10 @@ function LeaveApprovalCard({ request, renderFooter }: LeaveApprovalCardProps) {
       onPress={() => openScreen('LeaveRequest', { requestId: request.id })}
       footer={detail && renderFooter(detail)}
     >
-      <Row gap={spacing.md}>
-        <Avatar name={request.userName} />
-        <Column gap={0} fill>
-          <Text variant="heading">{request.userName}</Text>
-          <Text variant="small" color="secondary">
-            {ABSENCE_TYPE_LABELS[request.type]} · {formatDays(request.days)}
-          </Text>
-        </Column>
-      </Row>
+      <PersonHeading
+        name={request.userName}
+        detail={`${ABSENCE_TYPE_LABELS[request.type]} · ${formatDays(request.days)}`}
+      />
       <Text weight="medium">{formatLeavePeriod(request, today)}</Text>
       {request.note ? <Text variant="small">“{request.note}”</Text> : null}
       <ZeroDaysFact days={request.days} />

@@ -9,11 +9,16 @@ import {
 import { formatShift } from '@shiftlark/domain/rota';
 import { useState } from 'react';
 import { boolean, object } from 'yup';
-import { Card, SwitchField, SwitchRow, TextField } from '@/components/common';
+import {
+  Card,
+  FormSheet,
+  SwitchField,
+  SwitchRow,
+  TextField,
+} from '@/components/common';
 import { useSchemaForm, useSession, useToday } from '@/hooks/common';
 import { useDecideLeave } from '@/hooks/leave/useLeaveRequests';
 import { spacing } from '@/theme';
-import { FormSheet } from './FormSheet';
 import { BalanceFacts, ZeroDaysFact } from './LeaveFacts';
 import { WorkDatesField } from './WorkDatesField';
 

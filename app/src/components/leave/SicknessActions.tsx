@@ -9,13 +9,12 @@ import { addDays } from '@shiftlark/domain/time';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
-import { Button, DateField } from '@/components/common';
+import { Button, DateField, FormSheet } from '@/components/common';
 import { useSchemaForm, useSession, useToday } from '@/hooks/common';
 import {
   useCloseSickness,
   useUpdateExpectedReturn,
 } from '@/hooks/leave/useSickness';
-import { FormSheet } from './FormSheet';
 
 interface SheetProps {
   report: SicknessReport;

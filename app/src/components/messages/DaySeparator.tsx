@@ -1,8 +1,7 @@
 import { toLocalDate, type Instant } from '@shiftlark/domain/time';
 import { View } from 'react-native';
 import { Row, Text } from '@/components/common';
-import { useTimezone } from '@/hooks/common';
-import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
+import { useTimestampFormat, useTimezone } from '@/hooks/common';
 import { createThemedStyles, spacing } from '@/theme';
 
 interface DaySeparatorProps {

@@ -2,7 +2,7 @@ import type { Instant } from '@shiftlark/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, Card, Column, Row, Text } from '@/components/common';
-import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
+import { useTimestampFormat } from '@/hooks/common';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface InboxCardProps {

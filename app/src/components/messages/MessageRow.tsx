@@ -4,9 +4,8 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { Button, Column, Icon, Row, Text } from '@/components/common';
-import { useSession } from '@/hooks/common';
+import { useSession, useTimestampFormat } from '@/hooks/common';
 import { useSendMessage } from '@/hooks/messages/useOutbox';
-import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
 import { requestConfirmation } from '@/services/common';
 import {
   removeOutboxEntry,

@@ -12,7 +12,7 @@ import {
   StatusPill,
   Text,
 } from '@/components/common';
-import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
+import { useTimestampFormat } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { spacing } from '@/theme';
 import { REPORT_KIND_ICONS, REPORT_STATUS_TONES } from './report-display';

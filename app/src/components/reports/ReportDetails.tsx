@@ -6,7 +6,7 @@ import {
 } from '@shiftlark/domain/reports';
 import { Card, Column, Section, Text, Timeline } from '@/components/common';
 import { FileThumbnails } from '@/components/files/FileThumbnails';
-import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
+import { useTimestampFormat } from '@/hooks/common';
 import { useGetReportPhotoUrl } from '@/hooks/reports/useReports';
 import { spacing } from '@/theme';
 import { REPORT_STATUS_TONES } from './report-display';

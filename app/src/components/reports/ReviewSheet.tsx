@@ -3,8 +3,8 @@ import {
   type Report,
   type ReportReview,
 } from '@shiftlark/domain/reports';
-import { BottomSheet, Button, Notice, TextField } from '@/components/common';
-import { useFormSubmit, useSchemaForm } from '@/hooks/common';
+import { FormSheet, TextField } from '@/components/common';
+import { useSchemaForm } from '@/hooks/common';
 import { useReviewReport } from '@/hooks/reports/useReports';
 
 export const REVIEW_ACTION_LABELS = {
@@ -24,24 +24,18 @@ interface ReviewSheetProps {
 export function ReviewSheet({ report, status, onClose }: ReviewSheetProps) {
   const form = useSchemaForm(noteFormSchema, { note: '' });
   const reviewReport = useReviewReport();
-  const { submitForm, isSubmitting, errorText } = useFormSubmit(
-    form,
-    async ({ note }) => {
-      if (status)
-        await reviewReport.mutateAsync({ reportId: report.id, status, note });
-      form.reset();
-      onClose();
-    },
-  );
 
   if (!status) return null;
   return (
-    <BottomSheet
+    <FormSheet
       title={REVIEW_ACTION_LABELS[status]}
       onClose={onClose}
-      footer={
-        <Button label="Confirm" isLoading={isSubmitting} onPress={submitForm} />
-      }
+      form={form}
+      submitLabel="Confirm"
+      onSubmit={async ({ note }) => {
+        await reviewReport.mutateAsync({ reportId: report.id, status, note });
+        form.reset();
+      }}
     >
       <TextField
         control={form.control}
@@ -51,7 +45,6 @@ export function ReviewSheet({ report, status, onClose }: ReviewSheetProps) {
         multiline
         isOptional
       />
-      {errorText && <Notice tone="danger" message={errorText} />}
-    </BottomSheet>
+    </FormSheet>
   );
 }

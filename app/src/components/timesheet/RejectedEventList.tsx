@@ -1,12 +1,11 @@
 import { getErrorText } from '@shiftlark/api';
 import { formatDateTime, toLocalDate } from '@shiftlark/domain/time';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Card, QueryList, Text } from '@/components/common';
+import { Card, PersonHeading, QueryList, Text } from '@/components/common';
 import { useRejectedClockEvents } from '@/hooks/approvals/useTimesheetApprovals';
 import { useTimezone } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { EVENT_LABELS } from './entry-labels';
-import { PersonHeading } from './PersonHeading';
 
 export function RejectedEventList() {
   const timezone = useTimezone();

@@ -1,11 +1,10 @@
 import { formatDate } from '@shiftlark/domain/time';
 import type { TimesheetEntry } from '@shiftlark/domain/timesheet';
 import type { ReactNode } from 'react';
-import { Card, Text } from '@/components/common';
+import { Card, PersonHeading, Text } from '@/components/common';
 import { openScreen } from '@/services/common';
 import { spacing, type Tone } from '@/theme';
 import { EntryFlags } from './EntryFlags';
-import { PersonHeading } from './PersonHeading';
 import { TimesComparison } from './TimesComparison';
 
 interface TeamEntryCardProps {

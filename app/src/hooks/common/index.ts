@@ -10,4 +10,5 @@ export * from './useRefresh';
 export * from './useRouteState';
 export * from './useSchemaForm';
 export * from './useStore';
+export * from './useTimestampFormat';
 export * from './useUuid';

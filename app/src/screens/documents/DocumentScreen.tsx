@@ -11,9 +11,8 @@ import {
   EmptyState,
   IconButton,
   isAccessError,
-  QueryFallback,
+  QueryFallbackScreen,
   Screen,
-  ScrollScreen,
 } from '@/components/common';
 import { CheckFooter } from '@/components/documents/CheckFooter';
 import {
@@ -112,9 +111,5 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   // The key resets the read state when a link replaces the document of an open screen.
   if (query.data && !isAccessError(query.error))
     return <LoadedDocument key={query.data.id} document={query.data} />;
-  return (
-    <ScrollScreen title="Document">
-      <QueryFallback query={query} />
-    </ScrollScreen>
-  );
+  return <QueryFallbackScreen title="Document" query={query} />;
 }

@@ -1,4 +1,4 @@
-import { QueryFallback, ScrollScreen } from '@/components/common';
+import { QueryFallbackScreen } from '@/components/common';
 import { LeaveForm } from '@/components/leave/LeaveForm';
 import { useUserLeave } from '@/hooks/leave/useMyLeave';
 import type { ScreenProps } from '@/services/common';
@@ -9,12 +9,7 @@ export function NewLeaveRequestScreen({
   const userId = route.params?.userId;
   const query = useUserLeave(userId);
   const title = userId ? 'Record leave' : 'Request time off';
-  if (!query.data)
-    return (
-      <ScrollScreen title={title}>
-        <QueryFallback query={query} />
-      </ScrollScreen>
-    );
+  if (!query.data) return <QueryFallbackScreen title={title} query={query} />;
   return (
     <LeaveForm
       title={title}

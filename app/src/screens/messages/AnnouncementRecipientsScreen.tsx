@@ -11,11 +11,11 @@ import {
   SegmentedTabs,
   Text,
 } from '@/components/common';
+import { useTimestampFormat } from '@/hooks/common';
 import {
   useAnnouncementRecipients,
   type RecipientStatus,
 } from '@/hooks/messages/useAnnouncements';
-import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
 import type { ScreenProps } from '@/services/common';
 import { spacing } from '@/theme';
 

@@ -13,12 +13,11 @@ import {
   ScrollScreen,
   Text,
 } from '@/components/common';
-import { useSession } from '@/hooks/common';
+import { useSession, useTimestampFormat } from '@/hooks/common';
 import {
   useAnnouncement,
   useDeleteAnnouncement,
 } from '@/hooks/messages/useAnnouncements';
-import { useTimestampFormat } from '@/hooks/messages/useTimestampFormat';
 import {
   closeScreen,
   openScreen,

@@ -4,11 +4,7 @@ import {
   type EntryPrefill,
 } from '@shiftlark/domain/timesheet';
 import { useState } from 'react';
-import {
-  QueryFallback,
-  ScrollScreen,
-  type QueryState,
-} from '@/components/common';
+import { QueryFallbackScreen } from '@/components/common';
 import { EntryForm } from '@/components/timesheet/EntryForm';
 import { getCurrentTime, useTimezone } from '@/hooks/common';
 import {
@@ -17,15 +13,7 @@ import {
 } from '@/hooks/timesheet/useTimesheet';
 import type { ScreenProps } from '@/services/common';
 
-function FormFallback({ query }: { query: QueryState<unknown> }) {
-  return (
-    <ScrollScreen title="Hours">
-      <QueryFallback query={query} />
-    </ScrollScreen>
-  );
-}
-
-function KnownEntryForm({
+function EntryFormById({
   entryId,
   prefill,
 }: {
@@ -33,7 +21,7 @@ function KnownEntryForm({
   prefill: EntryPrefill;
 }) {
   const query = useTimesheetEntry(entryId);
-  if (!query.data) return <FormFallback query={query} />;
+  if (!query.data) return <QueryFallbackScreen title="Hours" query={query} />;
   const { userId, userName, userSiteIds } = query.data.entry;
   return (
     <EntryForm
@@ -57,7 +45,7 @@ function MatchingEntryForm({
     userId,
   );
   if (!query.data || !query.isFetchedAfterMount)
-    return <FormFallback query={query} />;
+    return <QueryFallbackScreen title="Hours" query={query} />;
   return (
     <EntryForm
       {...query.data}
@@ -78,7 +66,7 @@ export function ProposeEntryScreen({ route }: ScreenProps<'ProposeEntry'>) {
       toLocalDate(fields.clockInAt ?? fields.clockOutAt ?? openedAt, timezone),
   };
   return entryId ? (
-    <KnownEntryForm entryId={entryId} prefill={prefill} />
+    <EntryFormById entryId={entryId} prefill={prefill} />
   ) : (
     <MatchingEntryForm userId={userId} prefill={prefill} />
   );

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { BottomSheet, Button, Notice } from '@/components/common';
 import { useFormSubmit } from '@/hooks/common';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
@@ -32,7 +34,6 @@ export function FormSheet<Values extends FieldValues>({
           {errorText && <Notice tone="danger" message={errorText} />}
           <Button
             label={submitLabel}
-
             isLoading={isSubmitting}
             onPress={submitForm}
           />

@@ -1,12 +1,13 @@
 import {
   diffDays,
   formatDate,
+  formatDateTime,
   formatDateWithYear,
   toLocalDate,
   toLocalTime,
   type Instant,
 } from '@shiftlark/domain/time';
-import { useTimezone, useToday } from '@/hooks/common';
+import { useTimezone, useToday } from './useNow';
 
 const RECENT_DAY_NAMES = ['Today', 'Yesterday'];
 
@@ -28,14 +29,22 @@ export function useTimestampFormat() {
     );
   }
 
+  const formatDayAndTime = (instant: Instant) =>
+    `${formatDay(instant)}, ${formatTime(instant)}`;
+  const isToday = (instant: Instant) =>
+    toLocalDate(instant, timezone) === today;
+
   return {
     formatDay,
     formatTime,
-    formatDayAndTime: (instant: Instant) =>
-      `${formatDay(instant)}, ${formatTime(instant)}`,
+    formatDayAndTime,
+    /** `09:00` today, and the day otherwise. */
     formatDayOrTime: (instant: Instant) =>
-      (toLocalDate(instant, timezone) === today ? formatTime : formatDay)(
-        instant,
-      ),
+      isToday(instant) ? formatTime(instant) : formatDay(instant),
+    /** `09:00` today, and the day and time otherwise. */
+    formatRecentTime: (instant: Instant) =>
+      isToday(instant)
+        ? formatTime(instant)
+        : formatDateTime(instant, timezone),
   };
 }
