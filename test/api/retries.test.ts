@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { expectApiError } from '../support/api-test';
+import { addTestDocument, createPng } from '../support/documents';
 import { reportSickness, requestLeave } from '../support/leave';
 import {
   buildTimes,
@@ -36,6 +37,22 @@ const requestSenders = {
       endTime: isEdited ? '18:00' : '17:00',
       breakMin: 30,
       note: '',
+    }),
+  async addDocument({ employee }, id, isEdited) {
+    await employee.api.uploadFile({ uploadId: id }, { bytes: createPng() });
+    return addTestDocument(employee, {
+      id,
+      uploadId: id,
+      expiresAt: isEdited ? '2028-01-01' : null,
+    });
+  },
+  recordCheck: ({ manager, employee }, id, isEdited) =>
+    manager.api.recordCheck({
+      id,
+      userId: employee.id,
+      kind: isEdited ? 'dbs' : 'right_to_work',
+      expiresAt: null,
+      uploadId: null,
     }),
   requestLeave: ({ employee }, id, isEdited) =>
     requestLeave(employee, '2027-02-01', '2027-02-02', {

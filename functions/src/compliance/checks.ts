@@ -1,4 +1,5 @@
 import { ApiError } from '@shiftlark/api';
+import { toUserSummary } from '@shiftlark/domain/common';
 import { DOCUMENT_KIND_LABELS } from '@shiftlark/domain/documents';
 import { authorizeDecision } from '../approvals/authorize-decision';
 import type { RequestContext } from '../context';
@@ -16,7 +17,7 @@ import type { Handler } from '../http/handler';
 import { getTeamUser } from '../org/team';
 
 function createCheckFields({ user, now }: RequestContext) {
-  return { checkedAt: now, checkedBy: { id: user.id, name: user.name } };
+  return { checkedAt: now, checkedBy: toUserSummary(user) };
 }
 
 export const recordCheck: Handler<'recordCheck'> = async (
@@ -30,6 +31,7 @@ export const recordCheck: Handler<'recordCheck'> = async (
       context,
       transaction,
       fields,
+      uploadId,
     );
     if (repeatedDocument) return repeatedDocument;
     await assertDocumentCapacity(context, transaction, owner.id);

@@ -1,4 +1,4 @@
-import { indexById } from '@shiftlark/domain/common';
+import { indexById, toUserSummary } from '@shiftlark/domain/common';
 import {
   findExcessHours,
   getReferencePeriod,
@@ -12,9 +12,8 @@ import pMap from 'p-map';
 import type { OrgContext } from '../context';
 import type { ComplianceStatus } from '../db/collections/compliance';
 import { listRecordsByIds } from '../db/read';
-import { isCurrentEmployee } from '../documents/is-current-employee';
 import { listUserAbsences } from '../leave/absence-queries';
-import { listSiteUsers } from '../org/team';
+import { listCurrentUsers } from '../org/team';
 import { getStatusDocuments } from './compliance-status';
 
 const ABSENCE_QUERY_CONCURRENCY = 20;
@@ -36,7 +35,7 @@ export async function buildComplianceRow(
     : [];
   const excessHours = findExcessHours(history, absences);
   return {
-    user: { id: user.id, name: user.name },
+    user: toUserSummary(user),
     findings: sortFindings([
       ...listDocumentFindings({
         documents: getStatusDocuments(status),
@@ -53,9 +52,7 @@ export async function listComplianceRows(
   context: OrgContext,
   siteIds: string[],
 ): Promise<ComplianceRow[]> {
-  const users = (await listSiteUsers(context, siteIds)).filter((user) =>
-    isCurrentEmployee(user, context.today),
-  );
+  const users = await listCurrentUsers(context, siteIds);
   const statusesById = indexById(
     await listRecordsByIds(
       context.db.complianceStatuses,

@@ -5,9 +5,9 @@ import {
   requiresEmployeeAction,
 } from '@shiftlark/domain/compliance';
 import type { DocumentKind } from '@shiftlark/domain/documents';
+import { isCurrentEmployee } from '@shiftlark/domain/org';
 import { toLocalDate } from '@shiftlark/domain/time';
 import { findRecord } from '../db/read';
-import { isCurrentEmployee } from '../documents/is-current-employee';
 import type { Handler } from '../http/handler';
 import { notifyUsers } from '../notifications/notify-users';
 import { publishChange } from '../notifications/publish-change';

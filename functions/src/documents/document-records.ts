@@ -10,10 +10,11 @@ import {
   writeComplianceDocument,
 } from '../compliance/compliance-status';
 import type { OrgContext, RequestContext } from '../context';
-import { createNotFoundError, findRecord, getRecord } from '../db/read';
+import { getRecord } from '../db/read';
 import { releaseFile } from '../files/attachments';
 import { publishChange } from '../notifications/publish-change';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { assertRetryUnchanged, findCreatedRecord } from '../retries';
 import { scheduleExpiryReminder } from './expiry-reminder';
 
 type RequiredField = 'id' | 'userId' | 'kind' | 'title' | 'file';
@@ -104,15 +105,23 @@ export function recordDocumentChange(
   });
 }
 
-/** Returns the document that an earlier attempt created; throws `not_found` if `id` identifies another document. */
+/** Returns the document that an earlier attempt created with the same `fields` and `uploadId`. */
 export async function findRepeatedDocument(
   { db }: OrgContext,
   transaction: Transaction,
-  { id, userId, kind }: Pick<UserDocument, 'id' | 'userId' | 'kind'>,
+  fields: Pick<UserDocument, 'id' | 'userId'> & Partial<UserDocument>,
+  uploadId: string | null,
 ): Promise<UserDocument | undefined> {
-  const document = await findRecord(db.documents.doc(id), transaction);
-  if (document && (document.userId !== userId || document.kind !== kind))
-    throw createNotFoundError();
+  const document = await findCreatedRecord(
+    db.documents.doc(fields.id),
+    fields.userId,
+    transaction,
+  );
+  if (document)
+    assertRetryUnchanged(
+      { ...document, uploadId: document.file?.id ?? null },
+      { ...fields, uploadId },
+    );
   return document;
 }
 

@@ -4,6 +4,7 @@ import {
   type DocumentKind,
   type UserDocument,
 } from '@shiftlark/domain/documents';
+import { isCurrentEmployee } from '@shiftlark/domain/org';
 import { addDays, formatDateWithYear, toInstant } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import { listComplianceDocuments } from '../compliance/compliance-status';
@@ -15,7 +16,6 @@ import {
   scheduleTask,
   type TaskDefinition,
 } from '../scheduler/tasks';
-import { isCurrentEmployee } from './is-current-employee';
 
 /** Push text names the kind, because a title that a user typed can contain health information. */
 const SUBJECT_BY_KIND: Partial<Record<DocumentKind, string>> = {

@@ -43,13 +43,14 @@ async function findIdenticalPayslip(
 
 export const issueDocument: Handler<'issueDocument'> = async (
   context,
-  { uploadId, expiresAt = null, requiresSignature = true, ...fields },
+  { uploadId, expiresAt = null, requiresSignature = true, ...input },
 ) => {
-  const owner = await getOwner(context, fields);
-  const isPayslip = fields.kind === 'payslip';
+  const owner = await getOwner(context, input);
+  const isPayslip = input.kind === 'payslip';
+  const fields = isPayslip ? input : { ...input, expiresAt, requiresSignature };
   return context.db.runTransaction(async (transaction) => {
     const [repeatedDocument, identicalPayslip] = await Promise.all([
-      findRepeatedDocument(context, transaction, fields),
+      findRepeatedDocument(context, transaction, fields, uploadId),
       isPayslip
         ? findIdenticalPayslip(context, transaction, uploadId)
         : undefined,
@@ -75,7 +76,6 @@ export const issueDocument: Handler<'issueDocument'> = async (
     const document = createDocumentRecord(context, transaction, {
       ...fields,
       file,
-      ...(!isPayslip && { expiresAt, requiresSignature }),
     });
     if (isPayslip)
       transaction.set(context.db.payslipDigests.doc(file.sha256), {

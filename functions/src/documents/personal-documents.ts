@@ -50,6 +50,7 @@ export const addDocument: Handler<'addDocument'> = (
       context,
       transaction,
       fields,
+      uploadId,
     );
     if (repeatedDocument) return repeatedDocument;
     await assertDocumentCapacity(context, transaction, owner.id);

@@ -18,9 +18,10 @@ import {
 } from '../db/read';
 import { attachUpload } from '../files/attachments';
 import type { Handler } from '../http/handler';
-import { publishChange } from '../notifications/publish-change';
+import { commitChange } from '../notifications/publish-change';
 import { listSiteUsers } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { assertRetryUnchanged } from '../retries';
 import { addOwnerNames } from './issued-documents';
 import { syncPolicyCopy } from './policy-copies';
 
@@ -80,10 +81,7 @@ async function syncPolicyCopies(
     concurrency: COPY_CONCURRENCY,
     stopOnError: false,
   });
-  await context.db.runTransaction((transaction) => {
-    publishChange(context, transaction, ['compliance'], { isOrgWide: true });
-    return Promise.resolve();
-  });
+  await commitChange(context, ['compliance'], { isOrgWide: true });
 }
 
 /** Repeating the request with the same `id` creates the copies that an interrupted one did not. */
@@ -97,7 +95,13 @@ export const issuePolicy: Handler<'issuePolicy'> = async (
       db.policies.doc(fields.id),
       transaction,
     );
-    if (repeatedPolicy) return repeatedPolicy;
+    if (repeatedPolicy) {
+      assertRetryUnchanged(
+        { ...repeatedPolicy, uploadId: repeatedPolicy.file.id },
+        { ...fields, uploadId },
+      );
+      return repeatedPolicy;
+    }
     if (fields.siteId) await getRecord(db.sites.doc(fields.siteId), () => true);
     const file = await attachUpload(context, transaction, uploadId, 'pdf');
     const newPolicy = {

@@ -1,11 +1,10 @@
 import type { Policy } from '@shiftlark/domain/documents';
-import type { User } from '@shiftlark/domain/org';
+import { isCurrentEmployee, type User } from '@shiftlark/domain/org';
 import type { LocalDate } from '@shiftlark/domain/time';
 import type { OrgContext } from '../context';
 import { findRecord, getRecord } from '../db/read';
 import { publishChange } from '../notifications/publish-change';
 import { createDocumentRecord, deleteDocumentRecord } from './document-records';
-import { isCurrentEmployee } from './is-current-employee';
 import { notifyDocumentIssued } from './notify-issued';
 
 export function getPolicyCopyId(policyId: string, userId: string): string {

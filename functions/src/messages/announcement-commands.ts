@@ -4,7 +4,7 @@ import {
   splitIntoChunks,
 } from '@shiftlark/domain/common';
 import type { Announcement } from '@shiftlark/domain/messages';
-import { hasEmploymentEnded, type User } from '@shiftlark/domain/org';
+import type { User } from '@shiftlark/domain/org';
 import type { RequestContext } from '../context';
 import {
   createNotFoundError,
@@ -17,7 +17,7 @@ import type { Handler } from '../http/handler';
 import { setNotificationsRead } from '../notifications/mark-read';
 import { createNotification } from '../notifications/notify-users';
 import { publishChange } from '../notifications/publish-change';
-import { listSiteUsers, resolveSiteIds } from '../org/team';
+import { listCurrentUsers, resolveSiteIds } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
 import { assertRetryUnchanged } from '../retries';
 import {
@@ -79,16 +79,13 @@ export const postAnnouncement: Handler<'postAnnouncement'> = async (
   context,
   input,
 ) => {
-  const { db, org, user, now, today } = context;
+  const { db, org, user, now } = context;
   const siteIds = removeDuplicates(input.siteIds).flatMap((siteId) =>
     resolveSiteIds(context, siteId),
   );
   const reference = db.announcements.doc(input.id);
-  const siteUsers = await listSiteUsers(context, siteIds);
-  const recipients = siteUsers.filter(
-    (siteUser) =>
-      siteUser.id !== user.id && !hasEmploymentEnded(siteUser, today),
-  );
+  const siteUsers = await listCurrentUsers(context, siteIds);
+  const recipients = siteUsers.filter((siteUser) => siteUser.id !== user.id);
 
   const announcement = await db.runTransaction(async (transaction) => {
     const stored = await findRecord(reference, transaction);

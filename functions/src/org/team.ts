@@ -51,6 +51,15 @@ export async function listSiteUsers(
   return sortByName(users, ({ name }) => name);
 }
 
+/** `listSiteUsers` without the users past their leaving date. */
+export async function listCurrentUsers(
+  context: OrgContext,
+  siteIds: string[],
+): Promise<User[]> {
+  const users = await listSiteUsers(context, siteIds);
+  return users.filter((user) => !hasEmploymentEnded(user, context.today));
+}
+
 /** Returns the current managers of `siteIds`. It takes no transaction, so that it locks no user record. */
 export async function listSiteManagers(
   { db, today }: OrgContext,

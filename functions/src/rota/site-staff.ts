@@ -1,6 +1,6 @@
-import { hasEmploymentEnded, type User } from '@shiftlark/domain/org';
+import type { User } from '@shiftlark/domain/org';
 import type { OrgContext } from '../context';
-import { listSiteUsers } from '../org/team';
+import { listCurrentUsers } from '../org/team';
 
 /** Returns the users of `siteId` who have not left, except `excludedIds`, sorted by name. */
 export async function listCurrentStaff(
@@ -9,9 +9,6 @@ export async function listCurrentStaff(
   excludedIds: (string | null)[] = [],
 ): Promise<User[]> {
   const excludedIdSet = new Set(excludedIds);
-  const users = await listSiteUsers(context, [siteId]);
-  return users.filter(
-    (user) =>
-      !excludedIdSet.has(user.id) && !hasEmploymentEnded(user, context.today),
-  );
+  const users = await listCurrentUsers(context, [siteId]);
+  return users.filter((user) => !excludedIdSet.has(user.id));
 }

@@ -47,10 +47,13 @@ test('a policy reaches the current staff of its site, or of every site', async (
 
 test('a repeated request completes an interrupted issue and notifies nobody twice', async () => {
   const { org, admin, amy } = await createFixture();
-  const { id } = await issueTestPolicy(admin);
+  const { id, file } = await issueTestPolicy(admin);
   const omittedUser = await org.createEmployee();
 
-  expect((await issueTestPolicy(admin, { id })).recipientCount).toBe(3);
+  await expectApiError(issueTestPolicy(admin, { id }), 'already_sent');
+  expect(
+    (await issueTestPolicy(admin, { id, uploadId: file.id })).recipientCount,
+  ).toBe(3);
   for (const user of [amy, omittedUser]) {
     expect(await org.listNotifications(user)).toMatchObject([
       { title: 'New policy to sign', body: 'Fire safety policy' },

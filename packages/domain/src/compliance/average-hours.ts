@@ -1,7 +1,6 @@
 import { sumBy } from '../common';
 import { getAbsentDayPart, type Absence } from '../leave';
-import type { User } from '../org';
-import { isUnder18 } from '../rota';
+import { isUnder18, type User } from '../org';
 import {
   addDays,
   diffDays,

@@ -42,6 +42,17 @@ export function findProfileViolations(
   return violations;
 }
 
+/** String comparison makes someone born on 29 February 18 on 1 March. Without `dateOfBirth`, the user is an adult. */
+export function isUnder18(
+  dateOfBirth: LocalDate | null,
+  date: LocalDate,
+): boolean {
+  return (
+    dateOfBirth !== null &&
+    date < `${Number(dateOfBirth.slice(0, 4)) + 18}${dateOfBirth.slice(4)}`
+  );
+}
+
 /** An organisation always keeps one such admin, because access to the console ends after a leaving date. */
 export function isPermanentAdmin(user: User): boolean {
   return (

@@ -1,4 +1,5 @@
 import { groupBy, removeDuplicates, sortBy, sumBy } from '../common';
+import { isUnder18 } from '../org';
 import {
   addDays,
   diffMinutes,
@@ -202,18 +203,11 @@ const RULE_CHECKS = [
   checkNightWork,
 ];
 
-/** String comparison makes someone born on 29 February 18 on 1 March. */
-export function isUnder18(dateOfBirth: LocalDate, date: LocalDate): boolean {
-  return (
-    date < `${Number(dateOfBirth.slice(0, 4)) + 18}${dateOfBirth.slice(4)}`
-  );
-}
-
 /** Checks one user's `shifts`, from every site and in any order. Without `dateOfBirth`, the adult limits apply. */
 export function findWorkingTimeViolations({
   shifts,
   timezone,
-  dateOfBirth,
+  dateOfBirth = null,
   hasWeeklyHoursOptOut,
 }: {
   shifts: readonly (ShiftTimes & { id: string })[];
@@ -230,10 +224,7 @@ export function findWorkingTimeViolations({
       return {
         ...shift,
         date,
-        limits:
-          dateOfBirth && isUnder18(dateOfBirth, date)
-            ? UNDER_18_LIMITS
-            : adultLimits,
+        limits: isUnder18(dateOfBirth, date) ? UNDER_18_LIMITS : adultLimits,
       };
     },
   );
