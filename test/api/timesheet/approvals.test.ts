@@ -188,6 +188,7 @@ it("moves a user's queue and clock state to the managers of their new site", asy
   const { org, manager, employee } = await createTeam();
   const entry = await createScheduledEntry(org, employee, '08');
   await clockOnline(employee, 'in 09:00');
+  await sendEvents(employee, ['break_end 09:00']);
   const changes = { name: 'Amy Ward', siteIds: [(await org.createSite()).id] };
   const newManager = await org.createManager({ siteIds: changes.siteIds });
   await org.db.users.doc(employee.id).update(changes);
@@ -200,6 +201,10 @@ it("moves a user's queue and clock state to the managers of their new site", asy
   expect((await newManager.api.listTimesheetApprovals()).items).toMatchObject([
     { id: entry.id, userName: 'Amy Ward' },
   ]);
+  expect((await manager.api.listRejectedClockEvents()).items).toEqual([]);
+  expect((await newManager.api.listRejectedClockEvents()).items).toHaveLength(
+    1,
+  );
   expect((await newManager.api.getAttendance()).records).toMatchObject([
     { userName: 'Amy Ward' },
   ]);
