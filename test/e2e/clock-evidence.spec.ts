@@ -1,11 +1,11 @@
 import { expectNoAxeViolations, openTab } from './support/app';
 import {
-  getButton,
   getClockEvents,
   pressClockButton,
   signInToClock,
 } from './support/clock';
 import { createOrg, expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { setOffline, setStandInState } from './support/stand-ins';
 
 const PLATE_ID = '04A224B1C35E80';

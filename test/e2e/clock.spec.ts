@@ -8,12 +8,12 @@ import {
   signIn,
 } from './support/app';
 import {
-  getButton,
   getClockEvents,
   pressClockButton,
   signInToClock,
 } from './support/clock';
 import { createOrg, expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   getStandInState,
   setForeground,

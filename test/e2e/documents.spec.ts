@@ -9,6 +9,7 @@ import { encryptPdf } from '../support/encrypted-pdf';
 import { expectNoAxeViolations, openMenuItem, signIn } from './support/app';
 import { readPagePixel } from './support/files';
 import { createOrg, expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 /** Issues one document per element of `documentFields`, signs in and opens `tabName`. */
 async function openDocuments(page, tabName, documentFields) {
@@ -24,10 +25,6 @@ async function openDocuments(page, tabName, documentFields) {
   await openMenuItem(page, 'Documents');
   await page.getByRole('tab', { name: tabName }).click();
   return { org, documents };
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('acceptance 8: a contract is signed only after scrolling to its end, and is then read-only', async ({

@@ -14,10 +14,15 @@ import {
   requestLeave,
 } from '../support/leave';
 import { createPublishedShift } from '../support/rota';
-import { expectNoAxeViolations, openMenuItem, signIn } from './support/app';
+import {
+  expectNoAxeViolations,
+  openMenuItem,
+  signIn,
+  signInToMenuItem,
+} from './support/app';
 import { attachFile } from './support/files';
 import { createOrg, expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getVisibleText } from './support/locators';
 import { getStandInState, setOffline } from './support/stand-ins';
 
 const today = toLocalDate(new Date().toISOString(), 'Europe/London');
@@ -39,15 +44,6 @@ async function createTeam(employeeFields) {
     await createOrg({ leaveYearStart: `${today.slice(5, 8)}01` }),
     employeeFields,
   );
-}
-
-function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
-
-async function openAs(page, user, menuItem) {
-  await signIn(page, user);
-  await openMenuItem(page, menuItem);
 }
 
 async function fillLeaveDates(page, startDate, dayCount) {
@@ -72,7 +68,7 @@ test('acceptance 5: a request above the balance is blocked', async ({
   page,
 }) => {
   const { employee } = await createTeam({ entitlementDays: 2 });
-  await openAs(page, employee, 'Time Off');
+  await signInToMenuItem(page, employee, 'Time Off');
   await expect(getVisibleText(page, '2 days remaining')).toBeVisible();
   await getButton(page, 'Request time off').click();
 
@@ -99,7 +95,7 @@ test('acceptance 6: a bank holiday is not counted', async ({ page }) => {
   const { date, name } = bankHolidays.find((holiday) =>
     holiday.name.endsWith('bank holiday'),
   );
-  await openAs(page, employee, 'Time Off');
+  await signInToMenuItem(page, employee, 'Time Off');
   await getButton(page, 'Request time off').click();
 
   await fillLeaveDates(page, date, 5);
@@ -120,8 +116,8 @@ test('acceptance 7: approval sends a push and books the days', async ({
   await requestLeave(employee, monday, addDays(monday, 1));
   const managerPage = await openDevice();
   await Promise.all([
-    openAs(page, employee, 'Time Off'),
-    openAs(managerPage, manager, 'Approvals'),
+    signInToMenuItem(page, employee, 'Time Off'),
+    signInToMenuItem(managerPage, manager, 'Approvals'),
   ]);
   await expect(page.getByTestId('tile-Booked')).toHaveText('0Booked');
 
@@ -176,7 +172,7 @@ test('a variable pattern is prefilled from the rota and adjusted on approval', a
   );
   const managerPage = await openDevice();
   await Promise.all([
-    openAs(page, employee, 'Time Off'),
+    signInToMenuItem(page, employee, 'Time Off'),
     signIn(managerPage, manager),
   ]);
 
@@ -218,7 +214,7 @@ test('sickness is reported, covered, certified and closed', async ({
   });
   const managerPage = await openDevice();
   await Promise.all([
-    openAs(page, employee, 'Time Off'),
+    signInToMenuItem(page, employee, 'Time Off'),
     signIn(managerPage, manager),
   ]);
 

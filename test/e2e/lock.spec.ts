@@ -18,7 +18,7 @@ async function signInAndEnrol(page, biometricKind, buttonName) {
   return { org, employee };
 }
 
-async function stayInBackground(page, minuteCount) {
+async function advanceTimeInBackground(page, minuteCount) {
   await setForeground(page, false);
   await expect(page.getByTestId('privacy-cover')).toBeVisible();
   await page.clock.setSystemTime(
@@ -73,16 +73,16 @@ test('five minutes in the background lock the app and keep typed input', async (
   await input.fill('half typed');
   await setStandInState(page, 'biometricResult', 'unavailable');
 
-  await stayInBackground(page, 4);
+  await advanceTimeInBackground(page, 4);
   await expect(input).toBeVisible();
 
-  await stayInBackground(page, 5);
+  await advanceTimeInBackground(page, 5);
   await expect(input).toBeHidden();
   await getButton(page, 'Use passcode').click();
   await expect(input).toBeVisible();
   await expect(input).toHaveValue('half typed');
 
-  await stayInBackground(page, 5);
+  await advanceTimeInBackground(page, 5);
   await getButton(page, 'Sign in again').click();
   await expect(page.getByLabel('Organisation code')).toBeVisible();
 });

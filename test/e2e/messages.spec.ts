@@ -1,6 +1,7 @@
 import { createLongThread, createMessagingPair } from '../support/messages';
 import { expectNoAxeViolations, openTab, signIn } from './support/app';
 import { createOrg, expect, test } from './support/fixtures';
+import { getVisibleText } from './support/locators';
 import {
   countPushDevices,
   setVisibilityState,
@@ -8,8 +9,8 @@ import {
 } from './support/notifications';
 import { setOffline } from './support/stand-ins';
 
-const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+const getExactText = (page, text) =>
+  getVisibleText(page, text, { exact: true });
 
 async function sendMessage(page, body) {
   await page.getByRole('textbox', { name: 'Message' }).fill(body);
@@ -40,7 +41,7 @@ for (const permission of ['granted', 'denied']) {
     await page.getByRole('button', { name: 'New message' }).click();
     await page.getByRole('button', { name: manager.name }).click();
     await sendMessage(page, 'Can I start at 10?');
-    await expect(getVisibleText(page, 'Sent')).toBeVisible();
+    await expect(getExactText(page, 'Sent')).toBeVisible();
 
     if (permission === 'denied')
       await setVisibilityState(managerPage, 'visible');
@@ -48,17 +49,17 @@ for (const permission of ['granted', 'denied']) {
       expect((await waitForPush(managerPage, /Amy Lee/)).body).toBe(
         'Sent you a message',
       );
-    await expect(getVisibleText(managerPage, '1 unread message')).toBeVisible({
+    await expect(getExactText(managerPage, '1 unread message')).toBeVisible({
       timeout: 30_000,
     });
     await openTab(managerPage, 'Messages');
     await managerPage
       .getByRole('button', { name: 'Amy Lee, 1 unread' })
       .click();
-    await expect(getVisibleText(page, /^Read · /)).toBeVisible();
+    await expect(getExactText(page, /^Read · /)).toBeVisible();
 
     await sendMessage(managerPage, 'Yes, that’s fine');
-    await expect(getVisibleText(page, 'Yes, that’s fine')).toBeVisible();
+    await expect(getExactText(page, 'Yes, that’s fine')).toBeVisible();
   });
 }
 
@@ -72,24 +73,24 @@ test('a thread pages back through its history, and a failed message survives a r
   await signIn(page, employee);
   await openTab(page, 'Messages');
   await page.getByRole('button', { name: manager.name }).click();
-  await getVisibleText(page, 'Message 44').hover();
+  await getExactText(page, 'Message 44').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
-    await expect(getVisibleText(page, 'Message 1')).toBeInViewport({
+    await expect(getExactText(page, 'Message 1')).toBeInViewport({
       timeout: 300,
     });
   }).toPass({ intervals: [100] });
 
   await setOffline(page, true);
   await sendMessage(page, 'On my way');
-  await expect(getVisibleText(page, 'Not sent')).toBeInViewport();
+  await expect(getExactText(page, 'Not sent')).toBeInViewport();
   await expectNoAxeViolations(page);
   await setOffline(page, false);
 
   await page.goto('/messages');
   await page.getByRole('button', { name: 'Open', exact: true }).click();
   await page.getByRole('button', { name: 'Send again' }).click();
-  await expect(getVisibleText(page, 'Sent')).toBeVisible();
+  await expect(getExactText(page, 'Sent')).toBeVisible();
   const { messages } = await manager.api.getConversation({
     threadId,
     afterSequenceNumber: 45,
@@ -123,13 +124,11 @@ test('a manager posts an announcement and sees who has read it', async ({
     .getByRole('button', { name: 'New announcement, unread' })
     .click();
   await expect(
-    getVisibleText(employeePage, 'Meet in the car park.'),
+    getExactText(employeePage, 'Meet in the car park.'),
   ).toBeVisible();
   await receiptResponse;
 
   await page.getByRole('button', { name: 'See who has read it' }).click();
-  await expect(
-    getVisibleText(page, 'Read by 1 of 1 in your team'),
-  ).toBeVisible();
-  await expect(getVisibleText(page, employee.name)).toBeVisible();
+  await expect(getExactText(page, 'Read by 1 of 1 in your team')).toBeVisible();
+  await expect(getExactText(page, employee.name)).toBeVisible();
 });

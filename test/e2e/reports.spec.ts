@@ -2,25 +2,19 @@ import { createPng } from '../support/documents';
 import { createMessagingPair } from '../support/messages';
 import {
   expectNoAxeViolations,
-  openMenuItem,
   openTab,
-  signIn,
+  signInToMenuItem,
 } from './support/app';
 import { attachFile } from './support/files';
 import { createOrg, expect, test } from './support/fixtures';
 import { setOffline } from './support/stand-ins';
-
-async function openReports(page, user) {
-  await signIn(page, user);
-  await openMenuItem(page, 'Reports');
-}
 
 test('acceptance 9: an incident with 2 photos appears in My reports as submitted, and a manager closes it', async ({
   page,
   openDevice,
 }) => {
   const { manager, employee } = await createMessagingPair(await createOrg());
-  await openReports(page, employee);
+  await signInToMenuItem(page, employee, 'Reports');
   await expect(page.getByText('No reports sent')).toBeVisible();
   await page.getByRole('button', { name: 'New incident' }).click();
 
@@ -53,7 +47,7 @@ test('acceptance 9: an incident with 2 photos appears in My reports as submitted
   ).toBeVisible();
 
   const managerPage = await openDevice();
-  await openReports(managerPage, manager);
+  await signInToMenuItem(managerPage, manager, 'Reports');
   await openTab(managerPage, 'Team');
   await managerPage.getByRole('button', { name: 'A resident slipped' }).click();
   await expect(
@@ -73,7 +67,7 @@ test('acceptance 10: with refused sales disabled, Reports has no refused-sale op
   page,
 }) => {
   const org = await createOrg({ features: { refusedSales: false } });
-  await openReports(page, await org.createEmployee());
+  await signInToMenuItem(page, await org.createEmployee(), 'Reports');
   await expect(
     page.getByRole('button', { name: 'New incident' }),
   ).toBeVisible();
@@ -91,7 +85,7 @@ test('a refused sale takes three taps, keeps its input offline, and can be backd
       await page.getByRole('radio', { name }).click();
   }
 
-  await openReports(page, employee);
+  await signInToMenuItem(page, employee, 'Reports');
   await fillRefusal('Alcohol', 'No ID shown');
   await recordButton.click();
   await expect(page.getByText('Alcohol: No ID shown')).toBeVisible();

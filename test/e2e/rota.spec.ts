@@ -7,6 +7,7 @@ import {
   signIn,
 } from './support/app';
 import { createOrg, expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 import { setOffline } from './support/stand-ins';
 
 async function createTeam(settings = {}) {
@@ -28,14 +29,6 @@ async function createTeam(settings = {}) {
   };
 }
 
-function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-function locateText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
-
 test('acceptance 12: an accepted and approved swap exchanges the userIds', async ({
   page,
   openDevice,
@@ -48,15 +41,15 @@ test('acceptance 12: an accepted and approved swap exchanges the userIds', async
 
   await signIn(page, amy);
   await openTab(page, 'Rota');
-  await clickButton(page, 'Next week');
+  await getButton(page, 'Next week').click();
   await page
     .getByTestId(`rota-day-${getDate(1)}`)
     .getByRole('button')
     .click();
-  await clickButton(page, 'Offer swap');
-  await clickButton(page, /Ben Cole/);
+  await getButton(page, 'Offer swap').click();
+  await getButton(page, /Ben Cole/).click();
   await page.getByTestId('swap-option').click();
-  await clickButton(page, 'Send offer');
+  await getButton(page, 'Send offer').click();
   await expect(page.getByTestId('swap-card')).toContainText(
     'Waiting for a reply',
   );
@@ -64,8 +57,8 @@ test('acceptance 12: an accepted and approved swap exchanges the userIds', async
 
   const benPage = await openDevice();
   await signIn(benPage, ben);
-  await clickButton(benPage, /1 swap offer/);
-  await clickButton(benPage, 'Accept');
+  await getButton(benPage, /1 swap offer/).click();
+  await getButton(benPage, 'Accept').click();
   await expect(benPage.getByTestId('swap-card')).toContainText(
     'Waiting for approval',
   );
@@ -74,8 +67,8 @@ test('acceptance 12: an accepted and approved swap exchanges the userIds', async
   await signIn(managerPage, manager);
   await openMenuItem(managerPage, 'Approvals');
   await openTab(managerPage, /Swaps/);
-  await clickButton(managerPage, 'Approve');
-  await expect(locateText(managerPage, 'Nothing to approve')).toBeVisible();
+  await getButton(managerPage, 'Approve').click();
+  await expect(getVisibleText(managerPage, 'Nothing to approve')).toBeVisible();
   expect([
     (await readShift(amyShift)).userId,
     (await readShift(benShift)).userId,
@@ -98,50 +91,56 @@ test('a manager builds, publishes and repeats a week, with one notification per 
   ]);
   await signIn(page, manager);
   await openMenuItem(page, 'Rota Editor');
-  await clickButton(page, 'Next week');
+  await getButton(page, 'Next week').click();
 
   await test.step('add a recent pattern in 3 taps', async () => {
-    await clickButton(page, `Add shift: Amy Lee, ${formatDate(getDate(0))}`);
+    await getButton(
+      page,
+      `Add shift: Amy Lee, ${formatDate(getDate(0))}`,
+    ).click();
     await page.getByRole('radio', { name: '14:00–22:00' }).click();
-    await clickButton(page, 'Add shift');
+    await getButton(page, 'Add shift').click();
   });
 
-  await clickButton(page, `Add shift: Amy Lee, ${formatDate(getDate(1))}`);
+  await getButton(
+    page,
+    `Add shift: Amy Lee, ${formatDate(getDate(1))}`,
+  ).click();
   await page.getByRole('checkbox', { name: formatDate(getDate(2)) }).click();
   await page.getByLabel('Start', { exact: true }).fill('07:00');
-  await expect(locateText(page, warningText)).toBeVisible();
+  await expect(getVisibleText(page, warningText)).toBeVisible();
   await expectNoAxeViolations(page);
-  await clickButton(page, 'Add 2 shifts anyway');
-  await clickButton(page, 'New shift');
-  await clickButton(page, 'Who: Choose');
-  await clickButton(dialog, /Ben Cole/);
-  await clickButton(page, 'Add shift');
+  await getButton(page, 'Add 2 shifts anyway').click();
+  await getButton(page, 'New shift').click();
+  await getButton(page, 'Who: Choose').click();
+  await getButton(dialog, /Ben Cole/).click();
+  await getButton(page, 'Add shift').click();
   await expect(
     page.getByTestId('rota-row').filter({ hasText: 'Amy Lee' }),
   ).toContainText('26h 30m');
   await expectNoAxeViolations(page);
 
-  await clickButton(page, 'Publish (4)');
+  await getButton(page, 'Publish (4)').click();
   await expect(dialog).toContainText(warningText);
-  await clickButton(dialog, 'Publish anyway');
+  await getButton(dialog, 'Publish anyway').click();
   await expect(page.getByText('4 shifts published')).toBeVisible();
   for (const user of [amy, ben])
     expect(await org.listNotifications(user)).toHaveLength(1);
 
   await test.step('copy and publish the next week in 4 taps', async () => {
-    await clickButton(page, 'Next week');
-    await clickButton(page, 'Copy a week');
-    await clickButton(dialog, /The week before/);
+    await getButton(page, 'Next week').click();
+    await getButton(page, 'Copy a week').click();
+    await getButton(dialog, /The week before/).click();
     await expect(dialog).toContainText('4 shifts copied');
-    await clickButton(dialog, 'Publish anyway');
+    await getButton(dialog, 'Publish anyway').click();
   });
   await expect(dialog).toBeHidden();
   expect(
     await amy.api.listMyShifts({ startDate: getDate(7), endDate: getDate(13) }),
   ).toHaveLength(3);
 
-  await clickButton(page, 'Copy a week');
-  await clickButton(dialog, /The week before/);
+  await getButton(page, 'Copy a week').click();
+  await getButton(dialog, /The week before/).click();
   await expect(dialog).toContainText('4 shifts already on the rota');
 });
 
@@ -154,25 +153,25 @@ test('a conflicting edit is refused, and cover is assigned from the latest versi
   ]);
   await signIn(page, manager);
   await openMenuItem(page, 'Rota Editor');
-  await clickButton(page, 'Next week');
-  await clickButton(page, /^Amy Lee, .*published/);
+  await getButton(page, 'Next week').click();
+  await getButton(page, /^Amy Lee, .*published/).click();
   await manager.api.assignShift({
     shiftId: shift.id,
     version: shift.version,
     userId: null,
   });
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(
-    locateText(page, 'Someone else has just changed this shift'),
+    getVisibleText(page, 'Someone else has just changed this shift'),
   ).toBeVisible();
 
-  await clickButton(page, 'See the latest details');
-  await clickButton(page, 'Find cover');
+  await getButton(page, 'See the latest details').click();
+  await getButton(page, 'Find cover').click();
   await expect(
     page.getByTestId('cover-candidate').filter({ hasText: 'Ben Cole' }),
   ).toContainText('Free, no shifts that week');
-  await clickButton(page, 'Assign Ben Cole');
-  await clickButton(page.getByRole('dialog'), 'Assign');
+  await getButton(page, 'Assign Ben Cole').click();
+  await getButton(page.getByRole('dialog'), 'Assign').click();
   await expect(page.getByText('Shift assigned')).toBeVisible();
   expect(await readShift(shift)).toMatchObject({
     userId: ben.id,
@@ -197,8 +196,8 @@ test('an employee picks up an open shift and sees why another is unavailable', a
       `You’re already working ${formatDate(getDate(1))}, 09:00–17:00.`,
     ),
   ).toBeVisible();
-  await clickButton(page, 'Pick up');
-  await clickButton(page.getByRole('dialog'), 'Pick up');
+  await getButton(page, 'Pick up').click();
+  await getButton(page.getByRole('dialog'), 'Pick up').click();
   await expect(page.getByText('Added to your rota')).toBeVisible();
   expect((await readShift(shift)).userId).toBe(amy.id);
 });
@@ -227,14 +226,17 @@ test('the Rota works offline after a launch in which only Home was opened', asyn
   await page.reload();
 
   await openTab(page, 'Rota');
-  await expect(locateText(page, 'No shifts this week')).toBeVisible();
+  await expect(getVisibleText(page, 'No shifts this week')).toBeVisible();
   await expect(
     page.getByRole('tab', { name: /Open shifts|Swaps/ }),
   ).toHaveCount(0);
-  await clickButton(page, 'Next week');
+  await getButton(page, 'Next week').click();
   await expectNoAxeViolations(page);
-  await clickButton(page.getByTestId(`rota-day-${getDate(1)}`), /00:30–06:00/);
-  await expect(locateText(page, 'Bring your keys')).toBeVisible();
+  await getButton(
+    page.getByTestId(`rota-day-${getDate(1)}`),
+    /00:30–06:00/,
+  ).click();
+  await expect(getVisibleText(page, 'Bring your keys')).toBeVisible();
 
   await page.goto('/rota?date=2027-11-01');
   await openTab(page, 'Month');

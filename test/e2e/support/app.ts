@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { requiresTwoStep } from '@shiftlark/domain/org';
 import { testProfile } from '../../support/profile';
+import { getButton, getVisibleText } from './locators';
 
 /** Waits for an email to `address` whose text matches `pattern`, and returns the newest match. */
 export async function waitForMailText(address, pattern) {
@@ -26,12 +27,12 @@ export async function submitCredentials(page, { orgId, email, password }) {
   await page.getByLabel('Organisation code', { exact: true }).fill(orgId);
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
 }
 
 export async function submitManagerCode(page, code) {
   await page.getByLabel('6-digit code', { exact: true }).fill(code);
-  await page.getByRole('button', { name: 'Verify', exact: true }).click();
+  await getButton(page, 'Verify').click();
 }
 
 /** Opens the app and signs `user` in through the screens, with two-step where it applies. */
@@ -49,11 +50,12 @@ export async function openTab(page, name) {
 
 export async function openMenuItem(page, name) {
   await openTab(page, 'More');
-  await page
-    .getByText(name, { exact: true })
-    .filter({ visible: true })
-    .last()
-    .click();
+  await getVisibleText(page, name, { exact: true }).last().click();
+}
+
+export async function signInToMenuItem(page, user, name) {
+  await signIn(page, user);
+  await openMenuItem(page, name);
 }
 
 export async function expectNoAxeViolations(page) {

@@ -1,14 +1,11 @@
 import { expect } from '@playwright/test';
 import { openTab, signIn } from './app';
+import { getButton } from './locators';
 
 export async function signInToClock(page, user) {
   await signIn(page, user);
   await expect(page.getByTestId('today-card')).toBeVisible();
   await openTab(page, 'Clock');
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** The rows of the Clock screen's event list, newest first. */
