@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/theme';
 import { IconButton } from './IconButton';
@@ -9,7 +9,8 @@ import { Text } from './Text';
 
 export interface ScreenHeaderProps {
   title: string;
-  subtitle?: string;
+  /** Text, or a `HeaderSelect`. */
+  subtitle?: string | ReactElement;
   /** Shown before the title, such as an avatar. */
   leading?: ReactNode;
   /** Icon buttons or a small text button, opposite the title. */
@@ -44,7 +45,7 @@ export function ScreenHeader({
           >
             {title}
           </Text>
-          {subtitle ? (
+          {subtitle && typeof subtitle === 'string' ? (
             <Text
               variant="small"
               color="secondary"
@@ -53,7 +54,9 @@ export function ScreenHeader({
             >
               {subtitle}
             </Text>
-          ) : null}
+          ) : (
+            subtitle || null
+          )}
         </Column>
       </Row>
       {actions}

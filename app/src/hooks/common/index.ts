@@ -9,6 +9,7 @@ export * from './usePagedQuery';
 export * from './useRefresh';
 export * from './useRouteState';
 export * from './useSchemaForm';
+export * from './useSiteName';
 export * from './useStore';
 export * from './useTimestampFormat';
 export * from './useUuid';
