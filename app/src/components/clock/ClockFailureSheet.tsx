@@ -4,69 +4,69 @@ import type { ClockActions, ClockFailure } from '@/hooks/clock/useClockActions';
 import { getCurrentTime, useAdapters } from '@/hooks/common';
 import { openScreen, showError } from '@/services/common';
 
-interface Remedy {
-  advice: string;
+interface FailureDetails {
+  helpText: string;
   /** `device`: the phone produced no evidence. `evidence`: the check refused it. */
   cause: 'device' | 'evidence' | 'storage';
   settingsAdapter?: 'locationProvider' | 'plateReader';
 }
 
-const REMEDIES: Partial<Record<ErrorCode, Remedy>> = {
+const FAILURE_DETAILS_BY_CODE: Partial<Record<ErrorCode, FailureDetails>> = {
   outside_geofence: {
     cause: 'evidence',
-    advice:
+    helpText:
       'You need to be at the site. If you are, try again outside or by a window.',
   },
   unknown_plate: {
     cause: 'evidence',
-    advice:
+    helpText:
       'This tag doesn’t belong to any of your sites. Use the plate at the entrance, or tell your manager.',
   },
   plate_not_found: {
     cause: 'evidence',
-    advice: 'Hold your phone still against the plate at the entrance.',
+    helpText: 'Hold your phone still against the plate at the entrance.',
   },
   location_permission_denied: {
     cause: 'device',
     settingsAdapter: 'locationProvider',
-    advice:
+    helpText:
       'Allow Shiftlark to use your location in Settings. It’s only checked when you clock in or out.',
   },
   location_approximate: {
     cause: 'device',
     settingsAdapter: 'locationProvider',
-    advice:
+    helpText:
       'Your phone is only sharing a rough area. Turn on precise location for Shiftlark in Settings.',
   },
   location_services_disabled: {
     cause: 'device',
-    advice: 'Turn on Location in your phone’s settings, then try again.',
+    helpText: 'Turn on Location in your phone’s settings, then try again.',
   },
   location_timeout: {
     cause: 'device',
-    advice: 'Try again outside or by a window. Turning on Wi-Fi helps too.',
+    helpText: 'Try again outside or by a window. Turning on Wi-Fi helps too.',
   },
   location_unavailable: {
     cause: 'device',
-    advice: 'Try again outside or by a window.',
+    helpText: 'Try again outside or by a window.',
   },
   nfc_disabled: {
     cause: 'device',
     settingsAdapter: 'plateReader',
-    advice: 'Turn on NFC in Settings so your phone can read the plate.',
+    helpText: 'Turn on NFC in Settings so your phone can read the plate.',
   },
   nfc_unsupported: {
     cause: 'device',
-    advice: 'Plates need NFC, which this phone doesn’t have.',
+    helpText: 'Plates need NFC, which this phone doesn’t have.',
   },
   plate_read_failed: {
     cause: 'device',
-    advice:
+    helpText:
       'Hold your phone still against the plate. A thick case can get in the way.',
   },
   clock_storage_failed: {
     cause: 'storage',
-    advice: 'Your phone may be full. Free up some space, then try again.',
+    helpText: 'Your phone may be full. Free up some space, then try again.',
   },
 };
 
@@ -92,7 +92,8 @@ export function ClockFailureSheet({
   const { acceptsLocation, acceptsPlate, startAttempt, dismissFailure } =
     actions;
   const code = isCodedError(error) ? error.code : 'internal';
-  const { advice, cause, settingsAdapter } = REMEDIES[code] ?? {};
+  const { helpText, cause, settingsAdapter } =
+    FAILURE_DETAILS_BY_CODE[code] ?? {};
   const lacksEvidence = cause === 'device' || cause === 'evidence';
   const canSkipEvidence = lacksEvidence && type === 'out';
 
@@ -145,8 +146,8 @@ export function ClockFailureSheet({
       }
       onClose={dismissFailure}
     >
-      {advice ? (
-        <Notice tone="danger" title={OUTCOME_TEXTS[type]} message={advice} />
+      {helpText ? (
+        <Notice tone="danger" title={OUTCOME_TEXTS[type]} message={helpText} />
       ) : null}
       {buttons.map((button, index) => (
         <Button

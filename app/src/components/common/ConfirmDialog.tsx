@@ -58,14 +58,12 @@ export function ConfirmDialog({ request }: { request: ConfirmationRequest }) {
               />
             )}
             <Row wrap style={styles.actions}>
-              {cancelLabel && (
-                <Button
-                  label={cancelLabel}
-                  variant="outlined"
-                  onPress={cancelRequest}
-                  style={styles.action}
-                />
-              )}
+              <Button
+                label={cancelLabel}
+                variant="outlined"
+                onPress={cancelRequest}
+                style={styles.action}
+              />
               <Button
                 label={confirmLabel}
                 tone={isDestructive ? 'danger' : 'primary'}

@@ -2,18 +2,14 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useKeyboardTop, useStore } from '@/hooks/common';
-import {
-  confirmationStore,
-  snackbarStore,
-  type SnackbarMessage,
-} from '@/services/common';
+import { confirmationStore, snackbarStore } from '@/services/common';
 import { radii, spacing } from '@/theme';
 import { ConfirmDialog } from './ConfirmDialog';
 
 const MIN_SNACKBAR_DURATION_MS = 4000;
 const READING_MS_PER_CHARACTER = 80;
 
-function SnackbarView({ text, action }: SnackbarMessage) {
+function SnackbarView({ text }: { text: string }) {
   // iOS reports 0 while Prefer Cross-Fade Transitions is enabled.
   const maxHeight = useKeyboardTop() || undefined;
   useEffect(() => {
@@ -26,13 +22,12 @@ function SnackbarView({ text, action }: SnackbarMessage) {
       <View style={[styles.area, { maxHeight }]}>
         <Snackbar
           visible
-          action={action}
           duration={Math.max(
             MIN_SNACKBAR_DURATION_MS,
             text.length * READING_MS_PER_CHARACTER,
           )}
           onDismiss={() => snackbarStore.setState(null)}
-          pointerEvents={action ? 'auto' : 'none'}
+          pointerEvents="none"
           style={styles.snackbar}
         >
           {text}
@@ -49,13 +44,7 @@ export function FeedbackHost() {
   return (
     <>
       {request && <ConfirmDialog key={request.id} request={request} />}
-      {message && (
-        <SnackbarView
-          key={message.id}
-          text={message.text}
-          action={message.action}
-        />
-      )}
+      {message && <SnackbarView key={message.id} text={message.text} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { ApiError } from '@shiftlark/api';
 import { fireEvent, screen } from '@testing-library/react-native';
-import Clock from 'lucide-react-native/icons/clock';
 import { renderSignedIn } from '../../../../test/support/render-app';
 import { QueryView } from './QueryView';
 import { Text } from './Text';
@@ -21,12 +20,7 @@ function renderQuery(fields) {
     ...fields,
   };
   renderSignedIn(
-    <QueryView
-      query={query}
-      empty={{ icon: Clock, title: 'No shifts this week' }}
-    >
-      {(items) => <Text>{items[0]}</Text>}
-    </QueryView>,
+    <QueryView query={query}>{(items) => <Text>{items[0]}</Text>}</QueryView>,
   );
   return query;
 }
@@ -36,11 +30,6 @@ test('shows a skeleton while loading', () => {
   expect(
     screen.getByRole('progressbar', { name: 'Loading' }),
   ).toBeOnTheScreen();
-});
-
-test('shows the empty state for an empty array', () => {
-  renderQuery({ data: [] });
-  expect(screen.getByText('No shifts this week')).toBeOnTheScreen();
 });
 
 test('offers a retry after a failed first load', () => {

@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useIsOnline, useTimestampFormat } from '@/hooks/common';
-import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { ScrollScreen } from './Screen';
 import { Skeleton } from './Skeleton';
@@ -103,35 +103,17 @@ export function QueryFallbackScreen({
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
-  /** Shown if the data is an empty array, or if `isEmpty` returns true. */
-  empty?: EmptyStateProps;
-  isEmpty?: (data: Data) => boolean;
-  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
-function isEmptyArray(data: unknown): boolean {
-  return Array.isArray(data) && data.length === 0;
-}
-
-/** Renders the loading, error, offline, empty and loaded states of `query` as siblings in its parent. */
-export function QueryView<Data>({
-  query,
-  empty,
-  isEmpty = isEmptyArray,
-  skeleton,
-  children,
-}: QueryViewProps<Data>) {
+/** Renders the loading, error, offline and loaded states of `query` as siblings in its parent. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   if (query.data === undefined || isAccessError(query.error))
-    return <QueryFallback query={query} skeleton={skeleton} />;
+    return <QueryFallback query={query} />;
   return (
     <>
       <OfflineNotice query={query} />
-      {empty && isEmpty(query.data) ? (
-        <EmptyState {...empty} />
-      ) : (
-        children(query.data)
-      )}
+      {children(query.data)}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, use, type ReactNode, type Ref } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -73,22 +73,16 @@ export function Screen({
 interface ScrollBodyProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A padded scroll view that fills a `Screen` and spaces its children. */
-export function ScrollBody({
-  onRefresh,
-  scrollRef,
-  children,
-}: ScrollBodyProps) {
+export function ScrollBody({ onRefresh, children }: ScrollBodyProps) {
   const styles = useStyles();
   const refreshProps = useRefresh(onRefresh);
   const contentPadding = useContentPadding();
   return (
     <ScrollView
-      ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
@@ -101,15 +95,12 @@ export function ScrollBody({
 
 export function ScrollScreen({
   onRefresh,
-  scrollRef,
   children,
   ...screenProps
 }: ScreenLayoutProps & ScrollBodyProps) {
   return (
     <Screen {...screenProps}>
-      <ScrollBody onRefresh={onRefresh} scrollRef={scrollRef}>
-        {children}
-      </ScrollBody>
+      <ScrollBody onRefresh={onRefresh}>{children}</ScrollBody>
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ export interface StatusPillProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
-  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,17 +16,16 @@ export const StatusPill = memo(function StatusPill({
   label,
   tone,
   icon,
-  isLarge,
   style,
 }: StatusPillProps) {
   const backgroundColor = useTheme().tones[tone].tint;
   // The outer row stops the pill from stretching in a column.
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.pill, isLarge && styles.large, { backgroundColor }]}>
-        {icon && <Icon icon={icon} color={tone} size={isLarge ? 16 : 13} />}
+      <View style={[styles.pill, { backgroundColor }]}>
+        {icon && <Icon icon={icon} color={tone} size={13} />}
         <Text
-          variant={isLarge ? 'label' : 'caption'}
+          variant="caption"
           weight="semibold"
           color={tone}
           style={styles.label}
@@ -50,6 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.group,
   },
-  large: { gap: 6, paddingHorizontal: 14, paddingVertical: 6 },
   label: { flexShrink: 1 },
 });

@@ -4,16 +4,20 @@ import {
   REPORT_STATUS_LABELS,
   type Report,
 } from '@shiftlark/domain/reports';
-import { Card, Column, Section, Text, Timeline } from '@/components/common';
+import {
+  Card,
+  Column,
+  HistorySection,
+  Section,
+  Text,
+} from '@/components/common';
 import { FileThumbnails } from '@/components/files/FileThumbnails';
-import { useTimestampFormat } from '@/hooks/common';
 import { useGetReportPhotoUrl } from '@/hooks/reports/useReports';
 import { spacing } from '@/theme';
 import { REPORT_STATUS_TONES } from './report-display';
 import { ReportHeading } from './ReportCard';
 
 export function ReportDetails({ report }: { report: Report }) {
-  const { formatDayAndTime } = useTimestampFormat();
   const getPhotoUrl = useGetReportPhotoUrl(report.id);
   const isIncident = report.kind === 'incident';
   const valuesByLabel = {
@@ -60,20 +64,16 @@ export function ReportDetails({ report }: { report: Report }) {
           />
         </Section>
       )}
-      <Section title="History">
-        <Card>
-          <Timeline
-            items={[submission, ...report.reviews].map(
-              ({ status, reviewerName, note, at }) => ({
-                title: `${REPORT_STATUS_LABELS[status]} by ${reviewerName}`,
-                description: note,
-                caption: formatDayAndTime(at),
-                tone: REPORT_STATUS_TONES[status],
-              }),
-            )}
-          />
-        </Card>
-      </Section>
+      <HistorySection
+        items={[submission, ...report.reviews].map(
+          ({ status, reviewerName, note, at }) => ({
+            title: `${REPORT_STATUS_LABELS[status]} by ${reviewerName}`,
+            description: note && `“${note}”`,
+            at,
+            tone: REPORT_STATUS_TONES[status],
+          }),
+        )}
+      />
     </>
   );
 }

@@ -13,7 +13,7 @@ import type {
   TimesheetEntry,
   WorkTimes,
 } from '@shiftlark/domain/timesheet';
-import { Timeline } from '@/components/common';
+import { HistorySection } from '@/components/common';
 import { useTimezone } from '@/hooks/common';
 import type { Tone } from '@/theme';
 import { EVENT_LABELS, formatWorkTimes } from './entry-labels';
@@ -98,12 +98,5 @@ export function EntryHistory({ entry }: { entry: TimesheetEntry }) {
     [...entry.events.map(describeEvent), ...entry.history.map(describeChange)],
     ({ at }) => at,
   );
-  return (
-    <Timeline
-      items={items.map((item) => ({
-        ...item,
-        caption: formatDateTime(item.at, timezone),
-      }))}
-    />
-  );
+  return <HistorySection items={items} />;
 }

@@ -10,7 +10,6 @@ import {
   QueryView,
   Row,
   ScrollScreen,
-  Section,
   Text,
 } from '@/components/common';
 import { toAbsenceRow } from '@/components/leave/absence-rows';
@@ -24,7 +23,7 @@ import {
   ZeroDaysFact,
 } from '@/components/leave/LeaveFacts';
 import { LeaveRequestHeading } from '@/components/leave/LeaveRequestCard';
-import { LeaveTimeline } from '@/components/leave/LeaveTimeline';
+import { LeaveHistory } from '@/components/leave/LeaveHistory';
 import { useLeaveDecision } from '@/components/leave/useLeaveDecision';
 import { useSession, useToday } from '@/hooks/common';
 import { useLeaveRequest } from '@/hooks/leave/useLeaveRequests';
@@ -70,11 +69,7 @@ function LeaveRequestDetails({
         rows={otherAbsences.map((absence) => toAbsenceRow(absence, today))}
       />
       {status === 'approved' && <AffectedShiftList shifts={shifts} />}
-      <Section title="Progress">
-        <Card>
-          <LeaveTimeline request={request} />
-        </Card>
-      </Section>
+      <LeaveHistory request={request} />
       {canCancel && (
         <Row>
           <CancelLeaveButton request={request} />

@@ -14,7 +14,6 @@ import {
   QueryView,
   Row,
   ScrollScreen,
-  Section,
 } from '@/components/common';
 import { EntryCard } from '@/components/timesheet/EntryCard';
 import { EntryDecisionButtons } from '@/components/timesheet/EntryDecisionButtons';
@@ -106,11 +105,7 @@ export function TimesheetEntryScreen({ route }: ScreenProps<'TimesheetEntry'>) {
             <Card>
               <TimesComparison entry={entry} />
             </Card>
-            <Section title="History">
-              <Card>
-                <EntryHistory entry={entry} />
-              </Card>
-            </Section>
+            <EntryHistory entry={entry} />
             {editableDetail?.canDecide && (
               <ListGroup>
                 <ListRow

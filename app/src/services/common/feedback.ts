@@ -1,17 +1,12 @@
 import { getErrorText } from '@shiftlark/api';
 import { createStore } from './store';
 
-export interface SnackbarMessage {
-  text: string;
-  action?: { label: string; onPress: () => void };
-}
-
 export interface ConfirmationOptions {
   title: string;
   message?: string;
   confirmLabel: string;
-  /** Defaults to "Cancel"; `null` hides the button. */
-  cancelLabel?: string | null;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
   isDestructive?: boolean;
   note?: { label: string; isRequired?: boolean; initialValue?: string };
 }
@@ -23,18 +18,15 @@ export interface ConfirmationRequest extends ConfirmationOptions {
   resolve: (result: ConfirmationResult) => void;
 }
 
-export const snackbarStore = createStore<
-  (SnackbarMessage & { id: number }) | null
->(null);
+export const snackbarStore = createStore<{ id: number; text: string } | null>(
+  null,
+);
 export const confirmationStore = createStore<ConfirmationRequest | null>(null);
 
 let lastId = 0;
 
-export function showSnackbar(
-  text: string,
-  action?: SnackbarMessage['action'],
-): void {
-  snackbarStore.setState({ id: ++lastId, text, action });
+export function showSnackbar(text: string): void {
+  snackbarStore.setState({ id: ++lastId, text });
 }
 
 export function showError(error: unknown): void {

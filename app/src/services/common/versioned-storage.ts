@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-interface VersionedStorageOptions<Value> {
+interface VersionedStorageOptions {
   key: string;
   version: number;
-  /** Converts a value of another version. Without it, such a value reads as `null`. */
-  migrateValue?: (value: unknown, storedVersion: number) => Value | null;
 }
 
 function parseRecord(
@@ -24,16 +22,12 @@ function parseRecord(
 export function createVersionedStorage<Value>({
   key,
   version,
-  migrateValue,
-}: VersionedStorageOptions<Value>) {
+}: VersionedStorageOptions) {
   return {
-    /** Returns `null` if `key` is absent or its content is not JSON. */
+    /** Returns `null` if `key` is absent, or its content is not JSON or has another `version`. */
     async readValue(): Promise<Value | null> {
       const record = parseRecord(await AsyncStorage.getItem(key));
-      if (!record) return null;
-      return record.version === version
-        ? (record.value as Value)
-        : (migrateValue?.(record.value, record.version) ?? null);
+      return record?.version === version ? (record.value as Value) : null;
     },
     writeValue: (value: Value) =>
       AsyncStorage.setItem(key, JSON.stringify({ version, value })),

@@ -70,7 +70,7 @@ interface PickerBoxProps {
   hasChevron?: boolean;
 }
 
-/** The input-like face of a field that opens a picker. */
+/** The value of a field that opens a picker, styled as an input. */
 export function PickerBox({
   icon,
   text,

@@ -3,9 +3,7 @@ import {
   type LeaveEvent,
   type LeaveRequest,
 } from '@shiftlark/domain/leave';
-import { formatDateTime } from '@shiftlark/domain/time';
-import { Timeline, type TimelineItem } from '@/components/common';
-import { useTimezone } from '@/hooks/common';
+import { HistorySection, type HistoryItem } from '@/components/common';
 import type { Tone } from '@/theme';
 
 const EVENT_STYLES: Record<LeaveEvent['action'], [label: string, tone: Tone]> =
@@ -18,14 +16,13 @@ const EVENT_STYLES: Record<LeaveEvent['action'], [label: string, tone: Tone]> =
     restored: ['Days given back', 'pink'],
   };
 
-export function LeaveTimeline({
+export function LeaveHistory({
   request: { events, status },
 }: {
   request: LeaveRequest;
 }) {
-  const timezone = useTimezone();
   const items = events.map(
-    ({ action, actorName, at, note, days }, index): TimelineItem => {
+    ({ action, actorName, at, note, days }, index): HistoryItem => {
       const [label, tone] = EVENT_STYLES[action];
       const previousDays = events[index - 1]?.days ?? days;
       const lines = [
@@ -36,16 +33,12 @@ export function LeaveTimeline({
       return {
         title: `${label} by ${actorName}`,
         description: lines.filter(Boolean).join('\n'),
-        caption: formatDateTime(at, timezone),
+        at,
         tone,
       };
     },
   );
   if (status === 'pending')
-    items.push({
-      title: 'Waiting for a manager',
-      tone: 'warning',
-      isPending: true,
-    });
-  return <Timeline items={items} />;
+    items.push({ title: 'Waiting for a manager', tone: 'warning' });
+  return <HistorySection items={items} />;
 }
