@@ -1,4 +1,5 @@
 import { ApiError } from '@shiftlark/api';
+import type { Org, User } from '@shiftlark/domain/org';
 import type { Request } from 'express';
 import type { Auth, DecodedIdToken } from 'firebase-admin/auth';
 import {
@@ -7,7 +8,6 @@ import {
   type RequestContext,
 } from '../context';
 import { createOrgDatabase } from '../db/org-database';
-import { findRecord } from '../db/read';
 
 export interface Caller {
   context: RequestContext;
@@ -67,10 +67,14 @@ export async function authenticateCaller(
     );
   }
   const db = createOrgDatabase(dependencies.firestore, orgId);
-  const [org, user] = await Promise.all([
-    findRecord(db.org),
-    findRecord(db.users.doc(token.uid)),
-  ]);
+  const snapshots = await dependencies.firestore.getAll(
+    db.org,
+    db.users.doc(token.uid),
+  );
+  const [org, user] = snapshots.map((snapshot) => snapshot.data()) as [
+    Org?,
+    User?,
+  ];
   if (!org || !user)
     throw new ApiError('org_access_denied', 'The token has no user record');
   return {

@@ -48,6 +48,7 @@ test.each([
   { note: ['a'] },
   { count: '5' },
   { id: 'a/b' },
+  { id: '__id__' },
   { id: '' },
   { at: '2027-02-30T09:00:00Z' },
 ])('refuses %j', (input) => {

@@ -36,7 +36,19 @@ const FILTER_FIELDS = [
 
 let orgs, recordSets, validRequests;
 
+/** Saves a request to the Auth emulator for each of several thousand variants. */
+function cacheTokenVerification({ auth }) {
+  const verifyIdToken = auth.verifyIdToken.bind(auth);
+  const resultsByToken = new Map();
+  auth.verifyIdToken = (idToken) => {
+    if (!resultsByToken.has(idToken))
+      resultsByToken.set(idToken, verifyIdToken(idToken));
+    return resultsByToken.get(idToken);
+  };
+}
+
 beforeAll(async () => {
+  cacheTokenVerification(server.dependencies);
   orgs = await Promise.all([server.createOrg(), server.createOrg()]);
   const otherOrgPromise = createRecordSet(orgs[1]);
   const own = await createRecordSet(orgs[0]);

@@ -83,7 +83,7 @@ function listInvalidValues({ route, idNames }, field) {
     ...listMistypedValues(field, isJson),
     ...listOversizedValues(field, isJson),
     ...(schema.type === 'object' ? [{ ...value, unknownField: 1 }] : []),
-    ...(idNames.has(value) ? [`${value}/child`, '__id__'] : []),
+    ...(idNames.has(value) ? [`${value}/child`] : []),
     ...(path[0] === 'cursor' ? ['a/b:c', 'text'] : []),
     ...(isDateField(field)
       ? IMPOSSIBLE_DATES.map((date) => value.replace(DATE_PATTERN, date))
