@@ -1,6 +1,5 @@
 import type { LeaveRequest } from '@shiftlark/domain/leave';
-import type { User } from '@shiftlark/domain/org';
-import { toLocalDate } from '@shiftlark/domain/time';
+import { findLastEmploymentDate, type User } from '@shiftlark/domain/org';
 import type { RequestContext } from '../context';
 import { listRecords } from '../db/read';
 import { toAbsenceOwner } from './absence-access';
@@ -10,16 +9,14 @@ import { writeSickness } from './write-sickness';
 /** Returns whether `request` starts after the user's last date and needs no manager's decision. */
 function isRequestSuspended(
   { startDate, status }: LeaveRequest,
-  { employmentEndDate, deactivatedAt }: User,
+  user: User,
   timezone: string,
 ): boolean {
-  const lastDate =
-    employmentEndDate ??
-    (deactivatedAt && toLocalDate(deactivatedAt, timezone));
+  const lastDate = findLastEmploymentDate(user, timezone);
   return (
     lastDate !== null &&
     startDate > lastDate &&
-    (deactivatedAt !== null || status !== 'pending')
+    (user.status === 'deactivated' || status !== 'pending')
   );
 }
 

@@ -13,6 +13,7 @@ import {
   toLocalTime,
   type DateRange,
 } from '@shiftlark/domain/time';
+import { getAttendedInterval } from '@shiftlark/domain/timesheet';
 import type { RequestContext } from '../../context';
 import {
   listSiteAbsences,
@@ -164,8 +165,8 @@ async function listLateShifts(
       mergeAdjacentShifts(userShifts).flatMap((block) => {
         const entry = entriesByUserId
           .get(user.id)
-          ?.find(({ start, end, expiresAt }) =>
-            hasOverlap(block, { start, end: end ?? expiresAt }),
+          ?.find((candidate) =>
+            hasOverlap(block, getAttendedInterval(candidate)),
           );
         const isLate = entry
           ? diffMinutes(block.start, entry.start) > 0

@@ -12,8 +12,7 @@ import { sharesSite, type Site, type User } from '@shiftlark/domain/org';
 import { addDays, type DateRange } from '@shiftlark/domain/time';
 import type { RequestContext } from '../../context';
 import { listRecordsByIds } from '../../db/read';
-import { isCurrentEmployee } from '../../documents/is-current-employee';
-import { listSiteUsers } from '../../org/team';
+import { listCurrentUsers } from '../../org/team';
 
 /** Bounds the templates that read every shift or entry of a team. */
 export const MAX_TEAM_RANGE_DAY_COUNT = 31;
@@ -73,9 +72,7 @@ export async function listScopeUsers(
   context: RequestContext,
   { user, siteIds }: QuestionScope,
 ): Promise<User[]> {
-  if (user) return [user];
-  const users = await listSiteUsers(context, siteIds);
-  return users.filter((member) => isCurrentEmployee(member, context.today));
+  return user ? [user] : listCurrentUsers(context, siteIds);
 }
 
 /** Adds each item's user. A site's records outlast a transfer, so it omits users who no longer share a site with the caller. */

@@ -1,7 +1,7 @@
 import { groupBy } from '../common';
 import { coversWholeShift, type Absence } from '../leave';
 import { hasOverlap, type Instant } from '../time';
-import type { TimesheetEntry } from '../timesheet';
+import { getAttendedInterval, type TimesheetEntry } from '../timesheet';
 import { HOURS_ENTRY_FIELDS, type HoursShift } from './hours';
 import type { PayrollIssueKind } from './types';
 
@@ -57,13 +57,10 @@ export function filterShiftsWithoutEntry(
 ): HoursShift[] {
   const entriesByUserId = groupBy(entries, ({ userId }) => userId);
   const absencesByUserId = groupBy(absences, ({ userId }) => userId);
-  // An unfinished entry accounts for its own shifts only, not for a later one that precedes its expiry.
   const hasEntry = (shift: HoursShift) =>
     entriesByUserId
       .get(shift.userId)
-      ?.some(({ start, end, schedule, expiresAt }) =>
-        hasOverlap(shift, { start, end: end ?? schedule?.end ?? expiresAt }),
-      );
+      ?.some((entry) => hasOverlap(shift, getAttendedInterval(entry)));
   const isAbsent = (shift: HoursShift) =>
     absencesByUserId
       .get(shift.userId)

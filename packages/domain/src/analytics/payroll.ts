@@ -6,8 +6,8 @@ import {
   type LeaveRequest,
   type SicknessReport,
 } from '../leave';
-import type { Org, User } from '../org';
-import { toLocalDate, type DateRange, type LocalDate } from '../time';
+import { findLastEmploymentDate, type Org, type User } from '../org';
+import type { DateRange, LocalDate } from '../time';
 import {
   mergeRows,
   sortUserRows,
@@ -57,9 +57,7 @@ function includesFirstSite({ siteIds }: PayrollInput, user: User): boolean {
 
 /** Returns the dates on which the export counts the absence of `user`, or `null` if there are none. */
 function findAbsenceRange(input: PayrollInput, user: User): DateRange | null {
-  const lastDate =
-    user.employmentEndDate ??
-    (user.deactivatedAt && toLocalDate(user.deactivatedAt, input.org.timezone));
+  const lastDate = findLastEmploymentDate(user, input.org.timezone);
   const range = clipRange(input.range, null, lastDate);
   return includesFirstSite(input, user) && range.startDate <= range.endDate
     ? range

@@ -1,4 +1,4 @@
-import type { LocalDate, Region } from '../time';
+import { toLocalDate, type LocalDate, type Region } from '../time';
 import type { Org, User } from './types';
 
 /** `employee` is satisfied by every user. `admin` is independent of `role`. */
@@ -28,6 +28,16 @@ export function hasEmploymentEnded(
   today: LocalDate,
 ): boolean {
   return user.employmentEndDate !== null && user.employmentEndDate < today;
+}
+
+/** Returns the leaving date, or without one the date of deactivation. */
+export function findLastEmploymentDate(
+  { employmentEndDate, deactivatedAt }: User,
+  timezone: string,
+): LocalDate | null {
+  return (
+    employmentEndDate ?? (deactivatedAt && toLocalDate(deactivatedAt, timezone))
+  );
 }
 
 /** Includes a user whose start date is in the future. */

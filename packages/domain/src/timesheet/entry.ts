@@ -5,7 +5,7 @@ import {
 } from '../clock';
 import { sumBy } from '../common';
 import type { Site, User } from '../org';
-import { diffMinutes, toLocalDate, type Instant } from '../time';
+import { diffMinutes, toLocalDate, type Instant, type Interval } from '../time';
 import { findEntrySchedule } from './entry-schedule';
 import { listEntryFlags } from './flags';
 import type { ClosedEntry, TimesheetEntry } from './types';
@@ -92,6 +92,16 @@ export function applySchedule(
 /** Closes a running entry that has no clock-out. */
 export function expireEntry(entry: TimesheetEntry): TimesheetEntry {
   return recalculateEntry({ ...entry, status: 'queried' });
+}
+
+/** An unfinished entry accounts for its own shifts only, not for a later one that precedes its expiry. */
+export function getAttendedInterval({
+  start,
+  end,
+  schedule,
+  expiresAt,
+}: Pick<TimesheetEntry, 'start' | 'end' | 'schedule' | 'expiresAt'>): Interval {
+  return { start, end: end ?? schedule?.end ?? expiresAt };
 }
 
 export function isClosedEntry(entry: TimesheetEntry): entry is ClosedEntry {
