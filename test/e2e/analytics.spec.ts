@@ -86,7 +86,7 @@ test('a manager exports a custom range and drills down to an entry', async ({
   await getButton(page, 'Show report').click();
   await expect(page.getByTestId('hours-summary')).toContainText('15h 10m');
   await expect(page.getByText('against 15h scheduled')).toBeVisible();
-  await expect(page.getByTestId('tile-Approved')).toContainText('7h 40m');
+  await expect(page.getByTestId('total-Approved')).toContainText('7h 40m');
   await expectNoAxeViolations(page);
 
   await getButton(page, 'Export').click();

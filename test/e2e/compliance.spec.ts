@@ -20,7 +20,7 @@ test('a manager clears the findings of an employee with a reminder and two check
   await expect(page.getByText('0 of 2 people up to date')).toBeVisible();
   await expectNoAxeViolations(page);
   await page.getByLabel('Search by name').fill('lucja');
-  await expect(page.getByRole('tab', { name: /Everyone\s*1/ })).toBeVisible();
+  await expect(page.getByRole('tab', { name: /All\s*1/ })).toBeVisible();
   await pressButton(
     /Łucja Nowak.*Passport expired on 1 May 2020.*DBS is missing/,
   );

@@ -2,12 +2,8 @@ import { createLongThread, createMessagingPair } from '../support/messages';
 import { expectNoAxeViolations, openTab, signIn } from './support/app';
 import { createOrg, expect, test } from './support/fixtures';
 import { getVisibleText } from './support/locators';
-import {
-  countPushDevices,
-  setVisibilityState,
-  waitForPush,
-} from './support/notifications';
-import { setOffline } from './support/stand-ins';
+import { countPushDevices, waitForPush } from './support/notifications';
+import { setForeground, setOffline } from './support/stand-ins';
 
 const getExactText = (page, text) =>
   getVisibleText(page, text, { exact: true });
@@ -43,8 +39,7 @@ for (const permission of ['granted', 'denied']) {
     await sendMessage(page, 'Can I start at 10?');
     await expect(getExactText(page, 'Sent')).toBeVisible();
 
-    if (permission === 'denied')
-      await setVisibilityState(managerPage, 'visible');
+    if (permission === 'denied') await setForeground(managerPage, true);
     else
       expect((await waitForPush(managerPage, /Amy Lee/)).body).toBe(
         'Sent you a message',

@@ -9,12 +9,8 @@ import {
   submitCredentials,
 } from './support/app';
 import { createOrg, expect, test } from './support/fixtures';
-import {
-  countPushDevices,
-  setVisibilityState,
-  waitForPush,
-} from './support/notifications';
-import { setStandInState } from './support/stand-ins';
+import { countPushDevices, waitForPush } from './support/notifications';
+import { setForeground, setStandInState } from './support/stand-ins';
 
 test('a push that launches the app opens its thread after unlock', async ({
   page,
@@ -65,7 +61,7 @@ test('nothing polls in the background, and the foreground catches up with the se
   await signIn(page, employee);
   await expect(reportsAction).toBeVisible();
 
-  await setVisibilityState(page, 'hidden');
+  await setForeground(page, false);
   const pollUrls = [];
   page.on(
     'request',
@@ -81,7 +77,7 @@ test('nothing polls in the background, and the foreground catches up with the se
   expect(pollUrls).toEqual([]);
 
   const pollResponse = page.waitForResponse(/\/changes/);
-  await setVisibilityState(page, 'visible');
+  await setForeground(page, true);
   await pollResponse;
   await expect(reportsAction).toBeHidden();
 

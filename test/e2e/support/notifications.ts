@@ -21,14 +21,3 @@ export async function waitForPush(page, titlePattern) {
   }).toPass({ timeout: 30_000, intervals: [200] });
   return push;
 }
-
-/** `visible` is a return to the foreground, which polls at once. */
-export function setVisibilityState(page, visibilityState) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', {
-      value,
-      configurable: true,
-    });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}

@@ -1,6 +1,6 @@
 import { notifications } from '@mantine/notifications';
 import { ApiError, type ApiClient, type RouteInput } from '@shiftlark/api';
-import { normalizeSearchText, sortBy } from '@shiftlark/domain/common';
+import { sortByName } from '@shiftlark/domain/common';
 import type { StaffMember, User, UserProfile } from '@shiftlark/domain/org';
 import {
   queryOptions,
@@ -13,11 +13,7 @@ import { AUTH_QUERY_KEY } from '../../services/query-client';
 import { showSuccess } from '../common/useAction';
 
 function sortStaff(staff: StaffMember[]): StaffMember[] {
-  const entries = staff.map((member) => ({
-    member,
-    sortKey: normalizeSearchText(member.name),
-  }));
-  return sortBy(entries, ({ sortKey }) => sortKey).map(({ member }) => member);
+  return sortByName(staff, ({ name }) => name);
 }
 
 export function getStaffQueryOptions(api: ApiClient) {

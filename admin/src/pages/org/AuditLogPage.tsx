@@ -33,8 +33,8 @@ export function AuditLogPage() {
           value={userId}
           onChange={setUserId}
         />
-        <DateField control={control} name="startDate" label="From" />
-        <DateField control={control} name="endDate" label="To" />
+        <DateField control={control} name="startDate" label="First day" />
+        <DateField control={control} name="endDate" label="Last day" />
       </Group>
       {dateRangeSchema.isValidSync(range) && (
         <AuditTable {...range} userId={userId ?? undefined} />

@@ -12,8 +12,7 @@ import {
 } from '@/components/common';
 import { REPORT_KIND_ICONS } from '@/components/reports/report-display';
 import { useTableExport, type TableExport } from '@/hooks/analytics/useExports';
-import { useSiteLabel } from '@/hooks/analytics/useSiteLabel';
-import { useSession } from '@/hooks/common';
+import { useSession, useSiteName } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { LoadProgress } from './LoadProgress';
 import { OutsideTeamNotice } from './OutsideTeamNotice';
@@ -49,13 +48,13 @@ export function ExportSheet({
   onClose,
 }: ExportSheetProps) {
   const { features } = useSession().org;
-  const siteLabel = useSiteLabel()(filter.siteId);
+  const siteName = useSiteName(filter.siteId);
   const { mutation, progress } = useTableExport(filter);
 
   return (
     <BottomSheet
       title="Export"
-      subtitle={`${formatReportRange(filter)} · ${siteLabel}`}
+      subtitle={`${formatReportRange(filter)} · ${siteName}`}
       onClose={onClose}
     >
       {mutation.error && (

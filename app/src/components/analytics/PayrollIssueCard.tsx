@@ -5,8 +5,7 @@ import {
   type PayrollIssueKind,
 } from '@shiftlark/domain/analytics';
 import { Card, Row, StatusPill, Text } from '@/components/common';
-import { useSiteLabel } from '@/hooks/analytics/useSiteLabel';
-import { getCurrentTime, useTimezone } from '@/hooks/common';
+import { getCurrentTime, useSiteNameGetter, useTimezone } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { spacing, type Tone } from '@/theme';
 
@@ -34,7 +33,7 @@ function openIssue({ id, kind, userId, period }: PayrollIssue): void {
 
 export function PayrollIssueCard({ issue }: { issue: PayrollIssue }) {
   const timezone = useTimezone();
-  const getSiteLabel = useSiteLabel();
+  const getSiteName = useSiteNameGetter();
   const tone = ISSUE_TONES[issue.kind];
   return (
     <Card
@@ -49,7 +48,7 @@ export function PayrollIssueCard({ issue }: { issue: PayrollIssue }) {
       </Row>
       <Text variant="small" color="secondary">
         {formatIssueTime(issue, timezone)}
-        {issue.period && ` · ${getSiteLabel(issue.period.siteId)}`}
+        {issue.period && ` · ${getSiteName(issue.period.siteId)}`}
       </Text>
     </Card>
   );

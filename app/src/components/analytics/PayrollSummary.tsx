@@ -6,7 +6,8 @@ import {
   type Payroll,
 } from '@shiftlark/domain/analytics';
 import { formatCount } from '@shiftlark/domain/common';
-import { Notice, Section, SummaryTiles } from '@/components/common';
+import Users from 'lucide-react-native/icons/users';
+import { IconText, Notice, Section, SummaryTiles } from '@/components/common';
 import { openScreen } from '@/services/common';
 import { OutsideTeamNotice } from './OutsideTeamNotice';
 
@@ -23,9 +24,11 @@ export function PayrollSummary({
   if (rows.length === 0) return <OutsideTeamNotice {...outsideTeam} />;
   return (
     <>
+      <IconText icon={Users}>
+        Totals for {formatCount(rows.length, 'person', 'people')}
+      </IconText>
       <SummaryTiles
         tiles={[
-          { label: 'People', value: rows.length },
           {
             label: 'Approved',
             value: formatHours(hours.approvedMin),
@@ -36,6 +39,10 @@ export function PayrollSummary({
             value: formatHours(getUnapprovedMinutes(hours)),
             tone: 'warning',
           },
+        ]}
+      />
+      <SummaryTiles
+        tiles={[
           { label: 'Holiday days', value: days.holidayDays },
           { label: 'Unpaid days', value: days.unpaidDays },
           { label: 'Sick days', value: days.sickDays },

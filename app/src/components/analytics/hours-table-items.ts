@@ -13,7 +13,7 @@ import type { HoursTableItem } from './HoursTableRow';
 interface TableSource {
   report: HoursReport;
   filter: SiteRange;
-  getSiteLabel: (siteId: string) => string;
+  getSiteName: (siteId: string) => string;
   narrowFilter: (changes: Partial<SiteRange>) => void;
 }
 
@@ -38,13 +38,13 @@ function listUserItems({
 
 function listSiteItems({
   report,
-  getSiteLabel,
+  getSiteName,
   narrowFilter,
 }: TableSource): HoursTableItem[] {
   return sortBy(
     report.sites.map((row) => ({
       ...row,
-      name: getSiteLabel(row.id),
+      name: getSiteName(row.id),
       onPress: () => narrowFilter({ siteId: row.id }),
     })),
     ({ name }) => name,

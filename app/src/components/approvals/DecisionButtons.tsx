@@ -1,15 +1,22 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { Button, IconButton } from '@/components/common';
 import { requestConfirmation } from '@/services/common';
 
-type Decision = 'approve' | 'reject';
+export const NOTHING_TO_APPROVE_STATE = {
+  icon: CircleCheck,
+  tone: 'success',
+  title: 'Nothing to approve',
+} as const;
+
+type Decision = 'approved' | 'rejected';
 
 interface DecisionButtonsProps {
   /** Completes the dialog titles, such as `Amy Lee’s hours`. */
   subject: string;
   onDecide: (decision: Decision, note: string) => void;
   /** The decision on this item whose request is in flight. */
-  pendingDecision?: string;
+  pendingDecision: Decision | false;
   /** Says what a rejection does. */
   rejectionMessage?: string;
   isRejectionNoteRequired?: boolean;
@@ -26,7 +33,7 @@ export function DecisionButtons({
   canReject = true,
 }: DecisionButtonsProps) {
   async function confirmDecision(decision: Decision, verb: string) {
-    const isRejection = decision === 'reject';
+    const isRejection = decision === 'rejected';
     const confirmation = await requestConfirmation({
       title: `${verb} ${subject}?`,
       message: isRejection ? rejectionMessage : undefined,
@@ -49,25 +56,25 @@ export function DecisionButtons({
           variant="outlined"
           tone="danger"
           label="Reject"
-          isLoading={pendingDecision === 'reject'}
-          isDisabled={pendingDecision === 'approve'}
-          onPress={() => confirmDecision('reject', 'Reject')}
+          isLoading={pendingDecision === 'rejected'}
+          isDisabled={pendingDecision === 'approved'}
+          onPress={() => confirmDecision('rejected', 'Reject')}
         />
       )}
       <Button
         fill
         size="small"
         label="Approve"
-        isLoading={pendingDecision === 'approve'}
-        isDisabled={pendingDecision === 'reject'}
-        onPress={() => onDecide('approve', '')}
+        isLoading={pendingDecision === 'approved'}
+        isDisabled={pendingDecision === 'rejected'}
+        onPress={() => onDecide('approved', '')}
       />
       <IconButton
         icon={MessageSquare}
         label="Add a note"
         color="secondary"
-        isDisabled={pendingDecision !== undefined}
-        onPress={() => confirmDecision('approve', 'Approve')}
+        isDisabled={pendingDecision !== false}
+        onPress={() => confirmDecision('approved', 'Approve')}
       />
     </>
   );

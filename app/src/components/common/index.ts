@@ -22,6 +22,7 @@ export * from './HistorySection';
 export * from './Icon';
 export * from './IconButton';
 export * from './Layout';
+export * from './LegendItem';
 export * from './List';
 export * from './MonthGrid';
 export * from './Notice';

@@ -4,16 +4,13 @@ import {
   type ComplianceRow,
 } from '@shiftlark/domain/compliance';
 import {
-  Avatar,
   Card,
-  Column,
   IconText,
-  Row,
+  PersonHeading,
   StatusPill,
   Text,
 } from '@/components/common';
 import { openScreen } from '@/services/common';
-import { spacing } from '@/theme';
 import { FINDING_APPEARANCES } from './finding-appearances';
 
 const MAX_LISTED_FINDING_COUNT = 3;
@@ -43,13 +40,10 @@ export function ComplianceCard({ user, findings }: ComplianceRow) {
       tone={tone}
       onPress={() => openScreen('UserCompliance', { userId: user.id })}
     >
-      <Row gap={spacing.md}>
-        <Avatar name={user.name} size={40} />
-        <Column fill>
-          <Text variant="heading">{user.name}</Text>
-        </Column>
-        <StatusPill label={label} tone={tone} />
-      </Row>
+      <PersonHeading
+        name={user.name}
+        trailing={<StatusPill label={label} tone={tone} />}
+      />
       <FindingLines findings={findings.slice(0, MAX_LISTED_FINDING_COUNT)} />
       {omittedCount > 0 && (
         <Text variant="small" color="secondary">

@@ -3,7 +3,7 @@ import type { User } from '@shiftlark/domain/org';
 import { formatShift } from '@shiftlark/domain/rota';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Button, Card, IconText, Section, Text } from '@/components/common';
-import { useSession } from '@/hooks/common';
+import { useSession, useSiteNameGetter } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 
 export function listManagedShifts(
@@ -25,7 +25,8 @@ export function AffectedShiftList({
   shifts,
   onOpenShifts,
 }: AffectedShiftListProps) {
-  const { user, org, sites } = useSession();
+  const { user, org } = useSession();
+  const getSiteName = useSiteNameGetter();
   if (shifts.length === 0) return null;
   const managedShiftIds = listManagedShifts(user, shifts).map(({ id }) => id);
 
@@ -70,10 +71,7 @@ export function AffectedShiftList({
           <Text weight="medium" isTabular>
             {formatShift(shift, org.timezone)}
           </Text>
-          <IconText icon={MapPin}>
-            {sites.find(({ id }) => id === shift.siteId)?.name ??
-              'Another site'}
-          </IconText>
+          <IconText icon={MapPin}>{getSiteName(shift.siteId)}</IconText>
         </Card>
       ))}
     </Section>

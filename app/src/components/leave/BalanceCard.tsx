@@ -5,6 +5,7 @@ import {
   Card,
   Column,
   DetailRow,
+  LegendItem,
   Row,
   StatusPill,
   Text,
@@ -16,7 +17,6 @@ import {
   useTheme,
   type Tone,
 } from '@/theme';
-import { LegendItem } from './LegendItem';
 
 interface Figure {
   label: string;

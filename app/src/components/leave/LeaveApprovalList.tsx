@@ -6,8 +6,8 @@ import {
   type LeaveRequest,
   type LeaveRequestDetail,
 } from '@shiftlark/domain/leave';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { NOTHING_TO_APPROVE_STATE } from '@/components/approvals/DecisionButtons';
 import { Card, PersonHeading, QueryList, Text } from '@/components/common';
 import { useToday } from '@/hooks/common';
 import {
@@ -76,9 +76,7 @@ export function LeaveApprovalList() {
           />
         )}
         empty={{
-          icon: CircleCheck,
-          tone: 'success',
-          title: 'Nothing to approve',
+          ...NOTHING_TO_APPROVE_STATE,
           message: 'Your team’s leave requests will appear here.',
         }}
       />

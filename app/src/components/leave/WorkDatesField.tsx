@@ -1,13 +1,18 @@
 import {
   formatDate,
-  formatWeekday,
   listDates,
   type DateRange,
   type LocalDate,
 } from '@shiftlark/domain/time';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { FieldFrame, Icon, Row, Text, Touchable } from '@/components/common';
+import {
+  DayLabel,
+  FieldFrame,
+  Icon,
+  Row,
+  Touchable,
+} from '@/components/common';
 import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii } from '@/theme';
 
 interface WorkDatesFieldProps {
@@ -31,10 +36,6 @@ export function WorkDatesField({
   function renderDate(date: LocalDate) {
     const isWorked = workDates.includes(date);
     const color = isWorked ? 'onFill' : 'neutral';
-    const textProps = {
-      color,
-      maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
-    } as const;
     return (
       <Touchable
         key={date}
@@ -44,12 +45,11 @@ export function WorkDatesField({
         onPress={() => onChange(date, !isWorked)}
         style={[styles.date, isWorked && styles.workedDate]}
       >
-        <Text {...textProps} variant="caption">
-          {formatWeekday(date).slice(0, 3)}
-        </Text>
-        <Text {...textProps} variant="heading">
-          {Number(date.slice(8))}
-        </Text>
+        <DayLabel
+          date={date}
+          color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        />
         <Icon icon={isWorked ? Check : Minus} color={color} size={14} />
       </Touchable>
     );

@@ -1,6 +1,7 @@
 import {
   ABSENCE_TYPE_LABELS,
   formatAbsencePeriod,
+  type Absence,
   type TeamAbsence,
 } from '@shiftlark/domain/leave';
 import type { LocalDate } from '@shiftlark/domain/time';
@@ -13,18 +14,20 @@ export function getAbsenceTone({ kind, isPending }: TeamAbsence): Tone {
   return kind === 'leave' ? 'pink' : 'primary';
 }
 
+export function openAbsence({ id, kind }: Absence): void {
+  if (kind === 'leave') openScreen('LeaveRequest', { requestId: id });
+  else openScreen('SicknessReport', { reportId: id });
+}
+
 export function toAbsenceRow(
   absence: TeamAbsence,
   today: LocalDate,
 ): ListRowProps {
-  const { id, kind, type, userName, isPending } = absence;
+  const { type, userName, isPending } = absence;
   return {
     title: userName,
     description: `${ABSENCE_TYPE_LABELS[type]}${isPending ? ' (pending)' : ''}\n${formatAbsencePeriod(absence, today)}`,
     leading: <Avatar name={userName} />,
-    onPress: () =>
-      kind === 'leave'
-        ? openScreen('LeaveRequest', { requestId: id })
-        : openScreen('SicknessReport', { reportId: id }),
+    onPress: () => openAbsence(absence),
   };
 }

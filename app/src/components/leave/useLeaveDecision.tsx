@@ -11,8 +11,6 @@ export function useLeaveDecision() {
   const { user } = useSession();
   const { mutate, isPending, variables } = useDecideLeave();
   const [approval, setApproval] = useState<LeaveApproval | null>(null);
-  const sentDecision =
-    variables?.decision === 'approved' ? 'approve' : 'reject';
 
   function renderDecisionButtons(detail: LeaveRequestDetail) {
     const { id: requestId, userName } = detail.request;
@@ -21,16 +19,15 @@ export function useLeaveDecision() {
       <DecisionButtons
         subject={`${userName}’s leave`}
         pendingDecision={
-          isPending && variables.requestId === requestId
-            ? sentDecision
-            : undefined
+          isPending && variables.requestId === requestId && variables.decision
         }
         onDecide={(decision, note) => {
-          if (decision === 'reject')
-            mutate({ requestId, decision: 'rejected', note });
-          else if (shifts.length > 0 || detail.hasVariablePattern)
+          if (
+            decision === 'approved' &&
+            (shifts.length > 0 || detail.hasVariablePattern)
+          )
             setApproval({ ...detail, note, shifts });
-          else mutate({ requestId, decision: 'approved', note });
+          else mutate({ requestId, decision, note });
         }}
       />
     );

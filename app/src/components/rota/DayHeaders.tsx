@@ -3,14 +3,13 @@ import type { RotaWeek } from '@shiftlark/domain/rota';
 import {
   formatDate,
   formatDuration,
-  formatWeekday,
   getWeekRange,
   listBankHolidays,
   listDates,
   type LocalDate,
 } from '@shiftlark/domain/time';
 import { View } from 'react-native';
-import { Row, Text, Touchable } from '@/components/common';
+import { DayLabel, Row, Text, Touchable } from '@/components/common';
 import { useSession, useToday } from '@/hooks/common';
 import { createThemedStyles, spacing } from '@/theme';
 import { MAX_CELL_FONT_SCALE } from './GridCell';
@@ -70,12 +69,7 @@ export function DayHeaders({
           isSelected && styles.selected,
         ]}
       >
-        <Text {...textProps} variant="caption">
-          {formatWeekday(date).slice(0, 3)}
-        </Text>
-        <Text {...textProps} variant="heading" weight="bold">
-          {Number(date.slice(8))}
-        </Text>
+        <DayLabel {...textProps} date={date} />
         <Text {...textProps} variant="caption" weight="regular">
           {total ? formatCompactDuration(total.scheduledMin) : ' '}
         </Text>

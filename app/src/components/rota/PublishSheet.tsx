@@ -22,12 +22,11 @@ import {
   SummaryTiles,
   Text,
 } from '@/components/common';
-import { useTimezone } from '@/hooks/common';
+import { useSiteName, useTimezone } from '@/hooks/common';
 import {
   usePublicationPreview,
   usePublishWeek,
 } from '@/hooks/rota/useRotaEditor';
-import { useSiteName } from '@/hooks/rota/useShifts';
 import { WarningList } from './WarningList';
 
 function CopyReport({ copiedCount, skippedShifts }: WeekCopyResult) {

@@ -1,8 +1,8 @@
 import type { Shift } from '@shiftlark/domain/rota';
-import { formatWeekday, type LocalDate } from '@shiftlark/domain/time';
+import { type LocalDate } from '@shiftlark/domain/time';
 import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
-import { Column, IconText, Row, Text } from '@/components/common';
+import { Column, DayLabel, IconText, Row, Text } from '@/components/common';
 import { useToday } from '@/hooks/common';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { ShiftCard } from './ShiftCard';
@@ -39,12 +39,7 @@ export function RotaDay({
           aria-current={isToday ? 'date' : undefined}
           style={[styles.date, isToday && styles.today]}
         >
-          <Text variant="caption" color={isToday ? 'onFill' : 'neutral'}>
-            {formatWeekday(date).slice(0, 3)}
-          </Text>
-          <Text variant="section" color={isToday ? 'onFill' : 'default'}>
-            {Number(date.slice(8))}
-          </Text>
+          <DayLabel date={date} color={isToday ? 'onFill' : 'default'} />
         </View>
         <Column gap={spacing.sm} fill>
           {absenceLabels.map((label) => (

@@ -12,8 +12,7 @@ import {
 } from '@shiftlark/domain/time';
 import type { ReactNode } from 'react';
 import { Card, Column, Row, StatusPill, Text } from '@/components/common';
-import { useTimezone } from '@/hooks/common';
-import { useSiteName } from '@/hooks/rota/useShifts';
+import { useSiteName, useTimezone } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { getShiftStatus } from './shift-status';
 

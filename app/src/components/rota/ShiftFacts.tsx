@@ -19,8 +19,7 @@ import {
   StatusPill,
   Text,
 } from '@/components/common';
-import { useTimezone } from '@/hooks/common';
-import { useSiteName } from '@/hooks/rota/useShifts';
+import { useSiteName, useTimezone } from '@/hooks/common';
 import { getShiftStatus } from './shift-status';
 
 /** The parts of Shift Detail that need only the shift record, and therefore render offline. */

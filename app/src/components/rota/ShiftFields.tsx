@@ -7,7 +7,7 @@ import {
 } from '@shiftlark/domain/rota';
 import {
   formatDate,
-  formatWeekday,
+  formatDayMonth,
   getWeekRange,
   listDates,
   type LocalDate,
@@ -15,10 +15,10 @@ import {
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import {
   Chip,
+  DayLabel,
   FieldFrame,
   Row,
   SelectField,
-  Text,
   TextField,
   TimeField,
   Touchable,
@@ -70,10 +70,6 @@ function DaysField({ form, weekStart, allowsMultipleDays }: ShiftFieldsProps) {
     const toggledDates = isSelected
       ? field.value.filter((other) => other !== date)
       : [...field.value, date].sort();
-    const textProps = {
-      color: isSelected ? 'onFill' : 'default',
-      maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
-    } as const;
     return (
       <Touchable
         key={date}
@@ -85,19 +81,18 @@ function DaysField({ form, weekStart, allowsMultipleDays }: ShiftFieldsProps) {
         }
         style={[styles.day, isSelected && styles.selectedDay]}
       >
-        <Text {...textProps} variant="caption">
-          {formatWeekday(date).slice(0, 3)}
-        </Text>
-        <Text {...textProps} variant="heading">
-          {Number(date.slice(8))}
-        </Text>
+        <DayLabel
+          date={date}
+          color={isSelected ? 'onFill' : 'default'}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        />
       </Touchable>
     );
   }
 
   return (
     <FieldFrame
-      label={allowsMultipleDays ? 'Days' : 'Day'}
+      label={`${allowsMultipleDays ? 'Days' : 'Day'} in the week of ${formatDayMonth(weekStart)}`}
       errorText={fieldState.error?.message}
     >
       <Row gap={2}>{listDates(getWeekRange(weekStart)).map(renderDay)}</Row>
@@ -155,7 +150,7 @@ export function ShiftFields(props: ShiftFieldsProps) {
           fill
           control={control}
           name="endTime"
-          label="End"
+          label="Finish"
           hint={endTime <= startTime ? 'Next day' : undefined}
         />
       </Row>

@@ -1,6 +1,8 @@
 import type { SwapRow } from '@shiftlark/domain/rota';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { DecisionButtons } from '@/components/approvals/DecisionButtons';
+import {
+  DecisionButtons,
+  NOTHING_TO_APPROVE_STATE,
+} from '@/components/approvals/DecisionButtons';
 import { QueryList } from '@/components/common';
 import { useDecideSwap, useSwapApprovals } from '@/hooks/rota/useSwaps';
 import { SwapCard } from './SwapCard';
@@ -8,8 +10,6 @@ import { SwapCard } from './SwapCard';
 export function SwapApprovalList() {
   const query = useSwapApprovals();
   const { mutate, isPending, variables } = useDecideSwap();
-  const pendingDecision =
-    variables?.status === 'approved' ? 'approve' : 'reject';
 
   function renderSwap(swap: SwapRow) {
     return (
@@ -20,16 +20,10 @@ export function SwapApprovalList() {
             subject="this swap"
             rejectionMessage="They’ll both keep the shifts they have now."
             pendingDecision={
-              isPending && variables?.swapId === swap.id
-                ? pendingDecision
-                : undefined
+              isPending && variables.swapId === swap.id && variables.status
             }
-            onDecide={(decision, note) =>
-              mutate({
-                swapId: swap.id,
-                status: decision === 'approve' ? 'approved' : 'rejected',
-                note,
-              })
+            onDecide={(status, note) =>
+              mutate({ swapId: swap.id, status, note })
             }
           />
         }
@@ -43,9 +37,7 @@ export function SwapApprovalList() {
       items={query.data}
       renderItem={renderSwap}
       empty={{
-        icon: CircleCheck,
-        tone: 'success',
-        title: 'Nothing to approve',
+        ...NOTHING_TO_APPROVE_STATE,
         message: 'Swaps appear here once both people have agreed.',
       }}
     />

@@ -11,8 +11,7 @@ import {
 import { formatDuration } from '@shiftlark/domain/time';
 import type { ReactNode } from 'react';
 import { Card, Column, Row, StatusPill, Text } from '@/components/common';
-import { useNow, useSession, useTimezone } from '@/hooks/common';
-import { useSiteName } from '@/hooks/rota/useShifts';
+import { useNow, useSession, useSiteName, useTimezone } from '@/hooks/common';
 import { spacing, type Tone } from '@/theme';
 import { WarningList } from './WarningList';
 

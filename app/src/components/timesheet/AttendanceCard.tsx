@@ -1,4 +1,5 @@
 import { ABSENCE_TYPE_LABELS } from '@shiftlark/domain/leave';
+import { createThreadId } from '@shiftlark/domain/messages';
 import {
   diffMinutes,
   formatDate,
@@ -11,12 +12,14 @@ import {
 import type { AttendanceRow } from '@shiftlark/domain/timesheet';
 import {
   Avatar,
+  Button,
   Card,
   Column,
   Row,
   StatusPill,
   Text,
 } from '@/components/common';
+import { openAbsence } from '@/components/leave/absence-rows';
 import { useSession } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { spacing, type Tone } from '@/theme';
@@ -66,20 +69,49 @@ function describeRow(
 }
 
 export function AttendanceCard({ row, now }: AttendanceCardProps) {
-  const { org, sites } = useSession();
+  const { user, org, sites } = useSession();
+  const { userId, workPeriod, absence } = row;
   const { detail, ...pill } = describeRow(row, now, org.timezone);
   const siteName =
-    row.workPeriod?.siteName ??
+    workPeriod?.siteName ??
     sites.find(({ id }) => row.siteIds.includes(id))?.name;
-  const date = toLocalDate(row.workPeriod?.clockInAt ?? now, org.timezone);
+  const date = toLocalDate(workPeriod?.clockInAt ?? now, org.timezone);
   return (
     <Card
       testID="attendance-row"
       tone={pill.tone}
-      onPress={() => openScreen('Timesheet', { userId: row.userId, date })}
+      onPress={() =>
+        absence
+          ? openAbsence(absence)
+          : openScreen('Timesheet', { userId, date })
+      }
+      footer={
+        row.status === 'late' &&
+        userId !== user.id && (
+          <>
+            <Button
+              size="small"
+              variant="outlined"
+              label="Message"
+              onPress={() =>
+                openScreen('Thread', {
+                  threadId: createThreadId(user.id, userId),
+                })
+              }
+            />
+            <Button
+              fill
+              size="small"
+              variant="outlined"
+              label="Record sickness"
+              onPress={() => openScreen('NewSicknessReport', { userId })}
+            />
+          </>
+        )
+      }
     >
       <Row gap={spacing.md}>
-        <Avatar name={row.userName} />
+        <Avatar name={row.userName} size={40} />
         <Column gap={0} fill>
           <Row align="flex-start">
             <Column fill>

@@ -15,6 +15,7 @@ export function EntryDecisionButtons({
   getPendingDecision,
 }: EntryDecisionButtonsProps) {
   const { userName, proposedTimes, status } = entry;
+  const pendingDecision = getPendingDecision(entry);
   return (
     <DecisionButtons
       subject={`${userName}’s ${proposedTimes ? 'correction' : 'hours'}`}
@@ -25,8 +26,17 @@ export function EntryDecisionButtons({
       }
       isRejectionNoteRequired
       canReject={listAllowedDecisions(entry).includes('reject')}
-      pendingDecision={getPendingDecision(entry)}
-      onDecide={(decision, note) => decideEntry({ entry, decision, note })}
+      pendingDecision={
+        pendingDecision !== undefined &&
+        (pendingDecision === 'approve' ? 'approved' : 'rejected')
+      }
+      onDecide={(decision, note) =>
+        decideEntry({
+          entry,
+          decision: decision === 'approved' ? 'approve' : 'reject',
+          note,
+        })
+      }
     />
   );
 }

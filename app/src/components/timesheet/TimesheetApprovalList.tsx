@@ -1,6 +1,6 @@
 import { isBulkApprovable } from '@shiftlark/domain/timesheet';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { NOTHING_TO_APPROVE_STATE } from '@/components/approvals/DecisionButtons';
 import { Button, QueryList } from '@/components/common';
 import {
   useApproveAllWithoutFlags,
@@ -19,9 +19,7 @@ export function TimesheetApprovalList() {
       query={query}
       items={query.data}
       empty={{
-        icon: CircleCheck,
-        tone: 'success',
-        title: 'Nothing to approve',
+        ...NOTHING_TO_APPROVE_STATE,
         message: 'Hours appear here when your team clocks out.',
       }}
       header={

@@ -10,10 +10,9 @@ import {
 import type { ReportKind } from '@shiftlark/domain/reports';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { useAdapters, useApi } from '@/hooks/common';
+import { useAdapters, useApi, useSiteName } from '@/hooks/common';
 import { requestConfirmation, showError } from '@/services/common';
 import { useRangeQuery } from './useRangeQuery';
-import { useSiteLabel } from './useSiteLabel';
 
 export interface TableExport {
   kind: 'entries' | ReportKind;
@@ -22,10 +21,10 @@ export interface TableExport {
 
 function useCsvSharer(filter: SiteRange) {
   const { fileSharer } = useAdapters();
-  const siteLabel = useSiteLabel()(filter.siteId);
+  const siteName = useSiteName(filter.siteId);
   return (title: string, tables: CsvTable[]) =>
     fileSharer.shareFile({
-      ...createCsvFile(`${title} ${siteLabel}`, filter, tables),
+      ...createCsvFile(`${title} ${siteName}`, filter, tables),
       contentType: 'text/csv',
       encoding: 'utf8',
     });

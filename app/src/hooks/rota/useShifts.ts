@@ -10,7 +10,7 @@ import {
   type LocalDate,
 } from '@shiftlark/domain/time';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApi, useSession, useTimezone } from '@/hooks/common';
+import { useApi, useTimezone } from '@/hooks/common';
 import { useHome } from '@/hooks/home/useHome';
 import { PERSISTED_QUERY_OPTIONS } from '@/services/common';
 
@@ -91,10 +91,4 @@ export function useSiteStaff(siteId: string) {
     queryKey: ['org', 'staff', siteId],
     queryFn: () => api.listSiteStaff({ siteId }),
   });
-}
-
-export function useSiteName(siteId: string): string {
-  return (
-    useSession().sites.find(({ id }) => id === siteId)?.name ?? 'Another site'
-  );
 }

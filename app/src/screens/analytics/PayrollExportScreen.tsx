@@ -11,8 +11,7 @@ import { PayrollIssueCard } from '@/components/analytics/PayrollIssueCard';
 import { PayrollSummary } from '@/components/analytics/PayrollSummary';
 import { Button, Notice, QueryList, Screen } from '@/components/common';
 import { usePayrollExport } from '@/hooks/analytics/useExports';
-import { useSiteLabel } from '@/hooks/analytics/useSiteLabel';
-import { useToday } from '@/hooks/common';
+import { useSiteName, useToday } from '@/hooks/common';
 import type { ScreenProps } from '@/services/common';
 
 const NO_ISSUES_STATE = {
@@ -31,14 +30,14 @@ export function PayrollExportScreen({
   route: { params: filter },
 }: ScreenProps<'PayrollExport'>) {
   const today = useToday();
-  const siteLabel = useSiteLabel()(filter.siteId);
+  const siteName = useSiteName(filter.siteId);
   const { query, progress, mutation } = usePayrollExport(filter);
   const payroll = query.data;
   const hasRows = Boolean(payroll?.rows.length);
   return (
     <Screen
       title="Payroll export"
-      subtitle={`${formatReportRange(filter)} · ${siteLabel}`}
+      subtitle={`${formatReportRange(filter)} · ${siteName}`}
       footer={
         <>
           <LoadProgress progress={progress} />

@@ -1,25 +1,25 @@
-import { formatReportRange, type SiteRange } from '@shiftlark/domain/analytics';
+import { type SiteRange } from '@shiftlark/domain/analytics';
 import { normalizeSearchText } from '@shiftlark/domain/common';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { ExportSheet } from '@/components/analytics/ExportSheet';
-import { FilterBar } from '@/components/analytics/FilterBar';
+import { RangePicker } from '@/components/analytics/RangePicker';
 import { HOURS_TABLES } from '@/components/analytics/hours-table-items';
 import { HoursSummary } from '@/components/analytics/HoursSummary';
 import { HoursTableRow } from '@/components/analytics/HoursTableRow';
 import { LoadProgress } from '@/components/analytics/LoadProgress';
 import {
   Button,
+  NO_MATCHES_STATE,
   QueryList,
   Screen,
   SearchField,
   SegmentedTabs,
+  SiteSelect,
 } from '@/components/common';
 import { useHoursReport } from '@/hooks/analytics/useHoursReport';
-import { useSiteLabel } from '@/hooks/analytics/useSiteLabel';
-import { spacing } from '@/theme';
+import { useSiteNameGetter } from '@/hooks/common';
 
 const TABLE_OPTIONS = (['People', 'Sites', 'Dates'] as const).map((value) => ({
   value,
@@ -33,11 +33,6 @@ const NO_HOURS_STATE = {
   message:
     'Choose other dates. Hours appear once shifts are published or people clock out.',
 };
-const NO_MATCH_STATE = {
-  icon: Search,
-  title: 'Nobody with that name',
-  message: 'Check the spelling, or choose other dates.',
-};
 
 interface TeamHoursScreenProps {
   filter: SiteRange;
@@ -48,7 +43,7 @@ export function TeamHoursScreen({
   filter,
   onFilterChange,
 }: TeamHoursScreenProps) {
-  const getSiteLabel = useSiteLabel();
+  const getSiteName = useSiteNameGetter();
   const [tableName, setTableName] =
     useState<keyof typeof HOURS_TABLES>('People');
   const [searchText, setSearchText] = useState('');
@@ -69,7 +64,7 @@ export function TeamHoursScreen({
 
   const { heading, listItems } = HOURS_TABLES[tableName];
   const items = (
-    report ? listItems({ report, filter, getSiteLabel, narrowFilter }) : []
+    report ? listItems({ report, filter, getSiteName, narrowFilter }) : []
   ).filter(
     ({ name }) => !searchTerm || normalizeSearchText(name).includes(searchTerm),
   );
@@ -77,20 +72,25 @@ export function TeamHoursScreen({
   return (
     <Screen
       title="Reports Run"
-      subtitle={formatReportRange(filter)}
+      subtitle={
+        <SiteSelect
+          value={filter.siteId}
+          onSelect={(siteId) => onFilterChange({ siteId })}
+        />
+      }
       actions={
         <Button
           size="small"
-          variant="tonal"
+          variant="text"
           icon={Share}
           label="Export"
-          style={{ marginRight: spacing.sm }}
+
           onPress={() => setIsExportOpen(true)}
         />
       }
       toolbar={
         <>
-          <FilterBar filter={filter} onChange={onFilterChange} />
+          <RangePicker range={filter} onChange={onFilterChange} />
           <LoadProgress progress={progress} />
         </>
       }
@@ -126,7 +126,7 @@ export function TeamHoursScreen({
             isLast={index === items.length - 1}
           />
         )}
-        empty={searchTerm ? NO_MATCH_STATE : NO_HOURS_STATE}
+        empty={searchTerm ? NO_MATCHES_STATE : NO_HOURS_STATE}
       />
       {isExportOpen && (
         <ExportSheet

@@ -15,8 +15,7 @@ import {
 } from '@/components/common';
 import { EntryCard } from '@/components/timesheet/EntryCard';
 import { useHoursReport } from '@/hooks/analytics/useHoursReport';
-import { useSiteLabel } from '@/hooks/analytics/useSiteLabel';
-import { useSession } from '@/hooks/common';
+import { useSession, useSiteName } from '@/hooks/common';
 import { useTimesheet } from '@/hooks/timesheet/useTimesheet';
 import { openScreen } from '@/services/common';
 
@@ -29,7 +28,7 @@ export function UserHoursScreen({
 }: UserHoursScreenProps) {
   const { startDate, endDate, siteId, userId } = filter;
   const { user } = useSession();
-  const siteLabel = useSiteLabel()(siteId);
+  const siteName = useSiteName(siteId);
   const { query: reportQuery } = useHoursReport(filter);
   const timesheetQuery = useTimesheet({ startDate, endDate }, userId);
   const timesheet = timesheetQuery.data;
@@ -41,7 +40,7 @@ export function UserHoursScreen({
   return (
     <Screen
       title={timesheet?.user.name ?? 'Hours'}
-      subtitle={`${formatReportRange(filter)} · ${siteLabel}`}
+      subtitle={`${formatReportRange(filter)} · ${siteName}`}
     >
       <QueryList
         query={{

@@ -8,11 +8,11 @@ import {
   type ComplianceFindingType,
   type ComplianceRow,
 } from '@shiftlark/domain/compliance';
-import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import {
   FilterChips,
+  NO_MATCHES_STATE,
   QueryList,
   Screen,
   SearchField,
@@ -51,7 +51,7 @@ export function ComplianceScreen() {
   const filterOptions = (['all', ...FINDING_TYPES] as const)
     .map((value) => ({
       value,
-      label: value === 'all' ? 'Everyone' : FINDING_APPEARANCES[value].label,
+      label: value === 'all' ? 'All' : FINDING_APPEARANCES[value].label,
       count: selectRows(matchingRows, value).length,
     }))
     .filter(
@@ -91,17 +91,12 @@ export function ComplianceScreen() {
         renderItem={(row) => <ComplianceCard {...row} />}
         empty={
           searchText
-            ? {
-                icon: Search,
-                tone: 'neutral',
-                title: 'Nobody found',
-                message: 'Check the spelling, or choose Everyone.',
-              }
+            ? NO_MATCHES_STATE
             : {
                 icon: ShieldCheck,
                 tone: 'success',
                 title: 'Nothing left here',
-                message: 'Choose Everyone to see the whole team.',
+                message: 'Choose All to see the whole team.',
               }
         }
       />

@@ -106,7 +106,7 @@ function ComplianceActions({ user, findings, remindedAt }: UserCompliance) {
       {findings.some(requiresEmployeeAction) && viewer.id !== user.id && (
         <Button
           fill
-          variant="tonal"
+          variant="outlined"
           label={isRemindedToday ? 'Reminded' : 'Send reminder'}
           isDisabled={isRemindedToday}
           isLoading={sendReminder.isPending}

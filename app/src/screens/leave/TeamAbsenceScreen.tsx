@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
-  FilterChips,
+  LegendItem,
   ListRow,
   MonthGrid,
   PeriodStepper,
@@ -21,10 +21,10 @@ import {
   Row,
   Screen,
   Section,
+  SiteSelect,
   type DayMarks,
 } from '@/components/common';
 import { getAbsenceTone, toAbsenceRow } from '@/components/leave/absence-rows';
-import { LegendItem } from '@/components/leave/LegendItem';
 import { TeamMemberSheet } from '@/components/leave/TeamMemberSheet';
 import { useRouteState, useSession, useToday } from '@/hooks/common';
 import { useTeamAbsences } from '@/hooks/leave/useTeamAbsences';
@@ -32,7 +32,7 @@ import { openScreen } from '@/services/common';
 import { spacing } from '@/theme';
 
 export function TeamAbsenceScreen() {
-  const { org, sites } = useSession();
+  const { org } = useSession();
   const today = useToday();
   const [month, setMonth] = useRouteState('date', today);
   const [siteId, setSiteId] = useState<string>();
@@ -70,6 +70,7 @@ export function TeamAbsenceScreen() {
   return (
     <Screen
       title="Team Absence"
+      subtitle={<SiteSelect value={siteId} onSelect={setSiteId} />}
       toolbar={
         <PeriodStepper period="month" date={month} onChange={setMonth} />
       }
@@ -78,14 +79,14 @@ export function TeamAbsenceScreen() {
           <Button
             fill
             size="small"
-            variant="tonal"
+            variant="outlined"
             label="Record leave"
             onPress={() => setFormScreen('NewLeaveRequest')}
           />
           <Button
             fill
             size="small"
-            variant="tonal"
+            variant="outlined"
             label="Record sickness"
             onPress={() => setFormScreen('NewSicknessReport')}
           />
@@ -107,17 +108,6 @@ export function TeamAbsenceScreen() {
         )}
         header={
           <>
-            {sites.length > 1 && (
-              <FilterChips
-                label="Site"
-                value={siteId}
-                onChange={setSiteId}
-                options={[
-                  { value: undefined, label: 'All sites' },
-                  ...sites.map(({ id, name }) => ({ value: id, label: name })),
-                ]}
-              />
-            )}
             <MonthGrid
               month={month}
               selectedDate={selectedDate}

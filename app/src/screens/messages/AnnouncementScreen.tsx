@@ -2,14 +2,13 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import {
-  Avatar,
   Card,
   Column,
   IconText,
   ListGroup,
   ListRow,
+  PersonHeading,
   QueryView,
-  Row,
   ScrollScreen,
   Text,
 } from '@/components/common';
@@ -59,15 +58,10 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
         }) => (
           <>
             <Card gap={spacing.card}>
-              <Row gap={spacing.md}>
-                <Avatar name={authorName} />
-                <Column gap={0} fill>
-                  <Text weight="medium">{authorName}</Text>
-                  <Text variant="small" color="secondary">
-                    {formatDayAndTime(publishedAt)}
-                  </Text>
-                </Column>
-              </Row>
+              <PersonHeading
+                name={authorName}
+                detail={formatDayAndTime(publishedAt)}
+              />
               <Column gap={spacing.sm}>
                 <Text variant="figure" role="heading" aria-level={2}>
                   {title}

@@ -23,6 +23,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   return (
     <ScrollScreen
       title="Report"
+      subtitle={query.data?.userName}
       onRefresh={query.refetch}
       footer={
         isReviewable && (

@@ -4,19 +4,18 @@ import {
   formatShift,
   type CoverCandidate,
 } from '@shiftlark/domain/rota';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import {
-  Avatar,
   Button,
   Card,
-  Column,
+  IconText,
+  PersonHeading,
   QueryList,
-  Row,
   Screen,
-  Text,
 } from '@/components/common';
 import { WarningList } from '@/components/rota/WarningList';
-import { useSession } from '@/hooks/common';
+import { getCurrentTime, useSession, useSiteName } from '@/hooks/common';
 import { useAssignShift, useCoverCandidates } from '@/hooks/rota/useRotaEditor';
 import { useShiftDetail } from '@/hooks/rota/useShifts';
 import { requestConfirmation, type ScreenProps } from '@/services/common';
@@ -28,7 +27,8 @@ export function FindCoverScreen({
 }: ScreenProps<'FindCover'>) {
   const { shiftId } = route.params;
   const { org } = useSession();
-  const { shift } = useShiftDetail(shiftId);
+  const { shift, query: shiftQuery } = useShiftDetail(shiftId);
+  const siteName = useSiteName(shift?.siteId);
   const query = useCoverCandidates(shiftId);
   const assignment = useAssignShift();
   const shiftText = shift && formatShift(shift, org.timezone);
@@ -42,10 +42,15 @@ export function FindCoverScreen({
       message: [
         shiftText,
         ...(candidate?.warnings ?? []).map(describeWarning),
+        candidate &&
+          shift.start < getCurrentTime() &&
+          'It has already started. Change its start time afterwards, or they’ll show as late.',
         shift.status === 'draft'
           ? 'It stays a draft until you publish.'
           : 'We’ll tell everyone affected straight away.',
-      ].join('\n\n'),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: candidate ? 'Assign' : 'Leave open',
     });
     if (confirmation) {
@@ -61,28 +66,26 @@ export function FindCoverScreen({
     const availableTone = warnings.length > 0 ? 'warning' : 'success';
     return (
       <Card testID="cover-candidate" tone={blocker ? 'neutral' : availableTone}>
-        <Row gap={spacing.md}>
-          <Avatar name={user.name} size={36} />
-          <Column gap={2} fill>
-            <Text variant="heading">{user.name}</Text>
-            <Text variant="small" color="secondary">
-              {describeCoverCandidate({ ...candidate, warnings: [] })}
-            </Text>
-          </Column>
-          {!blocker && (
-            <Button
-              size="small"
-              variant="tonal"
-              label="Assign"
-              accessibilityLabel={`Assign ${user.name}`}
-              isDisabled={!shift}
-              isLoading={
-                assignment.isPending && assignment.variables?.userId === user.id
-              }
-              onPress={() => confirmAssignment(candidate)}
-            />
-          )}
-        </Row>
+        <PersonHeading
+          name={user.name}
+          detail={describeCoverCandidate({ ...candidate, warnings: [] })}
+          trailing={
+            !blocker && (
+              <Button
+                size="small"
+                variant="tonal"
+                label="Assign"
+                accessibilityLabel={`Assign ${user.name}`}
+                isDisabled={!shift}
+                isLoading={
+                  assignment.isPending &&
+                  assignment.variables?.userId === user.id
+                }
+                onPress={() => confirmAssignment(candidate)}
+              />
+            )
+          }
+        />
         <WarningList warnings={warnings} />
       </Card>
     );
@@ -107,6 +110,16 @@ export function FindCoverScreen({
       <QueryList
         query={query}
         items={query.data}
+        header={
+          shiftQuery.data && (
+            <IconText icon={MapPin}>
+              {siteName},{' '}
+              {shiftQuery.data.userName
+                ? `in place of ${shiftQuery.data.userName}`
+                : 'open shift'}
+            </IconText>
+          )
+        }
         gap={spacing.sm}
         getKey={({ user }) => user.id}
         renderItem={renderCandidate}

@@ -1,5 +1,4 @@
 import { sumBy } from '@shiftlark/domain/common';
-import type { Site } from '@shiftlark/domain/org';
 import { formatDuration, getWeekStart } from '@shiftlark/domain/time';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
@@ -11,7 +10,8 @@ import {
   Notice,
   PeriodStepper,
   Screen,
-  SelectSheet,
+  SiteSelect,
+  StatusPill,
 } from '@/components/common';
 import { DayHeaders } from '@/components/rota/DayHeaders';
 import { RotaDayList } from '@/components/rota/RotaDayList';
@@ -24,17 +24,15 @@ import { openScreen } from '@/services/common';
 const TITLE = 'Rota Editor';
 
 function SiteRotaEditor({
-  site,
+  siteId,
   onSelectSite,
 }: {
-  site: Site;
-  onSelectSite: (siteId: string) => void;
+  siteId: string;
+  onSelectSite: (siteId: string | undefined) => void;
 }) {
-  const { sites } = useSession();
   const [date, setDate] = useRouteState('date', useToday());
   const [isGrid, setIsGrid] = useState(true);
-  const [isChoosingSite, setIsChoosingSite] = useState(false);
-  const siteWeek = { siteId: site.id, weekStart: getWeekStart(date) };
+  const siteWeek = { siteId, weekStart: getWeekStart(date) };
   const rowsQuery = useRotaRows(siteWeek, isGrid);
   // Whole-site totals load after the first rows, so that they never delay them.
   const weekQuery = useRotaWeek(siteWeek, !rowsQuery.isLoading);
@@ -48,16 +46,12 @@ function SiteRotaEditor({
     <Screen
       title={TITLE}
       subtitle={
-        weekMin > 0 ? `${site.name} · ${formatDuration(weekMin)}` : site.name
+        <SiteSelect isRequired value={siteId} onSelect={onSelectSite} />
       }
       actions={
         <>
-          {sites.length > 1 && (
-            <IconButton
-              icon={MapPin}
-              label="Change site"
-              onPress={() => setIsChoosingSite(true)}
-            />
+          {weekMin > 0 && (
+            <StatusPill tone="neutral" label={formatDuration(weekMin)} />
           )}
           <IconButton
             icon={isGrid ? List : LayoutGrid}
@@ -80,11 +74,11 @@ function SiteRotaEditor({
       }
       fab={{
         label: 'New shift',
-        onPress: () => openScreen('ShiftForm', { siteId: site.id, date }),
+        onPress: () => openScreen('ShiftForm', { siteId, date }),
       }}
       footer={
         <WeekActions
-          key={site.id + siteWeek.weekStart}
+          key={siteId + siteWeek.weekStart}
           siteWeek={siteWeek}
           draftCount={week?.draftCount}
         />
@@ -107,26 +101,18 @@ function SiteRotaEditor({
           refetchTotals={weekQuery.refetch}
         />
       ) : (
-        <RotaDayList siteId={site.id} date={date} />
-      )}
-      {isChoosingSite && (
-        <SelectSheet
-          title="Site"
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-          value={site.id}
-          onSelect={onSelectSite}
-          onClose={() => setIsChoosingSite(false)}
-        />
+        <RotaDayList siteId={siteId} date={date} />
       )}
     </Screen>
   );
 }
 
 export function RotaEditorScreen() {
-  const { sites } = useSession();
-  const [siteId, setSiteId] = useRouteState('siteId', '');
-  const site = sites.find(({ id }) => id === siteId) ?? sites[0];
-  if (site) return <SiteRotaEditor site={site} onSelectSite={setSiteId} />;
+  const { siteIds } = useSession().user;
+  const [selectedId, setSelectedId] = useRouteState('siteId', siteIds[0]);
+  const siteId = siteIds.find((id) => id === selectedId) ?? siteIds[0];
+  if (siteId)
+    return <SiteRotaEditor siteId={siteId} onSelectSite={setSelectedId} />;
   return (
     <Screen title={TITLE}>
       <EmptyState

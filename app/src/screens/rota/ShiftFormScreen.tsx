@@ -9,17 +9,18 @@ import {
   type ShiftFormValues,
   type ShiftPattern,
 } from '@shiftlark/domain/rota';
-import {
-  formatDateRange,
-  formatDayMonth,
-  getWeekRange,
-} from '@shiftlark/domain/time';
+import { getWeekStart } from '@shiftlark/domain/time';
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { Button, FormScreen, IconButton, Notice } from '@/components/common';
 import { ShiftFields } from '@/components/rota/ShiftFields';
 import { WarningList } from '@/components/rota/WarningList';
-import { useSchemaForm, useTimezone, useUuid } from '@/hooks/common';
+import {
+  useSchemaForm,
+  useSiteName,
+  useTimezone,
+  useUuid,
+} from '@/hooks/common';
 import {
   useCreateShifts,
   useDeleteShift,
@@ -45,7 +46,6 @@ export function ShiftFormScreen({
   const { siteId, date, user, shift } = route.params;
   const timezone = useTimezone();
   const id = useUuid();
-  const week = getWeekRange(date);
   const form = useSchemaForm(shiftFormSchema, {
     ...(shift ? toShiftPattern(shift, timezone) : DEFAULT_PATTERN),
     userId: user?.id,
@@ -110,7 +110,7 @@ export function ShiftFormScreen({
   return (
     <FormScreen
       title={shift ? 'Edit shift' : 'New shift'}
-      subtitle={formatDateRange(week, formatDayMonth)}
+      subtitle={useSiteName(siteId)}
       form={form}
       submitLabel={
         check.data?.warnings.length ? `${actionLabel} anyway` : actionLabel
@@ -167,7 +167,7 @@ export function ShiftFormScreen({
       <ShiftFields
         form={form}
         siteId={siteId}
-        weekStart={week.startDate}
+        weekStart={getWeekStart(date)}
         initialUser={user}
         allowsMultipleDays={!shift}
       />

@@ -1,74 +1,56 @@
 import { normalizeSearchText } from '@shiftlark/domain/common';
 import type { AttendanceStatus } from '@shiftlark/domain/timesheet';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import {
-  Button,
   FilterChips,
+  NO_MATCHES_STATE,
   QueryList,
   Screen,
   SearchField,
-  SelectSheet,
+  SiteSelect,
   Skeleton,
 } from '@/components/common';
 import { AttendanceCard } from '@/components/timesheet/AttendanceCard';
-import { useRouteState, useSession } from '@/hooks/common';
+import { useRouteState } from '@/hooks/common';
 import { useAttendance } from '@/hooks/timesheet/useAttendance';
 
-const ALL_SITES = '';
+type StatusFilter = AttendanceStatus | 'all';
 
-const STATUS_FILTERS: { value: AttendanceStatus | 'all'; label: string }[] = [
+const STATUS_FILTERS: { value: StatusFilter; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'in', label: 'In' },
+  { value: 'late', label: 'Late' },
   { value: 'on_break', label: 'On break' },
-  { value: 'late', label: 'Not in' },
   { value: 'absent', label: 'Off' },
 ];
 
 export function WhosInScreen() {
-  const { sites } = useSession();
-  const [siteId, setSiteId] = useRouteState<string>('siteId', ALL_SITES);
-  const [statusFilter, setStatusFilter] = useState<AttendanceStatus | 'all'>(
+  const [siteId, setSiteId] = useRouteState<string | undefined>(
+    'siteId',
+    undefined,
+  );
+  const [statusFilter, setStatusFilter] = useRouteState<StatusFilter>(
+    'status',
     'all',
   );
   const [searchText, setSearchText] = useState('');
-  const [isSiteSheetOpen, setIsSiteSheetOpen] = useState(false);
   const attendance = useAttendance();
-  const siteOptions =
-    sites.length > 1
-      ? [
-          { value: ALL_SITES, label: 'All sites' },
-          ...sites.map(({ id, name }) => ({ value: id, label: name })),
-        ]
-      : [];
 
   const searchTerm = normalizeSearchText(searchText);
   const matchingRows = (attendance.data ?? []).filter(
     (row) =>
-      (siteId === ALL_SITES || row.siteIds.includes(siteId)) &&
+      (!siteId || row.siteIds.includes(siteId)) &&
       normalizeSearchText(row.userName).includes(searchTerm),
   );
-  const filterRows = (filter: typeof statusFilter) =>
+  const filterRows = (filter: StatusFilter) =>
     matchingRows.filter(({ status }) => filter === 'all' || status === filter);
   const rows = filterRows(statusFilter);
 
   return (
     <Screen
       title="Who’s In"
-      subtitle={siteOptions.find(({ value }) => value === siteId)?.label}
-      actions={
-        sites.length > 1 && (
-          <Button
-            icon={MapPin}
-            label="Site"
-            variant="text"
-            size="small"
-            onPress={() => setIsSiteSheetOpen(true)}
-          />
-        )
-      }
+      subtitle={<SiteSelect value={siteId} onSelect={setSiteId} />}
       toolbar={
         <>
           <SearchField
@@ -106,8 +88,7 @@ export function WhosInScreen() {
         empty={
           searchTerm || statusFilter !== 'all'
             ? {
-                icon: Search,
-                title: 'Nobody matches',
+                ...NO_MATCHES_STATE,
                 message:
                   'This list has the people who are in, due or off right now.',
               }
@@ -118,15 +99,6 @@ export function WhosInScreen() {
               }
         }
       />
-      {isSiteSheetOpen && (
-        <SelectSheet
-          title="Site"
-          options={siteOptions}
-          value={siteId}
-          onSelect={setSiteId}
-          onClose={() => setIsSiteSheetOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

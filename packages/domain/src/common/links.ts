@@ -18,7 +18,7 @@ export type LinkableScreenParams = {
   Timesheet: { date?: LocalDate; userId?: string } | undefined;
   TimesheetEntry: { entryId: string };
   Approvals: { tab?: 'timesheets' | 'leave' | 'swaps' } | undefined;
-  WhosIn: { siteId?: string } | undefined;
+  WhosIn: { siteId?: string; status?: 'late' } | undefined;
   TimeOff: undefined;
   LeaveRequest: { requestId: string };
   SicknessReport: { reportId: string };
@@ -37,7 +37,7 @@ export type LinkableScreenParams = {
         userId?: string;
       }
     | undefined;
-  Assistant: { question?: string } | undefined;
+  Assistant: undefined;
 };
 
 export type ScreenLink = {

@@ -2,32 +2,26 @@ import {
   findRangePreset,
   formatReportRange,
   RANGE_PRESETS,
-  type SiteRange,
 } from '@shiftlark/domain/analytics';
+import type { DateRange } from '@shiftlark/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { Chip, Row, SelectSheet } from '@/components/common';
-import { useSiteLabel } from '@/hooks/analytics/useSiteLabel';
-import { useSession, useToday } from '@/hooks/common';
+import { Chip, Row, SelectSheet, Text } from '@/components/common';
+import { useToday } from '@/hooks/common';
 import { CustomRangeSheet } from './CustomRangeSheet';
 
-interface FilterBarProps {
-  filter: SiteRange;
-  onChange: (changes: Partial<SiteRange>) => void;
+interface RangePickerProps {
+  range: DateRange;
+  onChange: (range: DateRange) => void;
 }
 
 const CUSTOM_LABEL = 'Custom dates';
 
-export function FilterBar({ filter, onChange }: FilterBarProps) {
+export function RangePicker({ range, onChange }: RangePickerProps) {
   const today = useToday();
-  const { siteIds } = useSession().user;
-  const getSiteLabel = useSiteLabel();
-  const [openSheet, setOpenSheet] = useState<
-    'preset' | 'custom' | 'site' | null
-  >(null);
+  const [openSheet, setOpenSheet] = useState<'preset' | 'custom' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const rangeLabel = findRangePreset(filter, today)?.label ?? CUSTOM_LABEL;
+  const rangeLabel = findRangePreset(range, today)?.label ?? CUSTOM_LABEL;
 
   function selectRange(selectedLabel: string): void {
     const preset = RANGE_PRESETS.find(({ label }) => label === selectedLabel);
@@ -42,13 +36,9 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
         label={rangeLabel}
         onPress={() => setOpenSheet('preset')}
       />
-      {siteIds.length > 1 && (
-        <Chip
-          icon={MapPin}
-          label={getSiteLabel(filter.siteId)}
-          onPress={() => setOpenSheet('site')}
-        />
-      )}
+      <Text variant="label" color="secondary">
+        {formatReportRange(range)}
+      </Text>
       {openSheet === 'preset' && (
         <SelectSheet
           title="Dates"
@@ -71,20 +61,8 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
       )}
       {openSheet === 'custom' && (
         <CustomRangeSheet
-          range={filter}
+          range={range}
           onChange={onChange}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'site' && (
-        <SelectSheet
-          title="Site"
-          options={[undefined, ...siteIds].map((siteId) => ({
-            value: siteId,
-            label: getSiteLabel(siteId),
-          }))}
-          value={filter.siteId}
-          onSelect={(siteId) => onChange({ siteId })}
           onClose={closeSheet}
         />
       )}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '@/components/common';
 import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 interface LegendItemProps {
   label: string;
