@@ -98,7 +98,7 @@ test('an admin edits settings, a site and a user, and finds the changes in the a
     /Changed the date of birth and carry-over/,
     /Added <b>Siân<\/b>/,
   ]);
-  await page.getByLabel('From').fill('2020-01-01');
+  await page.getByLabel('First day').fill('2020-01-01');
   await expect(page.getByText('Choose 366 days or fewer')).toBeVisible();
 });
 

@@ -26,13 +26,7 @@ function formatHoursCell(minutes: number): string {
   return minutes === 0 ? '–' : formatHours(minutes);
 }
 
-const COLUMNS: Column<PayrollRow>[] = [
-  {
-    heading: 'Person',
-    renderCell: (row) => (
-      <CaptionedText caption={formatCaption(row)}>{row.name}</CaptionedText>
-    ),
-  },
+const FIGURE_COLUMNS: Column<PayrollRow>[] = [
   {
     heading: 'Approved',
     renderCell: (row) => formatHoursCell(row.approvedMin),
@@ -45,6 +39,16 @@ const COLUMNS: Column<PayrollRow>[] = [
   { heading: 'Unpaid days', renderCell: (row) => row.unpaidDays || '–' },
   { heading: 'Sick days', renderCell: (row) => row.sickDays || '–' },
   { heading: 'Other leave days', renderCell: (row) => row.otherDays || '–' },
+];
+
+const COLUMNS: Column<PayrollRow>[] = [
+  {
+    heading: 'Person',
+    renderCell: (row) => (
+      <CaptionedText caption={formatCaption(row)}>{row.name}</CaptionedText>
+    ),
+  },
+  ...FIGURE_COLUMNS.map((column) => ({ ...column, isNumeric: true })),
 ];
 
 export function PayrollTable({ rows }: { rows: PayrollRow[] }) {

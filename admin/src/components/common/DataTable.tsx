@@ -11,10 +11,14 @@ import {
 import type { LucideIcon } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 
+/** A table at this width fits beside the sidebar on a laptop. */
+const MAX_SCROLLED_WIDTH = 880;
+
 export interface Column<Row> {
   /** Omitted for a column of buttons, which is right-aligned. */
   heading?: string;
   width?: number | string;
+  isNumeric?: boolean;
   renderCell: (row: Row) => ReactNode;
 }
 
@@ -45,12 +49,23 @@ export function DataTable<Row extends { id: string }>({
     );
   return (
     <Card padding={0}>
-      <Table.ScrollContainer minWidth={columns.length * 130} type="native">
+      <Table.ScrollContainer
+        minWidth={Math.min(columns.length * 180, MAX_SCROLLED_WIDTH)}
+        type="native"
+        tabIndex={0}
+      >
         <Table horizontalSpacing="md" verticalSpacing="xs">
           <Table.Thead>
             <Table.Tr>
-              {columns.map(({ heading, width }, index) => (
-                <Table.Th key={index} w={width} c="dimmed" fz="xs" fw={600}>
+              {columns.map(({ heading, width, isNumeric }, index) => (
+                <Table.Th
+                  key={index}
+                  w={width}
+                  ta={isNumeric ? 'right' : 'left'}
+                  c="dimmed"
+                  fz="xs"
+                  fw={600}
+                >
                   {heading ?? <VisuallyHidden>Actions</VisuallyHidden>}
                 </Table.Th>
               ))}
@@ -59,8 +74,8 @@ export function DataTable<Row extends { id: string }>({
           <Table.Tbody>
             {pageRows.map((row) => (
               <Table.Tr key={row.id}>
-                {columns.map(({ heading, renderCell }, index) => (
-                  <Table.Td key={index}>
+                {columns.map(({ heading, isNumeric, renderCell }, index) => (
+                  <Table.Td key={index} ta={isNumeric ? 'right' : 'left'}>
                     {heading ? (
                       renderCell(row)
                     ) : (

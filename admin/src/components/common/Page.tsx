@@ -20,7 +20,7 @@ export function Page({ title, description, actions, children }: PageProps) {
             {description}
           </Text>
         </div>
-        <Group gap="sm">{actions}</Group>
+        {actions && <Group gap="sm">{actions}</Group>}
       </Group>
       {children}
     </Stack>

@@ -1,5 +1,5 @@
 import type { RouteInput } from '@shiftlark/api';
-import { indexById } from '@shiftlark/domain/common';
+import { formatCount, indexById } from '@shiftlark/domain/common';
 import type { AuditRecord } from '@shiftlark/domain/org';
 import {
   formatDateWithYear,
@@ -13,9 +13,19 @@ import { useStaff } from '../../hooks/org/useStaff';
 import type { Column } from '../common/DataTable';
 import { PagedTable } from '../common/PagedTable';
 
+const MAX_NAMED_USER_COUNT = 2;
+
 export function AuditTable(filter: RouteInput<'listAuditRecords'>) {
   const { timezone } = useSession().org;
   const usersById = indexById(useStaff().data ?? []);
+
+  function describeSubjects({ actorId, userIds }: AuditRecord) {
+    const subjectIds = userIds.filter((id) => id !== actorId);
+    return subjectIds.length > MAX_NAMED_USER_COUNT
+      ? formatCount(subjectIds.length, 'person', 'people')
+      : subjectIds.flatMap((id) => usersById.get(id)?.name ?? []).join(', ');
+  }
+
   const columns: Column<AuditRecord>[] = [
     {
       heading: 'When',
@@ -24,8 +34,8 @@ export function AuditTable(filter: RouteInput<'listAuditRecords'>) {
         `${formatDateWithYear(toLocalDate(at, timezone))}, ${toLocalTime(at, timezone)}`,
     },
     {
-      heading: 'Who',
-      width: 220,
+      heading: 'By',
+      width: '18%',
       renderCell: ({ actorId }) =>
         actorId ? usersById.get(actorId)?.name : 'Shiftlark',
     },
@@ -33,6 +43,7 @@ export function AuditTable(filter: RouteInput<'listAuditRecords'>) {
       heading: 'What happened',
       renderCell: ({ summary }) => summary.replace(/\.$/, ''),
     },
+    { heading: 'Affects', width: '18%', renderCell: describeSubjects },
   ];
   return (
     <PagedTable

@@ -51,6 +51,7 @@ export function StaffTable({ staff, sites, onEdit }: StaffTableProps) {
   const columns: Column<StaffMember>[] = [
     {
       heading: 'Name',
+      width: '35%',
       renderCell: ({ name, email }) => (
         <Group gap="sm" wrap="nowrap">
           <Avatar name={name} color="blue" size={34} aria-hidden />
@@ -60,13 +61,11 @@ export function StaffTable({ staff, sites, onEdit }: StaffTableProps) {
     },
     {
       heading: 'Role',
-      width: 150,
       renderCell: ({ role, isAdmin }) =>
         `${ROLE_LABELS[role]}${isAdmin ? ', admin' : ''}`,
     },
     {
       heading: 'Sites',
-      width: '20%',
       renderCell: ({ siteIds }) => formatSiteNames(siteIds, sites) || 'No site',
     },
     {
@@ -76,7 +75,6 @@ export function StaffTable({ staff, sites, onEdit }: StaffTableProps) {
     },
     {
       heading: 'Status',
-      width: 130,
       renderCell(member) {
         const { color, label } = STAFF_STATUSES[getStaffStatus(member, today)];
         return <Badge color={color}>{label}</Badge>;
@@ -113,6 +111,7 @@ export function StaffTable({ staff, sites, onEdit }: StaffTableProps) {
           onChange={setSearch}
         />
         <NativeSelect
+          maw={220}
           aria-label="Site"
           data={[{ value: '', label: 'All sites' }, ...toSiteOptions(sites)]}
           value={siteId}
