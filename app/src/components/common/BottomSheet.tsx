@@ -90,7 +90,9 @@ export function BottomSheet({
               {children}
             </ScrollView>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.content, styles.footer]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </Modal>
     </Overlay>
@@ -113,6 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.group,
     backgroundColor: colors.background,
   },
+  footer: { paddingTop: spacing.sm },
   header: { padding: spacing.md, paddingLeft: spacing.screen },
   content: {
     gap: spacing.md,

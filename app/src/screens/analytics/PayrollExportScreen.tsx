@@ -16,6 +16,7 @@ import type { ScreenProps } from '@/services/common';
 
 const NO_ISSUES_STATE = {
   icon: CircleCheck,
+  tone: 'success' as const,
   title: 'Nothing to check',
   message:
     'No queried entries, nobody still clocked in and no shifts without hours.',

@@ -107,37 +107,40 @@ export function TeamAbsenceScreen() {
           </Card>
         )}
         header={
-          <>
-            <MonthGrid
-              month={month}
-              selectedDate={selectedDate}
-              getDayMarks={getDayMarks}
-              onSelect={(date) =>
-                setPressedDate(date === selectedDate ? null : date)
-              }
-            />
-            <Row wrap gap={spacing.card} justify="center" aria-hidden>
-              <LegendItem tone="pink" label="Leave" />
-              <LegendItem tone="primary" label="Sickness" />
-              <LegendItem tone="warning" label="Pending" />
-            </Row>
-            {selectedDate ? (
-              <Section
-                title={[
-                  formatDate(selectedDate),
-                  holidayNames.get(selectedDate),
-                ]
-                  .filter(Boolean)
-                  .join(', ')}
-                action={{
-                  label: 'Whole month',
-                  onPress: () => setPressedDate(null),
-                }}
+          // After a failed load, a calendar without marks would mean that nobody is off.
+          !query.isLoadingError && (
+            <>
+              <MonthGrid
+                month={month}
+                selectedDate={selectedDate}
+                getDayMarks={getDayMarks}
+                onSelect={(date) =>
+                  setPressedDate(date === selectedDate ? null : date)
+                }
               />
-            ) : (
-              <Section title="Whole month" />
-            )}
-          </>
+              <Row wrap gap={spacing.card} justify="center" aria-hidden>
+                <LegendItem tone="pink" label="Leave" />
+                <LegendItem tone="primary" label="Sickness" />
+                <LegendItem tone="warning" label="Pending" />
+              </Row>
+              {selectedDate ? (
+                <Section
+                  title={[
+                    formatDate(selectedDate),
+                    holidayNames.get(selectedDate),
+                  ]
+                    .filter(Boolean)
+                    .join(', ')}
+                  action={{
+                    label: 'Whole month',
+                    onPress: () => setPressedDate(null),
+                  }}
+                />
+              ) : (
+                <Section title="Whole month" />
+              )}
+            </>
+          )
         }
       />
       {formScreen && (

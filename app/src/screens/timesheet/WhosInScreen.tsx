@@ -17,13 +17,14 @@ import { useAttendance } from '@/hooks/timesheet/useAttendance';
 
 type StatusFilter = AttendanceStatus | 'all';
 
-const STATUS_FILTERS: { value: StatusFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  { value: 'in', label: 'In' },
-  { value: 'late', label: 'Late' },
-  { value: 'on_break', label: 'On break' },
-  { value: 'absent', label: 'Off' },
-];
+const STATUS_LABELS: Record<StatusFilter, string> = {
+  all: 'All',
+  in: 'In',
+  late: 'Late',
+  on_break: 'On break',
+  absent: 'Off',
+};
+const STATUS_FILTERS = Object.keys(STATUS_LABELS) as StatusFilter[];
 
 export function WhosInScreen() {
   const [siteId, setSiteId] = useRouteState<string | undefined>(
@@ -60,10 +61,11 @@ export function WhosInScreen() {
           />
           <FilterChips
             label="Status"
-            options={STATUS_FILTERS.map((option) => ({
-              ...option,
+            options={STATUS_FILTERS.map((value) => ({
+              value,
+              label: STATUS_LABELS[value],
               count: attendance.isComplete
-                ? filterRows(option.value).length
+                ? filterRows(value).length
                 : undefined,
             }))}
             value={statusFilter}
@@ -86,7 +88,7 @@ export function WhosInScreen() {
           rows.length > 0 && <Skeleton cardCount={1} />
         }
         empty={
-          searchTerm || statusFilter !== 'all'
+          searchTerm
             ? {
                 ...NO_MATCHES_STATE,
                 message:
@@ -94,8 +96,8 @@ export function WhosInScreen() {
               }
             : {
                 icon: Users,
-                title: 'Nobody is in',
-                message: 'People appear here as they clock in.',
+                title: `Nobody is ${statusFilter === 'all' ? 'in' : STATUS_LABELS[statusFilter].toLowerCase()}`,
+                message: 'This list updates as people clock in and out.',
               }
         }
       />
