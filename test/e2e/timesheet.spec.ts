@@ -131,6 +131,9 @@ test('a manager follows Who’s In, edits an entry and adds a missing night shif
   await openMenuItem(page, 'Who’s In');
   const rows = getCards(page, 'attendance-row');
   await expect(rows).toHaveText([/Amy LeeIn/, /Siân PritchardNot in.*late/]);
+  await recordClockEvents(org, lateEmployee.id, [
+    ['in', org.createContext().now],
+  ]);
   await recordClockEvents(org, employee.id, [
     ['break_start', org.createContext().now],
   ]);
@@ -139,6 +142,10 @@ test('a manager follows Who’s In, edits an entry and adds a missing night shif
   await expect(rows).toHaveText([/Siân Pritchard/]);
   await page.getByLabel('Search by name').fill('amy');
   await expect(rows).toHaveText([/Amy LeeOn break/], { timeout: 30_000 });
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByTestId('tile-In now')).toContainText('2');
+  await expect(page.getByTestId('tile-Late')).toContainText('0');
 
   await page.goto(`/timesheet/${entry.id}`);
   await pressButton(page, 'Edit');

@@ -13,16 +13,19 @@ import {
 } from '../timesheet/home-summary';
 import { getApprovalCounts } from './approval-counts';
 
-async function getTeamSummary(context: RequestContext): Promise<TeamSummary> {
+async function getTeamSummary(
+  context: RequestContext,
+  omitsAttendance: boolean,
+): Promise<TeamSummary> {
   const [attendance, approvalCounts] = await Promise.all([
-    getAttendanceSummary(context),
+    omitsAttendance ? null : getAttendanceSummary(context),
     getApprovalCounts(context),
   ]);
   return { attendance, approvalCounts };
 }
 
 export const homeHandlers = {
-  async getHome(context) {
+  async getHome(context, { omitsAttendance = false }) {
     const [
       rota,
       clock,
@@ -40,7 +43,9 @@ export const homeHandlers = {
       getMessagesSummary(context),
       getDocumentsSummary(context),
       countUnreadNotifications(context),
-      context.user.role === 'manager' ? getTeamSummary(context) : null,
+      context.user.role === 'manager'
+        ? getTeamSummary(context, omitsAttendance)
+        : null,
     ]);
     return {
       rota,

@@ -1,7 +1,8 @@
 import { getWeekStart } from '@shiftlark/domain/time';
-import type {
-  AttendanceSummary,
-  TimesheetSummary,
+import {
+  summarizeAttendance,
+  type AttendanceSummary,
+  type TimesheetSummary,
 } from '@shiftlark/domain/timesheet';
 import type { RequestContext } from '../context';
 import { countRecords, findRecord, listRecords } from '../db/read';
@@ -34,9 +35,9 @@ export async function getTimesheetSummary(
 export async function getAttendanceSummary(
   context: RequestContext,
 ): Promise<AttendanceSummary> {
-  const rows = await listAttendanceRows(context, context.user.siteIds);
-  return {
-    inCount: rows.filter(({ workPeriod }) => workPeriod !== null).length,
-    lateCount: rows.filter(({ status }) => status === 'late').length,
-  };
+  const { siteIds } = context.user;
+  return summarizeAttendance(
+    await listAttendanceRows(context, siteIds),
+    siteIds,
+  );
 }

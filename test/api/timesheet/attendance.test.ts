@@ -66,6 +66,9 @@ it('lists who is in, on a break, due and absent in the team', async () => {
     lateCount: 2,
   });
   expect(
+    (await manager.api.getHome({ omitsAttendance: true })).team.attendance,
+  ).toBeNull();
+  expect(
     (await manager.api.listAttendanceRecords({ limit: 1 })).records,
   ).toMatchObject([
     { userName: 'Amy Lee', workPeriod: { siteName: 'Harbour House' } },

@@ -5,17 +5,19 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useAvailableScreens } from '@/hooks/common';
+import { useAttendanceSummary } from '@/hooks/timesheet/useAttendance';
 import { openScreen } from '@/services/common';
 import { ListGroup, ListRow, Section, SummaryTiles } from '../common';
 
 const APPROVAL_TABS = ['timesheets', 'leave', 'swaps'] as const;
 
 export function TeamSection({
-  team: { attendance, approvalCounts },
+  team: { approvalCounts },
 }: {
   team: TeamSummary;
 }) {
   const hasAssistant = useAvailableScreens().has('Assistant');
+  const attendance = useAttendanceSummary();
   const openWhosIn = () => openScreen('WhosIn');
   return (
     <Section title="Your team">
@@ -23,16 +25,16 @@ export function TeamSection({
         tiles={[
           {
             label: 'In now',
-            value: attendance.inCount,
+            value: attendance?.inCount ?? '–',
             icon: Users,
             tone: 'success',
             onPress: openWhosIn,
           },
           {
             label: 'Late',
-            value: attendance.lateCount,
+            value: attendance?.lateCount ?? '–',
             icon: ClockAlert,
-            tone: attendance.lateCount > 0 ? 'danger' : 'neutral',
+            tone: attendance?.lateCount ? 'danger' : 'neutral',
             onPress: openWhosIn,
           },
           {

@@ -1,5 +1,5 @@
 import type { HomeSummary } from '@shiftlark/domain/home';
-import { object } from 'yup';
+import { boolean, object } from 'yup';
 import { declareResponse, type RouteTable } from '../route';
 
 export const homeRoutes = {
@@ -7,7 +7,7 @@ export const homeRoutes = {
     method: 'GET',
     path: '/home',
     role: 'employee',
-    input: object({}),
+    input: object({ omitsAttendance: boolean() }),
     response: declareResponse<HomeSummary>(),
   },
 } satisfies RouteTable;

@@ -6,7 +6,8 @@ import type { RotaSummary } from '../rota';
 import type { AttendanceSummary, TimesheetSummary } from '../timesheet';
 
 export interface TeamSummary {
-  attendance: AttendanceSummary;
+  /** `null` if the request had `omitsAttendance`. */
+  attendance: AttendanceSummary | null;
   approvalCounts: { timesheets: number; leave: number; swaps: number };
 }
 

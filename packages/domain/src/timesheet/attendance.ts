@@ -6,6 +6,7 @@ import {
   sortBy,
 } from '../common';
 import { hasAbsenceOverlap, type Absence } from '../leave';
+import { sharesSite } from '../org';
 import { addMinutes, diffMinutes, type Instant, type Interval } from '../time';
 
 /** One user's clock state as managers see it. */
@@ -143,4 +144,15 @@ export function buildAttendanceRows(
     ({ row }) => ATTENDANCE_STATUSES.indexOf(row.status),
     ({ name }) => name,
   ).map(({ row }) => row);
+}
+
+export function summarizeAttendance(
+  rows: AttendanceRow[],
+  siteIds: string[],
+): AttendanceSummary {
+  const siteRows = rows.filter((row) => sharesSite(row, { siteIds }));
+  return {
+    inCount: siteRows.filter(({ workPeriod }) => workPeriod !== null).length,
+    lateCount: siteRows.filter(({ status }) => status === 'late').length,
+  };
 }
