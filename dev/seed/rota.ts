@@ -8,10 +8,13 @@ import {
 } from '@shiftlark/domain/rota';
 import {
   addDays,
+  addMinutes,
+  diffMinutes,
   getWeekday,
   getWeekStart,
   listDates,
   toInstant,
+  toLocalTime,
   type LocalDate,
 } from '@shiftlark/domain/time';
 import { writeShifts } from '@shiftlark/functions/rota/write-shifts';
@@ -47,12 +50,26 @@ export async function seedRota(seededOrg: SeededOrg): Promise<void> {
   const weekStart = getWeekStart(today);
   const draftWeekStart = addDays(weekStart, 14);
 
+  const firstLoginId = staff.find(({ isTestLogin }) => isTestLogin)?.user.id;
+
+  /** Moves a day pattern that has ended, or is in its last hour, to an 8-hour shift from the current hour. */
+  function postponeEndedPattern(pattern: ShiftPattern): ShiftPattern {
+    const { end } = createShiftInterval({ ...pattern, date: today, timezone });
+    if (diffMinutes(now, end) > 60) return pattern;
+    const getHourStart = (offsetMin: number) =>
+      `${toLocalTime(addMinutes(now, offsetMin), timezone).slice(0, 2)}:00`;
+    return {
+      ...pattern,
+      startTime: getHourStart(0),
+      endTime: getHourStart(8 * 60),
+    };
+  }
+
   function buildShift(
     date: LocalDate,
-    patternName: PatternName,
+    pattern: ShiftPattern,
     fields: Pick<Shift, 'userId' | 'siteId' | 'note'>,
   ): Shift {
-    const pattern = patterns[patternName];
     const draft = createDraftShift(
       {
         ...pattern,
@@ -90,12 +107,18 @@ export async function seedRota(seededOrg: SeededOrg): Promise<void> {
       user.workingDays.length === 5;
     const note =
       shiftPattern === 'day' ? (NOTES_BY_WEEKDAY[weekday] ?? '') : '';
+    const pattern = patterns[isLateCover ? 'late' : shiftPattern];
+    const isFirstLoginToday = user.id === firstLoginId && date === today;
     return [
-      buildShift(date, isLateCover ? 'late' : shiftPattern, {
-        userId: user.id,
-        siteId,
-        note,
-      }),
+      buildShift(
+        date,
+        isFirstLoginToday ? postponeEndedPattern(pattern) : pattern,
+        {
+          userId: user.id,
+          siteId,
+          note,
+        },
+      ),
     ];
   }
 
@@ -108,17 +131,17 @@ export async function seedRota(seededOrg: SeededOrg): Promise<void> {
   );
   const openShifts = (org.features.openShifts ? sites : []).flatMap(
     ({ id: siteId }) => [
-      buildShift(addDays(weekStart, 9), 'early', {
+      buildShift(addDays(weekStart, 9), patterns.early, {
         userId: null,
         siteId,
         note: 'Cover for a training day.',
       }),
-      buildShift(addDays(weekStart, 12), 'day', {
+      buildShift(addDays(weekStart, 12), patterns.day, {
         userId: null,
         siteId,
         note: 'Extra help for the residents’ outing.',
       }),
-      buildShift(addDays(weekStart, 11), 'night', {
+      buildShift(addDays(weekStart, 11), patterns.night, {
         userId: null,
         siteId,
         note: '',
