@@ -4,6 +4,7 @@ import {
   toInstant,
   toLocalDate,
   type Instant,
+  type LocalDate,
 } from '@shiftlark/domain/time';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -97,13 +98,19 @@ const ClockEventRow = memo(function ClockEventRow({
 
 const EventListHeading = memo(function EventListHeading({
   title,
+  date,
 }: {
   title: string;
+  /** Selects the week that Timesheet opens on. */
+  date: LocalDate;
 }) {
   return (
     <Section
       title={title}
-      action={{ label: 'Timesheet', onPress: () => openScreen('Timesheet') }}
+      action={{
+        label: 'Timesheet',
+        onPress: () => openScreen('Timesheet', { date }),
+      }}
     />
   );
 });
@@ -127,10 +134,12 @@ export function ClockEventList({
       ? workPeriod.clockInAt
       : midnight,
   );
+  const lastClockIn = events.findLast(({ type }) => type === 'in');
   return (
     <>
       <EventListHeading
         title={events.every(({ at }) => at >= midnight) ? 'Today' : 'Recent'}
+        date={lastClockIn ? toLocalDate(lastClockIn.at, timezone) : today}
       />
       {events.length === 0 && (
         <Text variant="small" color="secondary">

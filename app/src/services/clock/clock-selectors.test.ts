@@ -63,6 +63,28 @@ it('selectVisibleEvents keeps rejections from the previous three days', () => {
 });
 
 it.each([
+  ['out', ['11T22:00', '11T23:30', '11T23:50', '12T06:00']],
+  ['in', ['12T06:00']],
+] as const)(
+  'selectVisibleEvents includes the previous evening only if the first event of the day continues it: %s',
+  (type, expected) => {
+    const answeredEvents = [
+      createEvent('out', '11T06:00'),
+      createEvent('in', '11T22:00'),
+      createEvent('break_start', '11T23:30'),
+      createEvent('break_end', '11T23:50'),
+      createEvent(type, '12T06:00'),
+    ];
+    expect(
+      selectVisibleEvents(
+        { ...data, answeredEvents },
+        '2027-01-12T00:00:00.000Z',
+      ).map(({ id }) => id),
+    ).toEqual(expected);
+  },
+);
+
+it.each([
   ['2027-01-11T10:00:00.000Z', 1],
   ['2027-01-12T10:00:00.000Z', 0],
 ])('countRecentRejections at %s is %i', (now, expected) => {

@@ -56,13 +56,28 @@ export function selectEvents({
   ];
 }
 
-/** Returns the events from `startAt` on, and earlier ones that are queued or were answered recently. */
+/**
+ * Returns the events from `dayStartAt` on, or from the clock-in of a work period that continued past it,
+ * and earlier ones that are queued or were answered recently.
+ */
 export function selectVisibleEvents(
   data: ClockData,
-  startAt: Instant,
+  dayStartAt: Instant,
 ): ListedClockEvent[] {
-  const rejectionStartAt = addMinutes(startAt, -REJECTION_DISPLAY_MINUTES);
-  return selectEvents(data).filter(
+  const events = selectEvents(data);
+  const validEvents = events.filter(
+    ({ syncState }) => syncState !== 'rejected',
+  );
+  const firstEvent = validEvents.find(({ at }) => at >= dayStartAt);
+  const previousBoundary = validEvents.findLast(
+    ({ type, at }) => at < dayStartAt && (type === 'in' || type === 'out'),
+  );
+  const startAt =
+    firstEvent && firstEvent.type !== 'in' && previousBoundary?.type === 'in'
+      ? previousBoundary.at
+      : dayStartAt;
+  const rejectionStartAt = addMinutes(dayStartAt, -REJECTION_DISPLAY_MINUTES);
+  return events.filter(
     (event) =>
       event.syncState === 'queued' ||
       event.at >= startAt ||

@@ -22,3 +22,15 @@ test.each([
     ).toEqual({ heading, timingText });
   },
 );
+
+test('counts down to a shift that starts just after midnight', () => {
+  const start = '2027-06-07T23:15:00.000Z';
+  expect(
+    describeShiftTiming(
+      { ...shift, start },
+      '2027-06-07T22:30Z',
+      'Europe/London',
+      false,
+    ),
+  ).toEqual({ heading: 'Next shift', timingText: 'Starts in 45m' });
+});

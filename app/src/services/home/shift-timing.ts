@@ -8,6 +8,9 @@ import {
   type Interval,
 } from '@shiftlark/domain/time';
 
+/** A shift that starts after midnight shows a countdown, not "Tomorrow", once it is this close. */
+const COUNTDOWN_THRESHOLD_MIN = 4 * 60;
+
 /** Returns the shift card's heading and the time until the start or end of `shift`, which must end after `now`. */
 export function describeShiftTiming(
   shift: Interval,
@@ -17,17 +20,17 @@ export function describeShiftTiming(
 ) {
   const startDate = toLocalDate(shift.start, timezone);
   const dayCount = diffDays(toLocalDate(now, timezone), startDate);
-  if (dayCount > 0)
+  const minutesToStart = diffMinutes(now, shift.start);
+  if (dayCount > 0 && minutesToStart > COUNTDOWN_THRESHOLD_MIN)
     return {
       heading: 'Next shift',
       timingText: dayCount === 1 ? 'Tomorrow' : formatDate(startDate),
     };
 
   const heading = dayCount === 0 ? 'Today’s shift' : 'Current shift';
-  const minutesToStart = diffMinutes(now, shift.start);
   if (minutesToStart > 0)
     return {
-      heading,
+      heading: dayCount > 0 ? 'Next shift' : heading,
       timingText: `Starts in ${formatDuration(minutesToStart)}`,
     };
   if (isClockedIn)
