@@ -1,9 +1,21 @@
-import type { Shift } from '@shiftlark/domain/rota';
-import { type LocalDate } from '@shiftlark/domain/time';
+import { getScheduledMinutes, type Shift } from '@shiftlark/domain/rota';
+import {
+  formatDuration,
+  formatTimeRange,
+  type LocalDate,
+} from '@shiftlark/domain/time';
 import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
-import { Column, DayLabel, IconText, Row, Text } from '@/components/common';
-import { useToday } from '@/hooks/common';
+import {
+  Card,
+  Column,
+  DayLabel,
+  IconText,
+  Row,
+  Text,
+} from '@/components/common';
+import { useNow, useTimezone, useToday } from '@/hooks/common';
+import { openScreen } from '@/services/common';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { ShiftCard } from './ShiftCard';
 
@@ -14,6 +26,26 @@ export interface RotaDayProps {
   absenceLabels: string[];
 }
 
+/** One line, so that the week's remaining shifts are visible without scrolling. */
+function PastShiftRow({ shift }: { shift: Shift }) {
+  const styles = useStyles();
+  return (
+    <Card
+      contentStyle={styles.pastShift}
+      onPress={() => openScreen('ShiftDetail', { shiftId: shift.id })}
+    >
+      <Row justify="space-between" wrap>
+        <Text weight="medium" color="secondary" isTabular>
+          {formatTimeRange(shift, useTimezone())}
+        </Text>
+        <Text variant="label" color="secondary">
+          {formatDuration(getScheduledMinutes(shift))}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
 export function RotaDay({
   date,
   shifts,
@@ -21,6 +53,7 @@ export function RotaDay({
   absenceLabels,
 }: RotaDayProps) {
   const styles = useStyles();
+  const now = useNow();
   const isToday = date === useToday();
   return (
     <Column
@@ -49,9 +82,13 @@ export function RotaDay({
               </Text>
             </View>
           ))}
-          {shifts.map((shift) => (
-            <ShiftCard key={shift.id} shift={shift} title={null} />
-          ))}
+          {shifts.map((shift) =>
+            shift.end <= now && !isToday ? (
+              <PastShiftRow key={shift.id} shift={shift} />
+            ) : (
+              <ShiftCard key={shift.id} shift={shift} title={null} />
+            ),
+          )}
           {shifts.length + absenceLabels.length === 0 && (
             <View style={styles.slot}>
               <Text variant="small" color="neutral">
@@ -85,5 +122,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     paddingHorizontal: spacing.card + 2,
     borderRadius: radii.control,
   },
+  pastShift: { paddingVertical: spacing.md },
   absence: { backgroundColor: tones.pink.tint },
 }));

@@ -69,11 +69,18 @@ export function SwapCard({
       : STATE_PILLS[state];
   const otherName = isProposer ? swap.toUserName : swap.fromUserName;
   const isOwnSwap = isProposer || isColleague;
+  const [givenLabel, receivedLabel] = [
+    'proposed',
+    'accepted',
+    'approved',
+  ].includes(state)
+    ? ['You give', 'You take']
+    : ['Your shift', 'Their shift'];
 
   function renderReceivedShift(userId: string) {
     const userName =
       userId === swap.fromUserId ? swap.fromUserName : swap.toUserName;
-    const ownLabel = userId === user.id ? 'You take' : 'You give';
+    const ownLabel = userId === user.id ? receivedLabel : givenLabel;
     return (
       <SwapShift
         key={userId}
