@@ -1,3 +1,4 @@
+export * from './large-text';
 export * from './themed-styles';
 export * from './tokens';
 export * from './typography';

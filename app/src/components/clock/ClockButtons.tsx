@@ -14,6 +14,7 @@ import {
   MAX_CONTROL_FONT_SCALE,
   radii,
   spacing,
+  useIsLargeText,
   useTheme,
   type Tone,
 } from '@/theme';
@@ -77,6 +78,7 @@ export function ClockButtons({
   actions: ClockActions;
 }) {
   const { org, sites } = useSession();
+  const isLargeText = useIsLargeText();
   const { pendingAttempt, startAttempt } = actions;
   const hasPlates =
     org.features.plateClock &&
@@ -114,6 +116,7 @@ export function ClockButtons({
           <Button
             key={type}
             {...getActionProps(type)}
+            {...(isLargeText && { icon: undefined })}
             size="large"
             fill
             isLoading={pendingAttempt?.type === type}

@@ -56,12 +56,7 @@ export function ClockDial({ clock }: { clock: DeviceClock }) {
     <Column gap={spacing.md}>
       <ProgressRing size={size} fraction={fraction} tone={pill.tone}>
         <StatusPill {...pill} />
-        <Text
-          variant="display"
-          isTabular
-          maxFontSizeMultiplier={1.2}
-          style={styles.time}
-        >
+        <Text variant="display" isTabular style={styles.time}>
           {toLocalTime(now, timezone)}
         </Text>
         <Text

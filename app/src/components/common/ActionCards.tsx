@@ -1,49 +1,38 @@
 import { splitIntoChunks } from '@shiftlark/domain/common';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { spacing, type Tone } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { spacing, useIsLargeText, type Tone } from '@/theme';
 import { Card } from './Card';
 import { IconTile } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { TitleBlock } from './TitleBlock';
 
 export interface ActionCardItem {
   title: string;
-  description?: string;
   icon: LucideIcon;
   tone: Tone;
   onPress: () => unknown;
 }
 
-/** Two columns, or one with large text. A card with a description stacks its icon above the text. */
+/** Two columns, or one with large text. */
 export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
-  const columnCount = useWindowDimensions().fontScale > 1.2 ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   return (
     <Column>
       {splitIntoChunks(actions, columnCount).map((rowActions, rowIndex) => (
         <Row key={rowIndex} gap={spacing.md} align="stretch">
-          {rowActions.map(({ title, description, icon, tone, onPress }) => (
+          {rowActions.map(({ title, icon, tone, onPress }) => (
             <Card
               key={title}
               onPress={onPress}
               gap={10}
               style={styles.fill}
-              contentStyle={!description && styles.inlineContent}
+              contentStyle={styles.content}
             >
-              <IconTile
-                icon={icon}
-                tone={tone}
-                size={description ? 44 : 36}
-                isRound
-              />
-              {description ? (
-                <TitleBlock title={title} description={description} />
-              ) : (
-                <Text variant="label" style={styles.fill}>
-                  {title}
-                </Text>
-              )}
+              <IconTile icon={icon} tone={tone} size={36} isRound />
+              <Text variant="label" style={styles.fill}>
+                {title}
+              </Text>
             </Card>
           ))}
         </Row>
@@ -54,7 +43,7 @@ export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  inlineContent: {
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,

@@ -1,5 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii } from '@/theme';
+import { createThemedStyles, LARGE_TEXT_FONT_SCALE, radii } from '@/theme';
 import { Text } from './Text';
 
 export function formatBadgeCount(count: number): string {
@@ -21,7 +21,7 @@ export function Badge({ count, style }: BadgeProps) {
         variant="caption"
         weight="semibold"
         color="onFill"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
       >
         {formatBadgeCount(count)}
       </Text>

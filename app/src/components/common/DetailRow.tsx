@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing, textVariants } from '@/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text, type ContentColor } from './Text';
@@ -47,9 +47,11 @@ export function IconText({
   color = 'secondary',
   children,
 }: IconTextProps) {
+  const lineHeight =
+    textVariants.small.lineHeight * useWindowDimensions().fontScale;
   return (
     <Row gap={6} align="flex-start" style={styles.text}>
-      <View style={styles.row}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} color={color} size={16} />
       </View>
       <Text variant="small" color={color} style={styles.text}>
@@ -61,6 +63,7 @@ export function IconText({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 2 },
+  icon: { justifyContent: 'center' },
   label: { maxWidth: '65%' },
   text: { flexShrink: 1 },
 });

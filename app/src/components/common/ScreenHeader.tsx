@@ -49,7 +49,7 @@ export function ScreenHeader({
             <Text
               variant="small"
               color="secondary"
-              numberOfLines={1}
+              numberOfLines={leading ? 1 : 2}
               maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
               {subtitle}

@@ -5,6 +5,7 @@ import {
   MIN_TOUCH_SIZE,
   radii,
   spacing,
+  useIsLargeText,
 } from '@/theme';
 import { Badge } from './Badge';
 import type { ChoiceProps } from './Chips';
@@ -22,13 +23,23 @@ export function SegmentedTabs<Value>({
   label,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const hasEqualWidths = options.every(
-    (option) =>
-      (option.label.length + (option.count ? 3 : 0)) * options.length <=
-      MAX_EQUAL_WIDTH_CHARACTER_COUNT,
-  );
+  const isLargeText = useIsLargeText();
+  const hasEqualWidths =
+    !isLargeText &&
+    options.every(
+      (option) =>
+        (option.label.length + (option.count ? 3 : 0)) * options.length <=
+        MAX_EQUAL_WIDTH_CHARACTER_COUNT,
+    );
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[
+        styles.track,
+        isLargeText && options.length > 2 && styles.wrappingTrack,
+      ]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -71,6 +82,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
       borderColor: colors.outline,
       backgroundColor: trackColor,
     },
+    wrappingTrack: { flexWrap: 'wrap' },
     tab: {
       flexGrow: 1,
       flexShrink: 1,

@@ -6,6 +6,7 @@ import {
 import {
   createThemedStyles,
   fonts,
+  LARGE_TEXT_FONT_SCALE,
   textVariants,
   type TextVariant,
   type Theme,
@@ -44,6 +45,9 @@ export function Text({
   const colorStyles = useColorStyles();
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        variant === 'display' ? LARGE_TEXT_FONT_SCALE : undefined
+      }
       {...props}
       style={[
         styles[variant],

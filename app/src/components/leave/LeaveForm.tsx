@@ -154,7 +154,7 @@ export function LeaveForm({
           />
         )}
         {preview && startDate !== endDate && (
-          <Column gap={0}>
+          <Column gap={spacing.xs}>
             <SwitchField
               control={control}
               name="halfStart"

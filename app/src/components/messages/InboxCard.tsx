@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, Card, Column, Row, Text } from '@/components/common';
 import { useTimestampFormat } from '@/hooks/common';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 interface InboxCardProps {
   leading: ReactNode;
   title: string;
   preview: string;
-  /** 0 shows the whole preview. */
-  previewLineCount?: number;
+  /** The line limit of the title and of the preview; 0 removes it. */
+  maxLineCount?: number;
   caption?: string;
   at: Instant;
   isUnread: boolean;
@@ -24,7 +24,7 @@ export function InboxCard({
   leading,
   title,
   preview,
-  previewLineCount = 2,
+  maxLineCount = 2,
   caption,
   at,
   isUnread,
@@ -35,6 +35,12 @@ export function InboxCard({
   const timeText = useTimestampFormat().formatDayOrTime(at);
   const unreadText =
     isUnread && (unreadCount ? `${unreadCount} unread` : 'unread');
+  const isLargeText = useIsLargeText();
+  const timestamp = (
+    <Text variant="caption" color={isUnread ? 'primary' : 'secondary'}>
+      {timeText}
+    </Text>
+  );
   return (
     <Card
       onPress={onPress}
@@ -49,20 +55,18 @@ export function InboxCard({
         <Row align="baseline">
           <Text
             weight={isUnread ? 'bold' : 'medium'}
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
             style={styles.text}
           >
             {title}
           </Text>
-          <Text variant="caption" color={isUnread ? 'primary' : 'secondary'}>
-            {timeText}
-          </Text>
+          {!isLargeText && timestamp}
         </Row>
         <Row align="flex-start">
           <Text
             variant="small"
             color={isUnread ? 'default' : 'secondary'}
-            numberOfLines={previewLineCount}
+            numberOfLines={maxLineCount}
             style={styles.text}
           >
             {preview}
@@ -78,6 +82,7 @@ export function InboxCard({
             {caption}
           </Text>
         ) : null}
+        {isLargeText && timestamp}
       </Column>
     </Card>
   );

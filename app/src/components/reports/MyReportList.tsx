@@ -10,12 +10,10 @@ import { ReportCard } from './ReportCard';
 const ACTIONS_BY_KIND = {
   incident: {
     title: 'New incident',
-    description: 'An injury, damage or near miss',
     onPress: () => openScreen('NewIncident'),
   },
   refused_sale: {
     title: 'New refused sale',
-    description: 'A sale you turned down',
     onPress: () => openScreen('NewRefusedSale'),
   },
 };

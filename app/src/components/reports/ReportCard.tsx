@@ -27,15 +27,17 @@ export function ReportHeading({
     <Row gap={spacing.md}>
       <IconTile {...REPORT_KIND_ICONS[kind]} size={40} />
       <Column gap={0} fill>
-        <Text variant="heading">{REPORT_KIND_LABELS[kind]}</Text>
+        <Row justify="space-between" gap={spacing.xs} wrap>
+          <Text variant="heading">{REPORT_KIND_LABELS[kind]}</Text>
+          <StatusPill
+            label={REPORT_STATUS_LABELS[status]}
+            tone={REPORT_STATUS_TONES[status]}
+          />
+        </Row>
         <Text variant="small" color="secondary">
           {formatDayAndTime(occurredAt)}
         </Text>
       </Column>
-      <StatusPill
-        label={REPORT_STATUS_LABELS[status]}
-        tone={REPORT_STATUS_TONES[status]}
-      />
     </Row>
   );
 }

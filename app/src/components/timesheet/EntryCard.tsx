@@ -1,12 +1,15 @@
 import {
   formatDate,
   formatDuration,
+  formatWeekday,
+  toLocalDate,
   toLocalTime,
 } from '@shiftlark/domain/time';
 import type { TimesheetEntry } from '@shiftlark/domain/timesheet';
+import { StyleSheet } from 'react-native';
 import { Card, Column, Row, StatusPill, Text } from '@/components/common';
 import { useTimezone } from '@/hooks/common';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 import { getStatusPill } from './entry-labels';
 import { EntryFlags } from './EntryFlags';
 
@@ -17,11 +20,19 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, onPress }: EntryCardProps) {
   const timezone = useTimezone();
+  const isLargeText = useIsLargeText();
   const { start, end } = entry;
+  const endDate = end ? toLocalDate(end, timezone) : entry.date;
   const pill = getStatusPill(entry);
   const figures = [
     { label: 'In', value: toLocalTime(start, timezone) },
-    { label: 'Out', value: end && toLocalTime(end, timezone) },
+    {
+      label:
+        endDate === entry.date
+          ? 'Out'
+          : `Out (${formatWeekday(endDate).slice(0, 3)})`,
+      value: end && toLocalTime(end, timezone),
+    },
     { label: 'Break', value: end && formatDuration(entry.breakMin) },
     {
       label: 'Worked',
@@ -46,20 +57,25 @@ export function EntryCard({ entry, onPress }: EntryCardProps) {
         </Column>
         <StatusPill {...pill} />
       </Row>
-      <Row align="flex-start">
+      <Row align="flex-start" wrap={isLargeText}>
         {figures.map(({ label, value, isTotal }) => (
-          <Column key={label} gap={0} style={{ flex: isTotal ? 1.35 : 1 }}>
-            <Text
-              variant="caption"
-              color="secondary"
-              align={isTotal ? 'right' : undefined}
-            >
+          <Column
+            key={label}
+            gap={0}
+            style={
+              isLargeText
+                ? styles.halfWidthFigure
+                : isTotal
+                  ? styles.total
+                  : styles.figure
+            }
+          >
+            <Text variant="caption" color="secondary">
               {label}
             </Text>
             <Text
               isTabular
               weight={isTotal ? 'bold' : 'medium'}
-              align={isTotal ? 'right' : undefined}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
@@ -72,3 +88,9 @@ export function EntryCard({ entry, onPress }: EntryCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flex: 1 },
+  total: { flex: 1.35, alignItems: 'flex-end' },
+  halfWidthFigure: { width: '48%' },
+});

@@ -79,7 +79,7 @@ export function NotificationsScreen() {
             }
             title={title}
             preview={body}
-            previewLineCount={0}
+            maxLineCount={0}
             at={createdAt}
             isUnread={!readAt}
             onPress={() =>
