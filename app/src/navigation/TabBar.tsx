@@ -24,6 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const screens = useAvailableScreens();
   const { data: home } = useHome();
   const badgeCounts: Record<string, number> | undefined = home && {
+    Rota: home.rota.incomingSwapCount,
     Messages:
       home.messages.unreadMessageCount + home.messages.unreadAnnouncementCount,
     More: sumBy(

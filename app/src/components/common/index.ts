@@ -8,6 +8,7 @@ export * from './Chips';
 export * from './DayLabel';
 export * from './DetailRow';
 export * from './EmptyState';
+export * from './ExpandableSection';
 export * from './Fab';
 export * from './fields/ChipsField';
 export * from './fields/DateTimeField';

@@ -166,8 +166,8 @@ export function listAttentionItems(
   return [
     ...listClockItems(clockCounts),
     ...listHoursAndAbsenceItems(home),
-    ...listDocumentItems(home, today),
     ...listSwapItems(home),
+    ...listDocumentItems(home, today),
     ...listMessageItems(home),
   ].flatMap((item) => item || []);
 }

@@ -4,7 +4,7 @@ import {
   roundDays,
 } from '@shiftlark/domain/leave';
 import { formatDate } from '@shiftlark/domain/time';
-import Landmark from 'lucide-react-native/icons/landmark';
+import Flag from 'lucide-react-native/icons/flag';
 import { Card, Column, DetailRow, IconText, Text } from '@/components/common';
 import type { LeavePreview } from '@/hooks/leave/useLeavePreview';
 import { spacing } from '@/theme';
@@ -31,7 +31,7 @@ export function LeavePreviewCard({
       </Text>
       <ZeroDaysFact days={preview.days} />
       {bankHolidays.map(({ date, name }) => (
-        <IconText key={date} icon={Landmark}>
+        <IconText key={date} icon={Flag}>
           {name} ({formatDate(date)}) isn’t counted
         </IconText>
       ))}

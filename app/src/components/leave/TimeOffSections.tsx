@@ -10,10 +10,9 @@ import {
 } from '@shiftlark/domain/leave';
 import { getUserRegion } from '@shiftlark/domain/org';
 import { addDays, formatDate, listBankHolidays } from '@shiftlark/domain/time';
-import { Card, Section, Text } from '@/components/common';
+import { Card, ExpandableSection, Section, Text } from '@/components/common';
 import { useSession, useToday } from '@/hooks/common';
 import { openScreen } from '@/services/common';
-import { ExpandableSection } from './ExpandableSection';
 import { LEAVE_STATUS_PILLS } from './leave-status';
 import { LeaveRequestCard } from './LeaveRequestCard';
 

@@ -3,10 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Timer from 'lucide-react-native/icons/timer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Tone } from '@/theme';
@@ -30,8 +30,8 @@ export const CATEGORY_DISPLAYS: Record<
   timesheet: {
     label: 'Timesheet',
     description: 'Approvals and queries',
-    icon: Timer,
-    tone: 'success',
+    icon: FileClock,
+    tone: 'primary',
   },
   leave: {
     label: 'Time off',

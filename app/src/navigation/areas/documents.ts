@@ -22,7 +22,7 @@ export const documentsArea: AreaDefinition = {
       menu: {
         group: 'work',
         title: 'Documents',
-        description: 'Payslips, contracts and ID',
+        description: 'Payslips and contracts',
         icon: FileText,
         tone: 'violet',
         getBadgeCount: (home) => home.documents.unsigned.length,

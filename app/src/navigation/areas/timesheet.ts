@@ -35,7 +35,7 @@ export const timesheetArea: AreaDefinition = {
       menu: {
         group: 'work',
         title: 'Timesheet',
-        description: 'Hours, breaks and approval',
+        description: 'Hours and breaks',
         icon: FileClock,
         tone: 'primary',
         getBadgeCount: ({ timesheet }) => timesheet.queriedCount,

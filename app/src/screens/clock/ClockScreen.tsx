@@ -9,6 +9,7 @@ import { DeliveryPill } from '@/components/clock/DeliveryPill';
 import { PlateScanSheet } from '@/components/clock/PlateScanSheet';
 import { SiteBar } from '@/components/clock/SiteBar';
 import { Notice, ScrollScreen } from '@/components/common';
+import { NoSiteNotice } from '@/components/home/NoSiteNotice';
 import { useClockActions } from '@/hooks/clock/useClockActions';
 import { useClockState } from '@/hooks/clock/useClockState';
 import { useSession } from '@/hooks/common';
@@ -61,13 +62,7 @@ export function ClockScreen() {
           onSelectSite={workPeriod ? undefined : setSelectedSiteId}
         />
       )}
-      {sites.length === 0 && (
-        <Notice
-          tone="warning"
-          title="You don’t have a site yet"
-          message="Ask your manager to add you to one so you can clock in."
-        />
-      )}
+      {sites.length === 0 && <NoSiteNotice />}
       <ClockEventList clock={clock} />
       {actions.pendingAttempt?.method === 'plate' && (
         <PlateScanSheet onCancel={actions.cancelScan} />

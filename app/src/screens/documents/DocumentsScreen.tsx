@@ -2,13 +2,8 @@ import type { DocumentCategory } from '@shiftlark/domain/documents';
 import { Screen, SegmentedTabs } from '@/components/common';
 import { DocumentList } from '@/components/documents/DocumentList';
 import { useAvailableScreens, useRouteState } from '@/hooks/common';
+import { useHome } from '@/hooks/home/useHome';
 import { openScreen } from '@/services/common';
-
-const TAB_OPTIONS = [
-  { value: 'payslips', label: 'Payslips' },
-  { value: 'contracts', label: 'Contracts & Policies' },
-  { value: 'mine', label: 'My Documents' },
-] as const;
 
 export function DocumentsScreen() {
   const [category, setCategory] = useRouteState<DocumentCategory>(
@@ -17,13 +12,20 @@ export function DocumentsScreen() {
   );
   const canAdd =
     useAvailableScreens().has('AddDocument') && category === 'mine';
+  const unsignedCount = useHome({ enabled: false }).data?.documents.unsigned
+    .length;
+  const tabOptions = [
+    { value: 'payslips', label: 'Payslips' },
+    { value: 'contracts', label: 'Contracts & Policies', count: unsignedCount },
+    { value: 'mine', label: 'My Documents' },
+  ] as const;
   return (
     <Screen
       title="Documents"
       toolbar={
         <SegmentedTabs
           label="Document type"
-          options={TAB_OPTIONS}
+          options={tabOptions}
           value={category}
           onChange={setCategory}
         />

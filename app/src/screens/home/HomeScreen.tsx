@@ -2,7 +2,13 @@ import { formatDate } from '@shiftlark/domain/time';
 import { useQueryClient } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
-import { IconButton, QueryView, ScrollScreen, Text } from '@/components/common';
+import {
+  IconButton,
+  Notice,
+  QueryView,
+  ScrollScreen,
+  Text,
+} from '@/components/common';
 import { listAttentionItems } from '@/components/home/attention-items';
 import { AttentionList } from '@/components/home/AttentionList';
 import { NoSiteNotice } from '@/components/home/NoSiteNotice';
@@ -71,6 +77,12 @@ export function HomeScreen() {
           </>
         )}
       </QueryView>
+      {query.isLoadingError && hasSite && (
+        <Notice
+          message="You can still clock in and out."
+          action={{ label: 'Open Clock', onPress: () => openScreen('Clock') }}
+        />
+      )}
     </ScrollScreen>
   );
 }

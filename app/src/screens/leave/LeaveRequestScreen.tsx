@@ -6,16 +6,16 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import {
   Card,
+  ExpandableSection,
   IconText,
+  Notice,
   QueryView,
   Row,
   ScrollScreen,
-  Text,
 } from '@/components/common';
 import { toAbsenceRow } from '@/components/leave/absence-rows';
 import { AffectedShiftList } from '@/components/leave/AffectedShiftList';
 import { CancelLeaveButton } from '@/components/leave/CancelLeaveButton';
-import { ExpandableSection } from '@/components/leave/ExpandableSection';
 import { LEAVE_STATUS_PILLS } from '@/components/leave/leave-status';
 import {
   BalanceFacts,
@@ -27,7 +27,7 @@ import { LeaveHistory } from '@/components/leave/LeaveHistory';
 import { useLeaveDecision } from '@/components/leave/useLeaveDecision';
 import { useSession, useToday } from '@/hooks/common';
 import { useLeaveRequest } from '@/hooks/leave/useLeaveRequests';
-import type { ScreenProps } from '@/services/common';
+import { openScreen, type ScreenProps } from '@/services/common';
 
 function LeaveRequestDetails({
   request,
@@ -75,22 +75,32 @@ function LeaveRequestDetails({
           <CancelLeaveButton request={request} />
         </Row>
       )}
-      {!canCancel && status === 'approved' && request.endDate >= today && (
-        <Text variant="small" color="secondary" align="center">
-          Plans changed? Ask your manager to cancel it.
-        </Text>
-      )}
+      {!canCancel &&
+        isOwnRequest &&
+        status === 'approved' &&
+        request.endDate >= today && (
+          <Notice
+            tone="neutral"
+            message="Plans changed? Ask your manager to cancel it."
+            action={{
+              label: 'Message',
+              onPress: () => openScreen('NewThread'),
+            }}
+          />
+        )}
     </>
   );
 }
 
 export function LeaveRequestScreen({ route }: ScreenProps<'LeaveRequest'>) {
+  const { user } = useSession();
   const query = useLeaveRequest(route.params.requestId);
+  const request = query.data?.request;
   const { renderDecisionButtons, approvalSheet } = useLeaveDecision();
   return (
     <ScrollScreen
       title="Leave request"
-      subtitle={query.data?.request.userName}
+      subtitle={request?.userId === user.id ? undefined : request?.userName}
       onRefresh={query.refetch}
       footer={
         query.data?.canDecide &&

@@ -14,7 +14,7 @@ import {
   FormScreen,
   Notice,
 } from '@/components/common';
-import { useSchemaForm, useToday, useUuid } from '@/hooks/common';
+import { useIsOnline, useSchemaForm, useToday, useUuid } from '@/hooks/common';
 import { useUserLeave } from '@/hooks/leave/useMyLeave';
 import { useReportSickness } from '@/hooks/leave/useSickness';
 import { replaceScreen, type ScreenProps } from '@/services/common';
@@ -34,6 +34,7 @@ export function NewSicknessReportScreen({
 }: ScreenProps<'NewSicknessReport'>) {
   const userId = route.params?.userId;
   const today = useToday();
+  const isOnline = useIsOnline();
   const id = useUuid();
   const { data: leave } = useUserLeave(userId);
   const reportSickness = useReportSickness();
@@ -63,6 +64,12 @@ export function NewSicknessReportScreen({
       }
       onSuccess={showReport}
     >
+      {!isOnline && !userId && (
+        <Notice
+          tone="warning"
+          message="You’re offline, so this can’t be sent. If your shift is soon, phone your manager."
+        />
+      )}
       {openReport && (
         <Notice
           tone="warning"

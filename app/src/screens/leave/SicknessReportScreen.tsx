@@ -72,11 +72,13 @@ function SicknessDetails({
 }
 
 export function SicknessReportScreen({ route }: ScreenProps<'SicknessReport'>) {
+  const { user } = useSession();
   const query = useSicknessReport(route.params.reportId);
+  const report = query.data?.report;
   return (
     <ScrollScreen
       title="Sickness"
-      subtitle={query.data?.report.userName}
+      subtitle={report?.userId === user.id ? undefined : report?.userName}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

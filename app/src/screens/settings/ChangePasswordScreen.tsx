@@ -10,9 +10,11 @@ import { spacing } from '@/theme';
 
 const passwordChangeSchema = object({
   currentPassword: string().required('Enter your current password'),
-  newPassword: newPasswordSchema.notOneOf(
-    [ref('currentPassword')],
+  newPassword: newPasswordSchema.test(
+    'changed',
     'Enter a password you aren’t using now',
+    (password, context) =>
+      !password || password !== context.resolve(ref('currentPassword')),
   ),
 });
 

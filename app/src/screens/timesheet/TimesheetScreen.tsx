@@ -1,8 +1,9 @@
-import { sumBy } from '@shiftlark/domain/common';
+import { formatCount, sumBy } from '@shiftlark/domain/common';
 import { formatDuration, getWeekRange } from '@shiftlark/domain/time';
 import type { TimesheetEntry } from '@shiftlark/domain/timesheet';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import {
+  Notice,
   PeriodStepper,
   QueryList,
   Screen,
@@ -10,16 +11,47 @@ import {
 } from '@/components/common';
 import { EntryCard } from '@/components/timesheet/EntryCard';
 import { TeamMemberButton } from '@/components/timesheet/TeamMemberButton';
+import { useClockState } from '@/hooks/clock/useClockState';
 import { useRouteState, useSession, useToday } from '@/hooks/common';
+import { useHome } from '@/hooks/home/useHome';
 import { useTimesheet } from '@/hooks/timesheet/useTimesheet';
 import { openScreen } from '@/services/common';
+
+/** Points to hours that need attention and that `entries` does not contain. */
+function OwnTimesheetNotices({ entries }: { entries?: TimesheetEntry[] }) {
+  const { queuedCount } = useClockState();
+  const entryId = useHome({ enabled: false }).data?.timesheet.queriedEntryId;
+  return (
+    <>
+      {queuedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`Not counted yet: ${formatCount(queuedCount, 'clock tap')} saved on this phone.`}
+        />
+      )}
+      {entryId && entries?.every(({ id }) => id !== entryId) && (
+        <Notice
+          tone="warning"
+          message="You have queried hours in another week."
+          action={{
+            label: 'View',
+            onPress: () => openScreen('TimesheetEntry', { entryId }),
+          }}
+        />
+      )}
+    </>
+  );
+}
 
 export function TimesheetScreen() {
   const { user } = useSession();
   const today = useToday();
   const [date, setDate] = useRouteState('date', today);
   const [userId, setUserId] = useRouteState('userId', user.id);
-  const query = useTimesheet(getWeekRange(date), userId);
+  const isOwnTimesheet = userId === user.id;
+  const query = useTimesheet(getWeekRange(date), userId, {
+    isPersisted: isOwnTimesheet,
+  });
   const entries = query.data?.entries;
   const isManager = user.role === 'manager';
 
@@ -53,32 +85,35 @@ export function TimesheetScreen() {
         query={query}
         items={entries}
         header={
-          <SummaryTiles
-            tiles={[
-              {
-                label: 'Worked',
-                value: formatTotal(({ workedMin }) => workedMin),
-                tone: 'primary',
-              },
-              {
-                label: 'Breaks',
-                value: formatTotal(({ breakMin }) => breakMin),
-              },
-              {
-                label: 'Approved',
-                value: formatTotal(({ status, workedMin }) =>
-                  status === 'approved' ? workedMin : 0,
-                ),
-                tone: 'success',
-              },
-            ]}
-          />
+          <>
+            {isOwnTimesheet && <OwnTimesheetNotices entries={entries} />}
+            <SummaryTiles
+              tiles={[
+                {
+                  label: 'Worked',
+                  value: formatTotal(({ workedMin }) => workedMin),
+                  tone: 'primary',
+                },
+                {
+                  label: 'Breaks',
+                  value: formatTotal(({ breakMin }) => breakMin),
+                },
+                {
+                  label: 'Approved',
+                  value: formatTotal(({ status, workedMin }) =>
+                    status === 'approved' ? workedMin : 0,
+                  ),
+                  tone: 'success',
+                },
+              ]}
+            />
+          </>
         }
         empty={{
           icon: FileClock,
           title: 'No hours this week',
           message:
-            'Clocked hours appear here. If any are missing, add them below.',
+            'Clocked hours appear here. If any are missing, tap + to add them.',
         }}
         renderItem={(entry) => (
           <EntryCard

@@ -1,10 +1,6 @@
 import { useState } from 'react';
-import {
-  ListGroup,
-  ListRow,
-  Section,
-  type ListRowProps,
-} from '@/components/common';
+import { ListGroup, ListRow, type ListRowProps } from './List';
+import { Section } from './Section';
 
 const COLLAPSED_ROW_COUNT = 3;
 
