@@ -128,6 +128,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['{app,admin,packages/api}/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@shiftlark/domain/assistant',
+          message:
+            'It bundles chrono-node and fuse.js. Import @shiftlark/domain/assistant-chat.',
+        },
+      ],
+    },
+  },
+  {
     files: ['app/src/**'],
     ignores: ['app/src/theme/**', ...TEST_FILES],
     rules: {

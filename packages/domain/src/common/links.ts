@@ -20,6 +20,7 @@ export type LinkableScreenParams = {
   Approvals: { tab?: 'timesheets' | 'leave' | 'swaps' } | undefined;
   WhosIn: { siteId?: string; status?: 'late' } | undefined;
   TimeOff: undefined;
+  LeaveBalance: { userId: string; date?: LocalDate };
   LeaveRequest: { requestId: string };
   SicknessReport: { reportId: string };
   TeamAbsence: { date?: LocalDate } | undefined;
