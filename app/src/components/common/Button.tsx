@@ -6,6 +6,7 @@ import {
   MAX_CONTROL_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
+  useIsLargeText,
   useTheme,
 } from '@/theme';
 
@@ -19,7 +20,7 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Sets `flex: 1`, for buttons that share a row. */
+  /** Shares a row equally. With large text it keeps the label's width, so the row must wrap. */
   fill?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -46,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors, tones } = useTheme();
+  const isLargeText = useIsLargeText();
   const buttonColors = {
     filled: colors[`${tone}Fill`],
     tonal: tones[tone].tint,
@@ -72,7 +74,7 @@ export function Button({
       style={[
         styles.button,
         { borderColor: colors.outline },
-        fill && styles.fill,
+        fill && (isLargeText ? styles.grow : styles.fill),
         style,
       ]}
       contentStyle={[
@@ -89,6 +91,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: { borderRadius: radii.control },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   insideBorder: { marginVertical: -1 },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
   medium: { minHeight: 50, paddingHorizontal: 8 },

@@ -74,6 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, padding: spacing.card },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     padding: spacing.card,
     paddingTop: 0,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -11,9 +11,11 @@ interface PersonHeadingProps {
 }
 
 export function PersonHeading({ name, detail, trailing }: PersonHeadingProps) {
+  // With large text, a name needs the avatar's width to fit beside `trailing`.
+  const hasAvatar = !useIsLargeText() || trailing === undefined;
   return (
     <Row gap={spacing.md}>
-      <Avatar name={name} size={40} />
+      {hasAvatar && <Avatar name={name} size={40} />}
       <Column gap={0} fill>
         <Text variant="heading">{name}</Text>
         {detail ? (

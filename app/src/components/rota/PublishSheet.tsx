@@ -125,7 +125,7 @@ export function PublishSheet({
               message="Publishing didn’t finish. Try again: nobody will be told twice."
             />
           )}
-          <Row>
+          <Row wrap>
             <Button
               fill
               variant="outlined"

@@ -38,7 +38,7 @@ export function WeekActions({
   }
 
   return (
-    <Row>
+    <Row wrap>
       <Button
         fill
         variant="outlined"

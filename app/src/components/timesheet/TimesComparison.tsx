@@ -11,7 +11,7 @@ import {
 } from '@shiftlark/domain/timesheet';
 import { Column, Row, Text } from '@/components/common';
 import { useTimezone } from '@/hooks/common';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, spacing, useIsLargeText } from '@/theme';
 import { formatSpan } from './entry-labels';
 
 function addMinuteTotals(times: WorkTimes | null) {
@@ -22,6 +22,7 @@ function addMinuteTotals(times: WorkTimes | null) {
 export function TimesComparison({ entry }: { entry: TimesheetEntry }) {
   const styles = useStyles();
   const timezone = useTimezone();
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   const cells = [
     { label: 'Scheduled', times: entry.schedule, emptyText: 'No shift' },
     {
@@ -59,7 +60,11 @@ export function TimesComparison({ entry }: { entry: TimesheetEntry }) {
           <Column
             key={label}
             gap={2}
-            style={[styles.cell, isEmphasised && styles.emphasisedCell]}
+            style={[
+              styles.cell,
+              { flexBasis },
+              isEmphasised && styles.emphasisedCell,
+            ]}
           >
             <Text variant="caption" color={color}>
               {date === entry.date ? label : `${label}, ${formatDate(date)}`}
@@ -86,7 +91,6 @@ export function TimesComparison({ entry }: { entry: TimesheetEntry }) {
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   cell: {
     flexGrow: 1,
-    flexBasis: '40%',
     paddingVertical: spacing.sm,
     paddingHorizontal: 10,
     borderRadius: spacing.sm,

@@ -102,7 +102,7 @@ function ComplianceActions({ user, findings, remindedAt }: UserCompliance) {
   const isRemindedToday =
     remindedAt !== null && toLocalDate(remindedAt, org.timezone) === today;
   return (
-    <Row>
+    <Row wrap>
       {findings.some(requiresEmployeeAction) && viewer.id !== user.id && (
         <Button
           fill

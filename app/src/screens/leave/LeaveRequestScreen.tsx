@@ -71,7 +71,7 @@ function LeaveRequestDetails({
       {status === 'approved' && <AffectedShiftList shifts={shifts} />}
       <LeaveHistory request={request} />
       {canCancel && (
-        <Row>
+        <Row wrap>
           <CancelLeaveButton request={request} />
         </Row>
       )}
@@ -105,7 +105,7 @@ export function LeaveRequestScreen({ route }: ScreenProps<'LeaveRequest'>) {
       footer={
         query.data?.canDecide &&
         query.data.request.status === 'pending' && (
-          <Row>{renderDecisionButtons(query.data)}</Row>
+          <Row wrap>{renderDecisionButtons(query.data)}</Row>
         )
       }
     >

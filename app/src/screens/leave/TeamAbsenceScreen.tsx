@@ -75,7 +75,7 @@ export function TeamAbsenceScreen() {
         <PeriodStepper period="month" date={month} onChange={setMonth} />
       }
       footer={
-        <Row>
+        <Row wrap>
           <Button
             fill
             size="small"

@@ -27,7 +27,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       onRefresh={query.refetch}
       footer={
         isReviewable && (
-          <Row>
+          <Row wrap>
             <Button
               fill
               variant={status === 'submitted' ? 'outlined' : 'filled'}

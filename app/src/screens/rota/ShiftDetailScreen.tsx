@@ -77,7 +77,7 @@ export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>) {
     return (
       <>
         {canEdit && (
-          <Row>
+          <Row wrap>
             <Button
               fill
               variant="outlined"

@@ -58,7 +58,7 @@ export function TimesheetEntryScreen({ route }: ScreenProps<'TimesheetEntry'>) {
     if (canDecide) {
       return (
         listAllowedDecisions(entry).includes('approve') && (
-          <Row>
+          <Row wrap>
             <EntryDecisionButtons entry={entry} {...decisionProps} />
           </Row>
         )
