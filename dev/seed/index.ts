@@ -20,17 +20,22 @@ const SEED_STEPS = [
   seedNotifications,
 ];
 
+export async function seedOrgWithHistory(
+  dependencies: Dependencies,
+  definition: OrgDefinition,
+  options: SeedOptions,
+): Promise<SeededOrg> {
+  const seededOrg = await seedOrg(dependencies, definition, options);
+  for (const seedArea of SEED_STEPS) await seedArea(seededOrg);
+  return seededOrg;
+}
+
 export async function seedDatabase(
   dependencies: Dependencies,
   options: SeedOptions,
 ): Promise<{ care: SeededOrg; shop: SeededOrg }> {
-  async function seedDefinition(definition: OrgDefinition): Promise<SeededOrg> {
-    const seededOrg = await seedOrg(dependencies, definition, options);
-    for (const seedArea of SEED_STEPS) await seedArea(seededOrg);
-    return seededOrg;
-  }
   return {
-    care: await seedDefinition(CARE_ORG),
-    shop: await seedDefinition(SHOP_ORG),
+    care: await seedOrgWithHistory(dependencies, CARE_ORG, options),
+    shop: await seedOrgWithHistory(dependencies, SHOP_ORG, options),
   };
 }

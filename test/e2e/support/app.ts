@@ -61,6 +61,7 @@ export async function signInToMenuItem(page, user, name) {
 export async function expectNoAxeViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   expect(
