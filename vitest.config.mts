@@ -1,6 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+// Sharing modules between files saves loading the server once per file.
+const serverTestOptions = {
+  isolate: false,
+  setupFiles: ['test/support/api-test-setup.ts'],
+};
+
 export default defineConfig({
   resolve: {
     alias: { '@/': fileURLToPath(new URL('app/src/', import.meta.url)) },
@@ -22,11 +28,19 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'api', include: ['test/{api,rules}/**/*.test.ts'] },
+        test: {
+          ...serverTestOptions,
+          name: 'api',
+          include: ['test/{api,rules}/**/*.test.ts'],
+        },
       },
       {
         extends: true,
-        test: { name: 'faults', include: ['test/faults/**/*.test.ts'] },
+        test: {
+          ...serverTestOptions,
+          name: 'faults',
+          include: ['test/faults/**/*.test.ts'],
+        },
       },
     ],
   },

@@ -6,16 +6,6 @@ import { expect, test, vi } from 'vitest';
 import { DEV_FIREBASE_OPTIONS } from '../../../dev/gateway-contract';
 import { expectApiError, server } from '../../support/api-test';
 
-// Revocation has a resolution of 1 s, so the update must be in a later second than the reauthentication.
-vi.mock('firebase/auth', async (importOriginal) => {
-  const original = await importOriginal();
-  return {
-    ...original,
-    updatePassword: (user, password) =>
-      setTimeout(1100).then(() => original.updatePassword(user, password)),
-  };
-});
-
 test('a password change keeps this session and revokes the others', async () => {
   const org = await server.createOrg();
   const { email, password, api: otherDeviceApi } = await org.createEmployee();
@@ -34,8 +24,14 @@ test('a password change keeps this session and revokes the others', async () => 
     email,
     password,
   });
+  // Revocation has a resolution of 1 s, so the update must be in a later second than the reauthentication.
+  const getIdToken = authUser.getIdToken.bind(authUser);
+  const tokenSpy = vi
+    .spyOn(authUser, 'getIdToken')
+    .mockImplementation(() => setTimeout(1050).then(getIdToken));
 
   await authClient.changePassword(password, `${password} changed`);
+  tokenSpy.mockRestore();
 
   const session = await org
     .createClient(await authUser.getIdToken())

@@ -1,0 +1,3 @@
+import { setUpFileServer } from './api-test';
+
+await setUpFileServer();
