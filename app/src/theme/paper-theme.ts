@@ -1,7 +1,6 @@
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import { darkTheme, lightTheme, radii, type Theme } from './tokens';
@@ -9,11 +8,12 @@ import { fonts } from './typography';
 
 /** Maps `theme` onto every Material colour role, so that no Paper default remains. */
 export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const inverseTheme = isDark ? lightTheme : darkTheme;
   const { surface } = colors;
   return {
-    ...baseTheme,
+    // Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing it would bundle every component.
+    ...DefaultTheme,
+    ...(isDark && { dark: true, mode: 'adaptive' }),
     roundness: radii.control,
     fonts: configureFonts({
       config: {
@@ -23,7 +23,7 @@ export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
       },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onFill,
       primaryContainer: colors.primaryFill,

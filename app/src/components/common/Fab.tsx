@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
-import { FAB } from 'react-native-paper';
-import { radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 export interface FabProps {
   /** The accessible name. */
@@ -17,24 +17,28 @@ export const FAB_CLEARANCE = 72;
 export function Fab({
   label,
   onPress,
-  icon: Glyph = Plus,
+  icon = Plus,
   bottomInset = 0,
 }: FabProps & { bottomInset?: number }) {
+  const styles = useStyles();
   return (
-    <FAB
-      animated={false}
-      icon={({ color, size }) => <Glyph color={color} size={size} />}
-      accessibilityLabel={label}
+    <Touchable
+      aria-label={label}
       onPress={() => onPress()}
       style={[styles.fab, { bottom: spacing.screen + bottomInset }]}
-    />
+    >
+      <Icon icon={icon} color="onFill" size={24} />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   fab: {
     position: 'absolute',
     right: spacing.screen,
+    padding: spacing.card,
     borderRadius: radii.group,
+    backgroundColor: colors.primaryFill,
+    boxShadow: `0 3px 8px -1px ${colors.backdrop}`,
   },
-});
+}));

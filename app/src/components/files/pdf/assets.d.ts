@@ -8,6 +8,8 @@ declare module '*.pfb' {
   export default url;
 }
 
-declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs' {
-  export const WorkerMessageHandler: unknown;
+/** See metro-transformer.js. */
+declare module 'pdfjs-dist/legacy/build/pdf.worker.min.mjs' {
+  const source: string;
+  export default source;
 }

@@ -1,18 +1,20 @@
 import {
   fetchData,
   getDocument,
+  GlobalWorkerOptions,
   PasswordResponses,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { WorkerMessageHandler } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import workerSource from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs';
 import dingbatsUrl from 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb';
 import symbolUrl from 'pdfjs-dist/standard_fonts/FoxitSymbol.pfb';
 import jbig2Url from 'pdfjs-dist/wasm/jbig2.wasm';
 import openjpegUrl from 'pdfjs-dist/wasm/openjpeg.wasm';
 
-// With this global, pdf.js parses on the main thread: a WebView cannot start a worker from a file URL.
-// The worker module also sets it, but tree shaking can remove an import that has no specifier.
-Object.assign(globalThis, { pdfjsWorker: { WorkerMessageHandler } });
+// A WebView cannot start a worker from a file URL. If it refuses this one too, pdf.js imports it on the main thread.
+GlobalWorkerOptions.workerSrc = URL.createObjectURL(
+  new Blob([workerSource], { type: 'text/javascript' }),
+);
 
 /** The other standard fonts are replaced by system fonts. */
 const ASSET_URLS: Record<string, string> = {
