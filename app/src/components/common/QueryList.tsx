@@ -1,6 +1,6 @@
 import { getErrorText } from '@shiftlark/api';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRefresh } from '@/hooks/common';
 import { useNextPage, type PagingState } from '@/hooks/common/useNextPage';
@@ -17,6 +17,8 @@ import {
 } from './QueryView';
 import { useContentPadding } from './Screen';
 import { Skeleton } from './Skeleton';
+
+const DRAW_DISTANCE = 250;
 
 export interface QueryListProps<Item> {
   query: QueryState<unknown> & PagingState;
@@ -52,6 +54,8 @@ export function QueryList<Item>({
 }: QueryListProps<Item>) {
   const refreshProps = useRefresh(query.refetch);
   const contentPadding = useContentPadding();
+  // Rows outside the viewport render in the background, after the first paint.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const isOutdated = useIsOutdated(query);
   const hasData = query.data !== undefined && !isAccessError(query.error);
   const { requestNextPage, retryNextPage } = useNextPage(
@@ -63,6 +67,7 @@ export function QueryList<Item>({
     <FlashList
       {...refreshProps}
       data={hasData ? items : undefined}
+      drawDistance={drawDistance}
       keyExtractor={getKey}
       getItemType={getItemType}
       renderItem={({ item, index }) => (
