@@ -5,11 +5,11 @@ import { ROOT_DIRECTORY } from '../../dev/runner/profile';
 import { startGateway } from '../../dev/server/gateway';
 import { testProfile } from './profile';
 
-const previewDirectory = path.join(testProfile.directory, 'preview');
+export const previewDirectory = path.join(testProfile.directory, 'preview');
 const consoleDirectory = path.join(testProfile.directory, 'console');
 
-/** Builds the dev entries of the app and the console in production mode, and serves them through the gateway. */
-export async function startBrowserStack(gatewayOptions = {}) {
+/** Builds the dev entries of the app and the console in production mode. */
+export async function buildBrowserBundles() {
   await runCommand(
     'expo',
     ['export', '--platform', 'web', '--output-dir', previewDirectory],
@@ -25,6 +25,9 @@ export async function startBrowserStack(gatewayOptions = {}) {
     '--logLevel',
     'error',
   ]);
+}
+
+export async function serveBrowserBundles(gatewayOptions = {}) {
   await startGateway(testProfile, {
     consoleHandler: express.static(consoleDirectory),
     previewHandler: express
@@ -35,4 +38,9 @@ export async function startBrowserStack(gatewayOptions = {}) {
       ),
     ...gatewayOptions,
   });
+}
+
+export async function startBrowserStack() {
+  await buildBrowserBundles();
+  await serveBrowserBundles();
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_USER_PROFILE } from '@shiftlark/domain/org';
+import pMap from 'p-map';
 import { callAuthEmulator } from './test-org';
 
 /** Returns an element of the `users` input of `inviteUsers`. */
@@ -36,4 +37,15 @@ export async function acceptInvitation(server, email) {
     password,
   });
   return { password, idToken };
+}
+
+export async function createStaffedOrg(server, staffCount) {
+  const org = await server.createOrg();
+  const manager = await org.createManager({ isAdmin: true });
+  const employees = await pMap(
+    Array.from({ length: staffCount }),
+    () => org.createEmployee(),
+    { concurrency: 10 },
+  );
+  return { org, manager, employees };
 }

@@ -11,10 +11,9 @@ import {
   runImport,
 } from '../../../../admin/src/services/staff-import/run-import';
 import { createClockQueueRegistry } from '../../../../app/src/services/clock/clock-queue';
-import { createStaffedOrg } from '../../../bench/support/benchmark';
 import { server } from '../../../support/api-test';
 import { issueTestPolicy } from '../../../support/documents';
-import { acceptInvitation } from '../../../support/org';
+import { acceptInvitation, createStaffedOrg } from '../../../support/org';
 import { createTestShifts } from '../../../support/rota';
 import { buildClockEvent } from '../../../support/timesheet';
 import { startApiProcess } from './api-process';
