@@ -30,45 +30,56 @@ function canBeName({ word, isCapitalized }: Token): boolean {
   );
 }
 
-/**
- * Returns the canonical forms of `tokens`, with `USER` and `SITE` for names and `OTHER` for
- * words outside the vocabulary.
- */
-export function buildCanonicalText(
+export interface CanonicalWord {
+  /** A canonical form, `USER` or `SITE` for a name, or `OTHER` for a word outside the vocabulary. */
+  form: string;
+  token: Token;
+  mention?: Mention;
+}
+
+export function joinForms(words: CanonicalWord[]): string {
+  return words.map(({ form }) => form).join(' ');
+}
+
+export function toCanonicalWords(
   tokens: Token[],
   mentions: Mention[],
-): { text: string; unmatchedName?: string } {
-  const parts = tokens.flatMap((token, index) => {
-    const { word, source } = token;
+): { words: CanonicalWord[]; unmatchedName?: string } {
+  const words = tokens.flatMap((token, index): CanonicalWord[] => {
     const mention = mentions.find(
       ({ startIndex, endIndex }) => startIndex <= index && index < endIndex,
     );
     if (mention)
       return index === mention.startIndex
-        ? [{ form: mention.kind, source }]
+        ? [{ form: mention.kind, token, mention }]
         : [];
-    if (isPunctuation(word)) return [{ form: word, source }];
+    if (isPunctuation(token.word)) return [{ form: token.word, token }];
     const forms =
-      findCanonicalForm(word) ?? (canBeName(token) ? 'NAME' : 'OTHER');
-    return forms.split(' ').map((form) => ({ form, source }));
+      findCanonicalForm(token.word) ?? (canBeName(token) ? 'NAME' : 'OTHER');
+    return forms.split(' ').map((form) => ({ form, token }));
   });
-  const joinForms = () => parts.map(({ form }) => form).join(' ');
 
   let unmatchedName: string | undefined;
   for (const [kind, pattern] of NAME_POSITIONS) {
-    const forms = pattern.exec(joinForms())?.[0].split(' ');
-    if (!forms || parts.some(({ form }) => form === kind)) continue;
-    const wordCount = forms.at(-2) === 'NAME' ? 2 : 1;
-    const nameParts = parts.splice(forms.length - wordCount, wordCount, {
-      form: kind,
-      source: '',
-    });
-    unmatchedName ??= nameParts.map(({ source }) => source).join(' ');
+    const forms = pattern.exec(joinForms(words))?.[0].split(' ');
+    if (!forms || words.some(({ form }) => form === kind)) continue;
+    const startIndex = forms.length - (forms.at(-2) === 'NAME' ? 2 : 1);
+    const nameWords = words.slice(startIndex, forms.length);
+    words.splice(
+      startIndex,
+      nameWords.length,
+      ...nameWords.slice(0, 1).map((word) => ({ ...word, form: kind })),
+    );
+    unmatchedName ??= nameWords.map(({ token }) => token.source).join(' ');
   }
-  const properNouns = tokens.filter(isProperNoun).map(({ source }) => source);
-  if (!HAS_SUBJECT.test(joinForms()))
-    unmatchedName ??= parts.find(
-      ({ form, source }) => form === 'NAME' && properNouns.includes(source),
-    )?.source;
-  return { text: joinForms().replace(/NAME/g, 'OTHER'), unmatchedName };
+  if (!HAS_SUBJECT.test(joinForms(words)))
+    unmatchedName ??= words.find(
+      ({ form, token }) => form === 'NAME' && isProperNoun(token),
+    )?.token.source;
+  return {
+    words: words.map((word) =>
+      word.form === 'NAME' ? { ...word, form: 'OTHER' } : word,
+    ),
+    unmatchedName,
+  };
 }

@@ -143,7 +143,7 @@ export const DATE_EXPRESSIONS: DateExpression[] = [
       toDayRange(addDays(today, getOffset(phrase ?? word))),
   },
   {
-    pattern: compilePattern`(?<!(?:next|last) )(?:the |this )?weekend`,
+    pattern: compilePattern`(?<!(?:next|last|a|long) )(?:the |this )?weekend`,
     specificity: 0,
     resolveRange: (_, context) =>
       selectOccurrence(
@@ -160,7 +160,7 @@ export const DATE_EXPRESSIONS: DateExpression[] = [
       getPeriod(period, today, getOffset(modifier)),
   },
   {
-    pattern: compilePattern`${DAY_PREFIX}(\d\d?)(?:st|nd|rd|th)(?! (?:thing|shift|in|OTHER))`,
+    pattern: compilePattern`${DAY_PREFIX}(\d\d?)(?:st|nd|rd|th)(?! (?:thing|shift|in|aid|1|staff|to (?:arrive|clock|start)|OTHER)(?!\S))`,
     specificity: 0,
     resolveRange: ([day = ''], context) =>
       selectOccurrence(
@@ -210,8 +210,8 @@ export const DATE_EXPRESSIONS: DateExpression[] = [
     resolveRange: ([year]) => getPeriod('year', `${year}-01-01`, 0),
   },
   {
-    // These periods have no fixed dates.
-    pattern: compilePattern`(?:the |this |next |last )?(?:half term|spring|summer|autumn|winter)`,
+    // These periods have no fixed dates, or are outside the vocabulary.
+    pattern: compilePattern`(?:the |this |next |last )?(?:half term|(?<=(?:next|last) )\d+ OTHER|(?<=on )OTHER day|spring|summer|autumn|winter)`,
     specificity: 1,
     resolveRange: () => undefined,
   },

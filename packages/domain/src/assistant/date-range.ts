@@ -49,14 +49,18 @@ function resolveSingleTerm(
 ): DateRange | undefined {
   const { today, isPast } = context;
   const prefix = term.prefix.replace(/ (the )?(start|commencing|end) of$/, '');
-  const isSince = /\bsince$/.test(prefix);
+  const isSince =
+    /\bsince$/.test(prefix) ||
+    (isPast && /\bfrom (the )?(start|commencing) of$/.test(term.prefix));
   const range = resolveTerm(term, { ...context, isPast: isPast || isSince });
   if (!range) return undefined;
   if (isSince) return { startDate: range.startDate, endDate: today };
   if (/\bbefore$/.test(term.prefix) && range.startDate > today)
     return { startDate: today, endDate: addDays(range.startDate, -1) };
-  return /\b(to|by|before|rest of|now and)$/.test(prefix) &&
-    range.endDate >= today
+  // "Till" is a noun in "on the till", and ends its phrase in "what time is Sam on till".
+  return /\b((?<!\b(the|on|work) )to|by|before|rest of|now and)$/.test(
+    prefix,
+  ) && range.endDate >= today
     ? { startDate: today, endDate: range.endDate }
     : range;
 }

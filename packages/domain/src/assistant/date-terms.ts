@@ -14,9 +14,28 @@ import {
 
 const DAY_PART = '(?:morning|afternoon|evening|eve|night|lunch)';
 
+const ORDINAL_REWRITES = Object.entries({
+  first: '1st',
+  second: '2nd',
+  third: '3rd',
+}).map(([word, ordinal]): Rewrite => [
+  compilePattern`(?<=the |${MONTH} )${word}|${word}(?= (?:of|${MONTH}|week|weekend|quarter))`,
+  ordinal,
+]);
+
 /** Reduces alternative phrasings to the ones in `DATE_EXPRESSIONS`. */
 const DATE_REWRITES: Rewrite[] = [
+  ...ORDINAL_REWRITES,
   [compilePattern`may(?= (?:i|we|be|has|need))`, 'can'],
+  [compilePattern`(?:the )?previous`, 'last'],
+  [compilePattern`valentine(?: day)?`, '14 february'],
+  [compilePattern`halloween`, '31 october'],
+  [compilePattern`bonfire night`, '5 november'],
+  // The leave year need not be the calendar year.
+  [
+    compilePattern`(?<=(?:left|to use|to take|to book)(?: up)? )(?:before|by) (?:the )?(?:year end|end of (?:the )?year)`,
+    '',
+  ],
   [compilePattern`christmas eve`, '24 december'],
   [compilePattern`christmas week`, 'week of 25 december'],
   [compilePattern`over christmas(?! day)`, '24 december to 26 december'],
@@ -64,8 +83,8 @@ const DATE_REWRITES: Rewrite[] = [
   [compilePattern`the next ${UNIT}|(?:next|this) (fortnight)`, 'next 1 $1$2'],
   [compilePattern`past(?= \d)`, 'last'],
   [
-    compilePattern`within(?= \d)|(?<=(?:expire|run out|due) )in(?= \d+ ${UNIT})`,
-    'in next',
+    compilePattern`within(?= \d)|(expire|run out|due)(?: in)?(?= \d+ ${UNIT}(?! ago))`,
+    '$1 in next',
   ],
   [compilePattern`(?:the |this )?(week|month|year) to date`, 'since this $1'],
   [

@@ -11,7 +11,7 @@ import {
   type Alias,
   type NameIndex,
 } from './name-index';
-import { compilePattern, DAY, MONTH } from './patterns';
+import { compilePattern, DAY, MONTH, WEEKDAY } from './patterns';
 import { isProperNoun, type Token } from './tokenize';
 
 /** The tokens from `startIndex` up to `endIndex`, exclusive, name one of `ids`. */
@@ -38,7 +38,9 @@ const BEFORE_DATE = compilePattern`
   |(${DAY}|end|start|rest|month|all|week|whole|commencing) of|(${MONTH}|${DAY}|now|up) (to|and|-))$
   |(?<!${MONTH} )${DAY}$`;
 const AFTER_DATE = compilePattern`^(${DAY}(?! (of )?${MONTH}| (to|-) ${DAY} ${MONTH}| day| week)|\d{4}|(to|-) ${MONTH})`;
+const BEFORE_EVE = compilePattern`(christmas|new year|this|tomorrow|yesterday|${WEEKDAY})$`;
 const BEFORE_NAME = compilePattern`(is|was|has|had|did|does|can|will|would|for|about|cover|covering|replace|of|from|by|with)$`;
+const BEFORE_SUBJECT = compilePattern`(cover( for)?|is|was|can|will|has|did|does|and|or|with)$`;
 const AFTER_VERB = compilePattern`
   ^(i|we|you|he|they|it|me|him|his|there|anyone|everyone|any|anything|all|the|my|our|a|as|be|not|staff
   |has|need|expire|run|cover|still|soon|come)`;
@@ -70,7 +72,11 @@ function isUsedAsName(
       token.isCapitalized &&
       (token.isPossessive || BEFORE_NAME.test(textBefore))
     );
+  if (token.word === 'eve' && BEFORE_EVE.test(textBefore)) return false;
   if (token.isPossessive) return true;
+  // "Sun" abbreviates Sunday far more often than Sunita.
+  if (alias.type === 'short' && isDateWord(token.word))
+    return BEFORE_SUBJECT.test(textBefore);
   if (
     (isDateWord(token.word) || token.word === 'al') &&
     (BEFORE_DATE.test(textBefore) || AFTER_DATE.test(textAfter))
@@ -168,9 +174,7 @@ export function findMentions(tokens: Token[], nameIndex: NameIndex): Mention[] {
   // In "Sam's hours for May", another user is named, so "May" is the month.
   const canBeDate = ({ kind, startIndex, endIndex }: Mention) =>
     kind === 'USER' &&
-    !/\b(cover( for)?|is|was|can|will|has|did|does|and|or|with)$/.test(
-      joinCanonicalForms(tokens.slice(0, startIndex)),
-    ) &&
+    !BEFORE_SUBJECT.test(joinCanonicalForms(tokens.slice(0, startIndex))) &&
     tokens
       .slice(startIndex, endIndex)
       .every(({ word, isPossessive }) => isDateWord(word) && !isPossessive);

@@ -1,5 +1,10 @@
 import { groupBy, removeDuplicates } from '../common';
-import { isDictionaryWord, NAME_LIKE_WORDS, splitWords } from './lexicon';
+import {
+  findCanonicalForm,
+  isDictionaryWord,
+  NAME_LIKE_WORDS,
+  splitWords,
+} from './lexicon';
 import { isPunctuation, tokenizeText } from './tokenize';
 import type { NamedRecord } from './types';
 
@@ -167,7 +172,7 @@ export function createNameIndex(
 export function findAliases(index: NameIndex, phrase: string): Alias[] {
   const aliases = index.get(phrase) ?? [];
   const canBePossessive =
-    !isDictionaryWord(phrase) || NAME_LIKE_WORDS.has(phrase);
+    findCanonicalForm(phrase) === undefined || NAME_LIKE_WORDS.has(phrase);
   return canBePossessive && aliases.every(({ type }) => type === 'short')
     ? [...aliases, ...(index.get(phrase.replace(/s$/, '')) ?? [])]
     : aliases;

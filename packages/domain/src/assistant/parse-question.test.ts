@@ -70,6 +70,11 @@ it.each([
     'whos in at Bradford',
     { intent: 'clocked_in_users', unmatchedName: 'Bradford' },
   ],
+  ['whos unavailable', { intent: 'on_leave_users' }],
+  [
+    'hours for the last 2 cycles',
+    { intent: 'hours_worked', hasInvalidDate: true },
+  ],
   ['whos off 30 feb', { intent: 'on_leave_users', hasInvalidDate: true }],
   ['whos off at half term', { intent: 'on_leave_users', hasInvalidDate: true }],
 ])('does not guess at "%s"', (question, expected) => {
@@ -100,6 +105,41 @@ it('reads the first person as the caller only where the caller is the subject', 
     ['who have I got on tomorrow', 'hours for my team'].map(getUserId),
   ).toEqual([undefined, undefined]);
 });
+
+it('distinguishes the name Eve from an eve', () => {
+  const getUserId = (question) =>
+    parseQuestion(question, { users: toRecords(['Eve Sinclair']) }).userId;
+  expect(['is eve in', 'whos on xmas eve'].map(getUserId)).toEqual([
+    'Eve Sinclair',
+    undefined,
+  ]);
+});
+
+it('keeps the names and dates of a background statement only where the question depends on them', () => {
+  const thursday = { startDate: '2027-01-14', endDate: '2027-01-14' };
+  expect(
+    [
+      'Tom rang in sick, who is on Thursday?',
+      'Tom is off on Thursday, who can cover?',
+      'Tom started last week, has he signed?',
+      'I was off yesterday, who is in?',
+    ].map((question) => parseQuestion(question)),
+  ).toEqual([
+    { intent: 'scheduled_users', ...thursday },
+    { intent: 'cover_candidates', userId: 'Tom Baker', ...thursday },
+    { intent: 'unsigned_documents', userId: 'Tom Baker' },
+    { intent: 'clocked_in_users' },
+  ]);
+});
+
+it.each(['the leeds ', 'at the leeds ', 'is ', 'can i ', 'so , '])(
+  'terminates on 300 characters that repeat "%s"',
+  (phrase) => {
+    expect(
+      parseQuestion(`who ${phrase.repeat(296 / phrase.length)}`).intent,
+    ).toBeTypeOf('string');
+  },
+);
 
 it('returns a valid, ordered range or none for any sequence of date words', () => {
   const word = fc.oneof(

@@ -1,60 +1,21 @@
 import { removeDuplicates } from '../common';
-import { buildCanonicalText } from './canonical-text';
+import { toCanonicalWords } from './canonical-text';
+import { classifyIntent } from './classify-intent';
 import { correctTokens } from './correct-tokens';
 import { resolveDateRange } from './date-range';
-import { extractDateTerms } from './date-terms';
-import { classifyIntent } from './intent-rules';
+import { extractRequest } from './extract-request';
 import { findCanonicalForm, NAME_LIKE_WORDS } from './lexicon';
 import { findMentions, isDateWord, type Mention } from './mentions';
 import { createNameIndex } from './name-index';
 import { compilePattern } from './patterns';
-import { isPunctuation, tokenizeText, type Token } from './tokenize';
-import type { AssistantIntent, ParsedQuestion, QuestionInput } from './types';
+import { findTimeframe, isAboutPast } from './tense';
+import { isPunctuation, tokenizeText } from './tokenize';
+import type { ParsedQuestion, QuestionInput } from './types';
 
-const PAST_AUXILIARY = compilePattern`(?<!i )was(?! wondering)|did|had`;
-const PAST_VERB = compilePattern`been|worked|took|taken|called|rang|phoned|went|came|expired|lapsed|ran|missed`;
 const FOLLOW_UP = compilePattern`^((ok|and|what about|how about|same|just|only|,) )*((for|at|on|in|the|USER|SITE|DATE|,)( |$))+$`;
 const FIRST_PERSON = compilePattern`
   (is|was) i(?! (short|missing|waiting))|(hours|holiday|day) (has|did|does) i|my (own |next )?(hours|holiday|balance|shift|certificate)`;
 const AVAILABILITY_CHECK = compilePattern`(can|is|would|will) USER (be )?(available|able|cover|work|does|take|pick|come|fill|step)|USER available`;
-const TIMEFRAMES = [
-  [
-    'recent',
-    compilePattern`been|many times|often|when (was|did)|record|lately|recent|recently|always|keeps|had|taken|sick day`,
-  ],
-  [
-    'upcoming',
-    compilePattern`when|next|upcoming|come up|soon|booked|USER (shift|rota|holiday)|(shift|rota) (for|is) USER`,
-  ],
-] as const;
-
-/** Returns whether recurring dates, such as "Friday", refer to their last occurrence. */
-function isAboutPast(
-  intent: AssistantIntent,
-  text: string,
-  tokens: Token[],
-): boolean {
-  const hasPastVerb =
-    PAST_AUXILIARY.test(text) ||
-    tokens.some(({ word }) => PAST_VERB.test(word));
-  switch (intent) {
-    case 'cover_candidates':
-      return false;
-    case 'open_shifts':
-      return PAST_AUXILIARY.test(text) || /\bwent\b/.test(text);
-    case 'clocked_in_users':
-    case 'hours_worked':
-    case 'late_users':
-    case 'report_counts':
-      return !/\bwill\b/.test(text);
-    case 'sick_users':
-      return hasPastVerb || !/\b(is|will|still)\b/.test(text);
-    case 'pending_approvals':
-      return /\b(timesheet|hours)\b/.test(text);
-    default:
-      return hasPastVerb;
-  }
-}
 
 function listMentionedIds(
   mentions: Mention[],
@@ -86,15 +47,15 @@ export function parseAssistantQuestion({
 }: QuestionInput): ParsedQuestion {
   const nameIndex = createNameIndex(users, sites);
   const tokens = correctTokens(tokenizeText(question), nameIndex);
-  const mentions = findMentions(tokens, nameIndex);
-  const { text: canonicalText, unmatchedName } = buildCanonicalText(
+  const { words, unmatchedName } = toCanonicalWords(
     tokens,
-    mentions,
+    findMentions(tokens, nameIndex),
   );
-  const { text, terms } = extractDateTerms(canonicalText, today);
+  const request = extractRequest(words, today);
+  const { text, terms, mentions } = request;
   const inheritedFilters =
     FOLLOW_UP.test(text) && /[A-Z]/.test(text) ? previousFilters : undefined;
-  const intent = inheritedFilters?.intent ?? classifyIntent(text);
+  const intent = inheritedFilters?.intent ?? classifyIntent(text) ?? 'unknown';
   if (intent === 'unknown') return { intent };
 
   const userIdLists = listMentionedIds(mentions, 'USER');
@@ -116,10 +77,9 @@ export function parseAssistantQuestion({
     today,
     region,
     anchorDate: today,
-    isPast: isAboutPast(intent, text, tokens),
+    isPast: isAboutPast(intent, request),
   });
-  const [timeframe] =
-    TIMEFRAMES.find(([, pattern]) => pattern.test(text)) ?? [];
+  const timeframe = findTimeframe(text);
   return {
     ...inheritedFilters,
     intent,

@@ -8,13 +8,15 @@ export const UNIT = '(day|week|fortnight|month|year)';
 
 /**
  * A template tag for a regular expression over space-separated words. It matches whole
- * words only, and ignores line breaks with their indentation.
+ * words only, also after `.*`, and ignores `# comments` and line breaks with their indentation.
  */
 export function compilePattern(
   template: TemplateStringsArray,
   ...fragments: string[]
 ): RegExp {
-  const source = String.raw(template, ...fragments).replace(/\n\s*/g, '');
+  const source = String.raw(template, ...fragments)
+    .replace(/( +# .*)?\n\s*/g, '')
+    .replace(/\.\*(?=[\w(])/g, '.*\\b');
   return new RegExp(`(?<!\\S)(?:${source})(?!\\S)`);
 }
 

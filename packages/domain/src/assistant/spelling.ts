@@ -46,6 +46,10 @@ function sortLetters(word: string): string {
   return [...word].sort().join('');
 }
 
+function removeVowels(word: string): string {
+  return word.replace(/[aeiou]/g, '');
+}
+
 /** Short words tolerate less, so that "Kate" is not read as "late" nor "Mary" as "Mark". */
 function getMaxDistance(word: string, candidate: string): number {
   const hasSameStart =
@@ -84,13 +88,15 @@ export function createSpellChecker(
         (correction) =>
           correction.distance <= getMaxDistance(word, correction.word),
       );
-    // Transposed and omitted letters are more frequent than wrong and extra ones.
+    // Transposed and omitted letters are more frequent than wrong and extra ones, and wrong vowels than consonants.
     return sortBy(
       corrections,
       ({ distance }) => distance,
       (correction) =>
         [...word].filter((letter) => !correction.word.includes(letter)).length,
       (correction) => Math.abs(correction.word.length - word.length),
+      (correction) =>
+        Number(removeVowels(correction.word) !== removeVowels(word)),
     )[0];
   };
 }

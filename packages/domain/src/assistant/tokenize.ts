@@ -20,13 +20,22 @@ const SYMBOL_REWRITES: Rewrite[] = [
   [/'re\b/i, ' are'],
   [/\bw\/e(?= ?\d)/i, 'week ending '],
   [/\bw\/e(nd)?\b/i, 'weekend'],
+  [/\bl\/w\b/i, 'last week'],
+  [/\bn\/w\b/i, 'next week'],
+  [/\bt\/w\b/i, 'this week'],
+  [/\bsat(?= waiting| there| in my)/i, 'sitting'],
   [/\bw[/.][cb]\b/i, 'wc '],
   [/\ba[/.]l\b/i, 'holiday'],
   [/\bno\.? of\b|#/i, ' number of '],
   [/\bat the (mo|min)\b/i, 'now'],
   [/(?<=\b(?:on|in|off|working) )tom(?=\W*$| at )/, 'tomorrow'],
+  [/\b(mr|mrs|ms|mx|dr)\b\.?(?= \p{L})/iu, ''],
   [/@/, ' at '],
   [/[&+]/, ' and '],
+  [
+    /(?<=\b(?:sickness|absence|lateness|show|incident|refusal) )rates?\b/i,
+    'figures',
+  ],
   [/£/, ' pay '],
   // Answers cover whole days, so every time of day is reduced to one word.
   [
