@@ -146,6 +146,21 @@ it('lists leave, requests and sickness without the reason, and gives the balance
   );
 });
 
+it('links each balance to the screen that shows it', async () => {
+  const { manager, amara } = await createTeam();
+  const link = {
+    screen: 'LeaveBalance',
+    params: { userId: amara.id, date: '2027-01-11' },
+  };
+
+  expect(
+    (await askQuestion(manager, 'amaras holiday balance')).source.link,
+  ).toEqual(link);
+  expect((await askQuestion(manager, 'holiday balances')).rows).toContainEqual(
+    expect.objectContaining({ title: amara.name, link }),
+  );
+});
+
 it('totals hours and counts approvals, for the team or for one person', async () => {
   const { org, manager, amara, tom } = await createTeam();
   await createTestShifts(org, [{ userId: amara.id, date: '2027-01-07' }]);

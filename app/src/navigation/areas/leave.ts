@@ -1,5 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useMyLeave } from '@/hooks/leave/useMyLeave';
+import { LeaveBalanceScreen } from '@/screens/leave/LeaveBalanceScreen';
 import { LeaveRequestScreen } from '@/screens/leave/LeaveRequestScreen';
 import { NewLeaveRequestScreen } from '@/screens/leave/NewLeaveRequestScreen';
 import { NewSicknessReportScreen } from '@/screens/leave/NewSicknessReportScreen';
@@ -39,6 +40,11 @@ export const leaveArea: AreaDefinition = {
     NewSicknessReport: {
       component: NewSicknessReportScreen,
       quickAction: REPORT_SICKNESS_ACTION,
+    },
+    LeaveBalance: {
+      component: LeaveBalanceScreen,
+      path: 'leave-balance/:userId',
+      role: 'manager',
     },
     LeaveRequest: { component: LeaveRequestScreen, path: 'leave/:requestId' },
     SicknessReport: {

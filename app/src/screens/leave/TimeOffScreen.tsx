@@ -1,23 +1,16 @@
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import { useState } from 'react';
 import {
   ActionCards,
   QueryView,
   ScrollScreen,
-  SegmentedTabs,
   type ActionCardItem,
 } from '@/components/common';
-import { BalanceCard } from '@/components/leave/BalanceCard';
+import { BalanceTabs } from '@/components/leave/BalanceTabs';
 import { SicknessCard } from '@/components/leave/SicknessCard';
 import { TimeOffSections } from '@/components/leave/TimeOffSections';
 import { useMyLeave } from '@/hooks/leave/useMyLeave';
 import { openScreen } from '@/services/common';
-
-const YEAR_OPTIONS = [
-  { value: 0, label: 'This year' },
-  { value: 1, label: 'Next year' },
-] as const;
 
 export const REQUEST_LEAVE_ACTION = {
   title: 'Request time off',
@@ -37,7 +30,6 @@ const ACTIONS: ActionCardItem[] = [
 
 export function TimeOffScreen() {
   const query = useMyLeave();
-  const [yearIndex, setYearIndex] = useState<0 | 1>(0);
   return (
     <ScrollScreen title="Time Off" onRefresh={query.refetch}>
       <QueryView query={query}>
@@ -54,13 +46,7 @@ export function TimeOffScreen() {
                   }
                 />
               ))}
-            <SegmentedTabs
-              label="Leave year"
-              options={YEAR_OPTIONS}
-              value={yearIndex}
-              onChange={setYearIndex}
-            />
-            <BalanceCard balance={leave.balances[yearIndex]} />
+            <BalanceTabs balances={leave.balances} />
             <ActionCards actions={ACTIONS} />
             <TimeOffSections leave={leave} />
           </>

@@ -105,10 +105,10 @@ export const answerLeaveBalance: Template = async (context, scope) => {
     !range || isDateInRange(context.today, range)
       ? context.today
       : range.startDate;
-  const source =
-    user?.id === context.user.id
-      ? ({ label: 'Time Off', link: { screen: 'TimeOff' } } as const)
-      : ({ label: SOURCE_LABEL, link: { screen: 'TeamAbsence' } } as const);
+  const source = {
+    label: SOURCE_LABEL,
+    link: { screen: 'TeamAbsence' },
+  } as const;
   const emptyResult = { period: range ?? CURRENT_PERIOD, rows: [], source };
   const users = await listScopeUsers(context, scope);
   if (users.length > MAX_BALANCE_USER_COUNT)
@@ -123,6 +123,10 @@ export const answerLeaveBalance: Template = async (context, scope) => {
       (await getLeaveBalances(context, member)).map((balance) => ({
         ...balance,
         name: member.name,
+        link: {
+          screen: 'LeaveBalance',
+          params: { userId: member.id, date },
+        } as const,
       })),
     { concurrency: BALANCE_QUERY_CONCURRENCY },
   );
@@ -141,15 +145,17 @@ export const answerLeaveBalance: Template = async (context, scope) => {
     return {
       ...result,
       answer: `Holiday left for ${formatUserCount(balances)}, most first.`,
-      rows: balances.map(({ name, remainingDays }) => ({
+      rows: balances.map(({ name, remainingDays, link }) => ({
         title: name,
         value: formatDays(remainingDays),
+        link,
       })),
     };
   }
   return {
     ...result,
     answer: `${user.name} has ${formatDays(balance.remainingDays)} of holiday left.`,
+    source: { label: 'Holiday balance', link: balance.link },
     rows: Object.entries({
       Entitlement: balance.entitlementDays,
       Taken: balance.takenDays,
