@@ -1,5 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import {
   fonts,
@@ -33,6 +38,11 @@ const PAPER_MODES = {
   text: 'text',
 } as const;
 
+/** Paper's own spinner is a progress bar without an accessible name. */
+function renderSpinner({ color }: { color: string }) {
+  return <ActivityIndicator aria-hidden color={color} />;
+}
+
 export function Button({
   label,
   onPress,
@@ -61,12 +71,13 @@ export function Button({
       buttonColor={buttonColors[variant]}
       textColor={variant === 'filled' ? colors.onFill : tones[tone].text}
       icon={
-        Glyph &&
-        (({ color }) => (
-          <Glyph color={color} size={size === 'large' ? 22 : 18} />
-        ))
+        isLoading
+          ? renderSpinner
+          : Glyph &&
+            (({ color }) => (
+              <Glyph color={color} size={size === 'large' ? 22 : 18} />
+            ))
       }
-      loading={isLoading}
       disabled={isDisabled}
       onPress={() => isLoading || onPress()}
       accessibilityLabel={accessibilityLabel}
