@@ -18,7 +18,6 @@ export function TeamSection({
 }) {
   const hasAssistant = useAvailableScreens().has('Assistant');
   const attendance = useAttendanceSummary();
-  const openWhosIn = () => openScreen('WhosIn');
   return (
     <Section title="Your team">
       <SummaryTiles
@@ -28,14 +27,14 @@ export function TeamSection({
             value: attendance?.inCount ?? '–',
             icon: Users,
             tone: 'success',
-            onPress: openWhosIn,
+            onPress: () => openScreen('WhosIn'),
           },
           {
             label: 'Late',
             value: attendance?.lateCount ?? '–',
             icon: ClockAlert,
             tone: attendance?.lateCount ? 'danger' : 'neutral',
-            onPress: openWhosIn,
+            onPress: () => openScreen('WhosIn', { status: 'late' }),
           },
           {
             label: 'To approve',

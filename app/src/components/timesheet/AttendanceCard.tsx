@@ -24,6 +24,12 @@ import { useSession } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { spacing, type Tone } from '@/theme';
 
+const ACTION_PROPS = {
+  size: 'small',
+  variant: 'outlined',
+  style: { flexGrow: 1 },
+} as const;
+
 interface AttendanceCardProps {
   row: AttendanceRow;
   now: Instant;
@@ -90,8 +96,7 @@ export function AttendanceCard({ row, now }: AttendanceCardProps) {
         userId !== user.id && (
           <>
             <Button
-              size="small"
-              variant="outlined"
+              {...ACTION_PROPS}
               label="Message"
               onPress={() =>
                 openScreen('Thread', {
@@ -100,9 +105,7 @@ export function AttendanceCard({ row, now }: AttendanceCardProps) {
               }
             />
             <Button
-              fill
-              size="small"
-              variant="outlined"
+              {...ACTION_PROPS}
               label="Record sickness"
               onPress={() => openScreen('NewSicknessReport', { userId })}
             />
