@@ -3,6 +3,7 @@ import { createPublishedShift } from '../support/rota';
 import { createWorkedEntry, recordClockEvents } from '../support/timesheet';
 import { expectNoAxeViolations, openMenuItem, signIn } from './support/app';
 import { createOrg, expect, test } from './support/fixtures';
+import { getButton, getVisibleByTestId } from './support/locators';
 
 async function createTeam() {
   const org = await createOrg();
@@ -16,14 +17,6 @@ async function createTeam() {
   };
 }
 
-function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-function getCards(page, testId) {
-  return page.getByTestId(testId).filter({ visible: true });
-}
-
 async function fillFields(scope, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel))
     await scope.getByLabel(label, { exact: true }).fill(value);
@@ -31,7 +24,7 @@ async function fillFields(scope, valuesByLabel) {
 
 async function submitDialog(page, note, buttonName) {
   await page.getByRole('dialog').getByRole('textbox').fill(note);
-  await pressButton(page.getByRole('dialog'), buttonName);
+  await getButton(page.getByRole('dialog'), buttonName).click();
 }
 
 test('an employee corrects a queried entry and the manager approves the correction', async ({
@@ -48,49 +41,51 @@ test('an employee corrects a queried entry and the manager approves the correcti
   const managerPage = await openDevice();
   await signIn(managerPage, manager);
   await openMenuItem(managerPage, 'Approvals');
-  const approvals = getCards(managerPage, 'timesheet-approval');
+  const approvals = getVisibleByTestId(managerPage, 'timesheet-approval');
   await expect(approvals.first()).toContainText(
     /Scheduled09:00–17:00.*Clocked09:00–18:00.*1h over schedule/s,
   );
   await expectNoAxeViolations(managerPage);
-  await pressButton(managerPage, 'Approve all without flags');
+  await getButton(managerPage, 'Approve all without flags').click();
   await expect(managerPage.getByRole('dialog')).toContainText(
     '15h 5m for 1 person',
   );
-  await pressButton(managerPage, 'Approve all');
+  await getButton(managerPage, 'Approve all').click();
   await expect(approvals).toHaveCount(1);
-  await pressButton(approvals, 'Reject');
+  await getButton(approvals, 'Reject').click();
   await submitDialog(managerPage, 'Did you stay until six?', 'Reject');
   await expect(managerPage.getByText('Nothing to approve')).toBeVisible();
-  await pressButton(managerPage, 'Follow up');
+  await getButton(managerPage, 'Follow up').click();
   await expect(approvals).toContainText('Did you stay until six?');
 
   await signIn(page, employee);
   await openMenuItem(page, 'Timesheet');
-  await pressButton(page, 'Previous week');
+  await getButton(page, 'Previous week').click();
   await expect(page.getByTestId('tile-Approved')).toContainText('15h 5m');
   await expectNoAxeViolations(page);
-  await getCards(page, 'timesheet-entry')
+  await getVisibleByTestId(page, 'timesheet-entry')
     .filter({ hasText: 'Queried' })
     .click();
   await expect(page.getByText('Helen Marsden has a question')).toBeVisible();
-  await pressButton(page, 'Reply');
+  await getButton(page, 'Reply').click();
   await submitDialog(page, 'No, I forgot to clock out.', 'Send reply');
-  await expect(getCards(page, 'timesheet-entry')).toContainText('Pending');
+  await expect(getVisibleByTestId(page, 'timesheet-entry')).toContainText(
+    'Pending',
+  );
 
-  await pressButton(page, 'Correct these hours');
+  await getButton(page, 'Correct these hours').click();
   await fillFields(page, { Finish: '10:15' });
   await expect(
     page.getByText('Each break needs a start and an end within these hours'),
   ).toBeVisible();
   await fillFields(page, { Finish: '17:10' });
-  await pressButton(page, 'Send to manager');
+  await getButton(page, 'Send to manager').click();
   await expect(page.getByText('Add a note to say why')).toBeVisible();
   await page.emulateMedia({ colorScheme: 'dark' });
   await fillFields(page, { Note: 'I left at ten past five.' });
   await expectNoAxeViolations(page);
-  await pressButton(page, 'Send to manager');
-  await expect(getCards(page, 'timesheet-entry')).toContainText(
+  await getButton(page, 'Send to manager').click();
+  await expect(getVisibleByTestId(page, 'timesheet-entry')).toContainText(
     /8h 30m.*Correction sent/,
   );
 
@@ -102,10 +97,10 @@ test('an employee corrects a queried entry and the manager approves the correcti
   await expect(
     managerPage.getByText('Amy Lee sent a correction'),
   ).toBeVisible();
-  await pressButton(managerPage, 'Approve');
-  await expect(getCards(managerPage, 'timesheet-entry')).toContainText(
-    /Approved.*7h 40m/,
-  );
+  await getButton(managerPage, 'Approve').click();
+  await expect(
+    getVisibleByTestId(managerPage, 'timesheet-entry'),
+  ).toContainText(/Approved.*7h 40m/);
   await expect(
     managerPage.getByText('Was: 09:00–18:00, 30m break'),
   ).toBeVisible();
@@ -129,7 +124,7 @@ test('a manager follows Who’s In, edits an entry and adds a missing night shif
 
   await signIn(page, manager);
   await openMenuItem(page, 'Who’s In');
-  const rows = getCards(page, 'attendance-row');
+  const rows = getVisibleByTestId(page, 'attendance-row');
   await expect(rows).toHaveText([/Amy LeeIn/, /Siân PritchardNot in.*late/]);
   await recordClockEvents(org, lateEmployee.id, [
     ['in', org.createContext().now],
@@ -142,13 +137,13 @@ test('a manager follows Who’s In, edits an entry and adds a missing night shif
   await expect(rows).toHaveText([/Siân Pritchard/]);
   await page.getByLabel('Search by name').fill('amy');
   await expect(rows).toHaveText([/Amy LeeOn break/], { timeout: 30_000 });
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByTestId('tile-In now')).toContainText('2');
   await expect(page.getByTestId('tile-Late')).toContainText('0');
 
   await page.goto(`/timesheet/${entry.id}`);
-  await pressButton(page, 'Edit');
+  await getButton(page, 'Edit').click();
   await fillFields(page, {
     Start: '08:00',
     Note: 'Covered the breakfast round.',
@@ -157,29 +152,29 @@ test('a manager follows Who’s In, edits an entry and adds a missing night shif
     ['break_start', addMinutes(entry.end, -60)],
     ['break_end', addMinutes(entry.end, -50)],
   ]);
-  await pressButton(page, 'Save hours');
+  await getButton(page, 'Save hours').click();
   await expect(page.getByText('These hours have just changed')).toBeVisible();
-  await pressButton(page, 'Load it');
+  await getButton(page, 'Load it').click();
   await fillFields(page, { Start: '08:00' });
-  await pressButton(page, 'Save hours');
-  await expect(getCards(page, 'timesheet-entry')).toContainText(
+  await getButton(page, 'Save hours').click();
+  await expect(getVisibleByTestId(page, 'timesheet-entry')).toContainText(
     /Approved.*08:00.*40m.*8h 20m/,
   );
   await expect(page.getByText('Helen Marsden changed the times')).toBeVisible();
 
-  await pressButton(page, 'See the whole week');
-  await pressButton(page, 'Add hours');
+  await getButton(page, 'See the whole week').click();
+  await getButton(page, 'Add hours').click();
   await fillFields(page, {
     Start: '16:00',
     Finish: '06:00',
     Note: 'Phone was flat.',
   });
-  await pressButton(page, 'Save hours');
+  await getButton(page, 'Save hours').click();
   await expect(
     page.getByText('This overlaps hours already recorded'),
   ).toBeVisible();
   await fillFields(page, { Start: '22:00' });
-  await pressButton(page, 'Add a break');
-  await pressButton(page, 'Save hours');
+  await getButton(page, 'Add a break').click();
+  await getButton(page, 'Save hours').click();
   await expect(page.getByTestId('tile-Worked')).toContainText('15h 50m');
 });
