@@ -172,6 +172,8 @@ test('a forgotten clock-out expires offline, and the user can clock in again', a
   await clockInOffline(page, employee);
 
   await page.clock.fastForward('23:58:00');
+  await openTab(page, 'Home');
+  await getButton(page, /Missing clock-out/).click();
   await expect(page.getByText('You didn’t clock out')).toBeVisible();
   await pressClockButton(page, 'Clock in');
   await setOffline(page, false);

@@ -15,6 +15,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import type { DeviceClock } from '@/hooks/clock/useClockState';
 import type { Tone } from '@/theme';
 
 export interface AttentionItem {
@@ -27,17 +28,20 @@ export interface AttentionItem {
 
 type Candidates = (AttentionItem | false | null | undefined)[];
 
-interface ClockCounts {
-  queuedCount: number;
-  rejectedCount: number;
-}
-
 function listClockItems({
+  expiredWorkPeriod,
   queuedCount,
   rejectedCount,
-}: ClockCounts): Candidates {
+}: DeviceClock): Candidates {
   const link = { screen: 'Clock' } as const;
   return [
+    expiredWorkPeriod && {
+      title: 'Missing clock-out',
+      description: 'Add your finish time',
+      icon: Clock,
+      tone: 'danger',
+      link,
+    },
     rejectedCount > 0 && {
       title: `${formatCount(rejectedCount, 'clock tap')} not accepted`,
       description: 'See why and put it right',
@@ -160,11 +164,11 @@ function listMessageItems({
 /** Items that affect pay come first. */
 export function listAttentionItems(
   home: HomeSummary,
-  clockCounts: ClockCounts,
+  clock: DeviceClock,
   today: LocalDate,
 ): AttentionItem[] {
   return [
-    ...listClockItems(clockCounts),
+    ...listClockItems(clock),
     ...listHoursAndAbsenceItems(home),
     ...listSwapItems(home),
     ...listDocumentItems(home, today),
