@@ -36,8 +36,8 @@ const SHOP_PATTERNS = {
 };
 
 const NOTES_BY_WEEKDAY: Record<number, string> = {
-  2: 'Team meeting at 10:00 in the staff room.',
-  4: 'Delivery due before lunch. Please check it against the order sheet.',
+  2: 'Starts with a team meeting in the staff room.',
+  4: 'A delivery is due. Please check it against the order sheet.',
 };
 
 export async function seedRota(seededOrg: SeededOrg): Promise<void> {

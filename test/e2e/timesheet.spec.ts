@@ -3,7 +3,7 @@ import { createPublishedShift } from '../support/rota';
 import { createWorkedEntry, recordClockEvents } from '../support/timesheet';
 import { expectNoAxeViolations, openMenuItem, signIn } from './support/app';
 import { createOrg, expect, test } from './support/fixtures';
-import { getButton, getVisibleByTestId } from './support/locators';
+import { getButton, getHeading, getVisibleByTestId } from './support/locators';
 
 async function createTeam() {
   const org = await createOrg();
@@ -126,6 +126,12 @@ test('a manager follows Who’s In, edits an entry and adds a missing night shif
   await openMenuItem(page, 'Who’s In');
   const rows = getVisibleByTestId(page, 'attendance-row');
   await expect(rows).toHaveText([/Amy LeeIn/, /Siân PritchardNot in.*late/]);
+  await page.getByRole('tab', { name: 'Late 1' }).click();
+  await expect(rows).toHaveCount(1);
+  await getButton(rows, 'Message').click();
+  await expect(getHeading(page, lateEmployee.name)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'All 2' }).click();
   await recordClockEvents(org, lateEmployee.id, [
     ['in', org.createContext().now],
   ]);

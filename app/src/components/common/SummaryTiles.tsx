@@ -1,7 +1,12 @@
 import { splitIntoChunks } from '@shiftlark/domain/common';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import { MAX_CONTROL_FONT_SCALE, spacing, type Tone } from '@/theme';
+import {
+  LARGE_TEXT_FONT_SCALE,
+  MAX_CONTROL_FONT_SCALE,
+  spacing,
+  type Tone,
+} from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -51,13 +56,18 @@ export function SummaryTiles({
                   weight="bold"
                   color={icon && !isCompact ? 'default' : tone}
                   align="center"
-                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                  maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
                   style={styles.value}
                 >
                   {value}
                 </Text>
               </Row>
-              <Text variant="caption" color="secondary" align="center">
+              <Text
+                variant="caption"
+                color="secondary"
+                align="center"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {label}
               </Text>
             </Card>

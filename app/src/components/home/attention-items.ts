@@ -15,6 +15,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { DeviceClock } from '@/hooks/clock/useClockState';
 import type { Tone } from '@/theme';
 
@@ -161,6 +162,18 @@ function listMessageItems({
   ];
 }
 
+function listTeamItems({ team }: HomeSummary): Candidates {
+  return [
+    team &&
+      team.unreviewedIncidentCount > 0 && {
+        title: `${formatCount(team.unreviewedIncidentCount, 'incident')} to review`,
+        icon: TriangleAlert,
+        tone: 'danger',
+        link: { screen: 'Reports', params: { tab: 'team' } },
+      },
+  ];
+}
+
 /** Items that affect pay come first. */
 export function listAttentionItems(
   home: HomeSummary,
@@ -170,6 +183,7 @@ export function listAttentionItems(
   return [
     ...listClockItems(clock),
     ...listHoursAndAbsenceItems(home),
+    ...listTeamItems(home),
     ...listSwapItems(home),
     ...listDocumentItems(home, today),
     ...listMessageItems(home),

@@ -113,26 +113,6 @@ export function MyShifts({ period, date, onSelectDate }: MyShiftsProps) {
           (period === 'week' || day.date === date)),
     );
 
-  const summaryTiles = isLoaded && shifts.length > 0 && (
-    <SummaryTiles
-      tiles={[
-        {
-          label: shifts.length === 1 ? 'Shift' : 'Shifts',
-          value: shifts.length,
-          tone: 'primary',
-        },
-        {
-          label: 'Hours',
-          value: formatDuration(sumBy(shifts, getScheduledMinutes)),
-        },
-        {
-          label: 'Breaks',
-          value: formatDuration(sumBy(shifts, ({ breakMin }) => breakMin)),
-        },
-      ]}
-    />
-  );
-
   return (
     <ScrollBody onRefresh={query.refetch}>
       <OfflineNotice query={query} />
@@ -151,7 +131,6 @@ export function MyShifts({ period, date, onSelectDate }: MyShiftsProps) {
             {formatDate(holiday.date)}: {holiday.name}
           </IconText>
         ))}
-      {period === 'month' && summaryTiles}
       {!isLoaded && <QueryFallback query={query} />}
       {isLoaded && shifts.length === 0 && (
         <EmptyState
@@ -163,7 +142,25 @@ export function MyShifts({ period, date, onSelectDate }: MyShiftsProps) {
       {days.map((day) => (
         <RotaDay key={day.date} {...day} />
       ))}
-      {period === 'week' && summaryTiles}
+      {isLoaded && shifts.length > 0 && (
+        <SummaryTiles
+          tiles={[
+            {
+              label: shifts.length === 1 ? 'Shift' : 'Shifts',
+              value: shifts.length,
+              tone: 'primary',
+            },
+            {
+              label: 'Hours',
+              value: formatDuration(sumBy(shifts, getScheduledMinutes)),
+            },
+            {
+              label: 'Breaks',
+              value: formatDuration(sumBy(shifts, ({ breakMin }) => breakMin)),
+            },
+          ]}
+        />
+      )}
     </ScrollBody>
   );
 }

@@ -16,7 +16,7 @@ import {
 } from '@/components/common';
 import { useNow, useTimezone, useToday } from '@/hooks/common';
 import { openScreen } from '@/services/common';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '@/theme';
 import { ShiftCard } from './ShiftCard';
 
 export interface RotaDayProps {
@@ -53,6 +53,7 @@ export function RotaDay({
   absenceLabels,
 }: RotaDayProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const isToday = date === useToday();
   return (
@@ -70,7 +71,11 @@ export function RotaDay({
         <View
           accessible
           aria-current={isToday ? 'date' : undefined}
-          style={[styles.date, isToday && styles.today]}
+          style={[
+            styles.date,
+            isLargeText && styles.wideDate,
+            isToday && styles.today,
+          ]}
         >
           <DayLabel date={date} color={isToday ? 'onFill' : 'default'} />
         </View>
@@ -115,6 +120,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     padding: spacing.xs,
     borderRadius: radii.control,
   },
+  wideDate: { minWidth: 56 },
   today: { backgroundColor: colors.primaryFill },
   slot: {
     minHeight: 48,

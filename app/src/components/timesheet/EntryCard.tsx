@@ -70,7 +70,12 @@ export function EntryCard({ entry, onPress }: EntryCardProps) {
                   : styles.figure
             }
           >
-            <Text variant="caption" color="secondary">
+            <Text
+              variant="caption"
+              color="secondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {label}
             </Text>
             <Text

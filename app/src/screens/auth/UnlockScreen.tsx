@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { getBiometricTerms } from '@/components/auth/biometric-terms';
 import { Button, Notice } from '@/components/common';
@@ -23,6 +23,7 @@ export function UnlockScreen() {
 
   useEffect(() => {
     Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
     // Android's back button must not navigate the hidden screens.
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',

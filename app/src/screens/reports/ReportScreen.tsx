@@ -23,7 +23,9 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   return (
     <ScrollScreen
       title="Report"
-      subtitle={query.data?.userName}
+      subtitle={
+        query.data?.userId === user.id ? undefined : query.data?.userName
+      }
       onRefresh={query.refetch}
       footer={
         isReviewable && (
