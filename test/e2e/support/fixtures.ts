@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { test as baseTest } from '@playwright/test';
 import { createDevDependencies } from '../../../dev/functions/dependencies';
 import { FUNCTIONS_PATH } from '../../../dev/gateway-contract';
-import { seedDatabase } from '../../../dev/seed';
 import { testProfile } from '../../support/profile';
 import { createTestOrg } from '../../support/test-org';
 
@@ -15,24 +13,6 @@ export function createOrg(settings) {
     { dependencies, functionsUrl: testProfile.gatewayUrl + FUNCTIONS_PATH },
     settings,
   );
-}
-
-/** Creates a private copy of the dev seed; `getLogin(name)` returns a user for `signIn`. */
-export async function createSeededOrgs() {
-  const password = randomUUID();
-  const { care, shop } = await seedDatabase(dependencies, {
-    password,
-    codeSuffix: `-${password.slice(0, 6)}`,
-  });
-  const users = [...care.staff, ...shop.staff].map(({ user }) => ({
-    ...user,
-    password,
-  }));
-  return {
-    care,
-    shop,
-    getLogin: (name) => users.find((user) => user.name === name),
-  };
 }
 
 export const test = baseTest.extend({
