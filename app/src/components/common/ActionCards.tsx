@@ -25,7 +25,7 @@ export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
             <Card
               key={title}
               onPress={onPress}
-              gap={10}
+              gap={spacing.sm}
               style={styles.fill}
               contentStyle={styles.content}
             >
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
     minHeight: 64,
   },
 });
