@@ -20,6 +20,8 @@ module.exports = {
   testTimeout: 60_000,
   setupFiles: ['<rootDir>/test/support/jest-setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+  // test/support imports the app's dependencies, which npm does not always hoist.
+  modulePaths: ['<rootDir>/app/node_modules'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
