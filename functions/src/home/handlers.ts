@@ -6,6 +6,7 @@ import type { HandlerTable } from '../http/handler';
 import { getLeaveSummary } from '../leave/home-summary';
 import { getMessagesSummary } from '../messages/home-summary';
 import { countUnreadNotifications } from '../notifications/home-summary';
+import { countUnreviewedIncidents } from '../reports/home-summary';
 import { getRotaSummary } from '../rota/home-summary';
 import {
   getAttendanceSummary,
@@ -17,11 +18,13 @@ async function getTeamSummary(
   context: RequestContext,
   omitsAttendance: boolean,
 ): Promise<TeamSummary> {
-  const [attendance, approvalCounts] = await Promise.all([
-    omitsAttendance ? null : getAttendanceSummary(context),
-    getApprovalCounts(context),
-  ]);
-  return { attendance, approvalCounts };
+  const [attendance, approvalCounts, unreviewedIncidentCount] =
+    await Promise.all([
+      omitsAttendance ? null : getAttendanceSummary(context),
+      getApprovalCounts(context),
+      countUnreviewedIncidents(context),
+    ]);
+  return { attendance, approvalCounts, unreviewedIncidentCount };
 }
 
 export const homeHandlers = {

@@ -225,3 +225,19 @@ test('listSiteReports selects by local date', async () => {
   );
   expect(reports).toMatchObject([{ occurredAt: '2027-06-06T23:00:00.000Z' }]);
 });
+
+test('Home counts the unreviewed incidents at a manager’s sites', async () => {
+  const { org, manager, employee } = await createTeam();
+  const otherManager = await org.createManager({
+    siteIds: [(await org.createSite()).id],
+  });
+  const countIncidents = async ({ api }) =>
+    (await api.getHome()).team.unreviewedIncidentCount;
+  const { id: reportId } = await submitTestIncident(employee);
+  await submitTestRefusedSale(employee);
+
+  expect(await countIncidents(manager)).toBe(1);
+  expect(await countIncidents(otherManager)).toBe(0);
+  await manager.api.reviewReport({ reportId, status: 'reviewed' });
+  expect(await countIncidents(manager)).toBe(0);
+});

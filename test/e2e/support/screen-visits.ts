@@ -80,7 +80,7 @@ export async function listScreenVisits({ db, today }, employee, manager) {
   ];
   // prettier-ignore
   const managerRows = [
-    ['Home', 'Your team'],
+    ['Home', '1 incident to review'],
     ['More', 'My work'],
     ['Approvals', 'Scheduled', { tab: 'timesheets' }],
     ['Approvals', 'after this', { tab: 'leave' }],

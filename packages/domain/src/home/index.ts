@@ -9,6 +9,7 @@ export interface TeamSummary {
   /** `null` if the request had `omitsAttendance`. */
   attendance: AttendanceSummary | null;
   approvalCounts: { timesheets: number; leave: number; swaps: number };
+  unreviewedIncidentCount: number;
 }
 
 export interface HomeSummary {
