@@ -42,24 +42,26 @@ async function runBrowserTests(project, runnerArguments) {
 
 const SUITES = {
   unit: {
-    run: (runnerArguments) =>
+    runSuite: (runnerArguments) =>
       runCommand('vitest', ['run', '--project', 'unit', ...runnerArguments]),
   },
-  timezones: { run: runTimezoneTests },
-  component: { run: (runnerArguments) => runCommand('jest', runnerArguments) },
-  api: { run: runApiTests, usesEmulators: true },
+  timezones: { runSuite: runTimezoneTests },
+  component: {
+    runSuite: (runnerArguments) => runCommand('jest', runnerArguments),
+  },
+  api: { runSuite: runApiTests, usesEmulators: true },
   faults: {
-    run: (runnerArguments) =>
+    runSuite: (runnerArguments) =>
       runCommand('vitest', ['run', '--project', 'faults', ...runnerArguments]),
     usesEmulators: true,
   },
   e2e: {
-    run: (runnerArguments) => runBrowserTests('e2e', runnerArguments),
+    runSuite: (runnerArguments) => runBrowserTests('e2e', runnerArguments),
     usesEmulators: true,
     usesBrowser: true,
   },
   screenshots: {
-    run: () => runBrowserTests('screenshots', []),
+    runSuite: () => runBrowserTests('screenshots', []),
     usesEmulators: true,
     usesBrowser: true,
   },
@@ -82,5 +84,5 @@ runScript(async () => {
     await rm(testProfile.directory, { recursive: true, force: true });
     await startEmulators(testProfile, { hasFunctions: usesBrowser });
   }
-  for (const suite of suites) await suite.run(runnerArguments);
+  for (const suite of suites) await suite.runSuite(runnerArguments);
 });

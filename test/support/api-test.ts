@@ -7,7 +7,7 @@ export let server;
 export async function setUpFileServer() {
   server = await startTestServer();
   beforeEach(() => server.setCurrentTime());
-  afterAll(() => server.stop());
+  afterAll(() => server.stopServer());
 }
 
 export async function expectApiError(promise, code, details = {}) {

@@ -56,7 +56,7 @@ export async function startHttpsStub() {
     certificate: credentials.cert,
     requests,
     setResponse: (status, body) => void (nextResponse = { status, body }),
-    stop() {
+    stopServer() {
       server.close();
       for (const socket of sockets) socket.destroy();
     },

@@ -83,7 +83,7 @@ export async function startTestServer({
     advanceMinutes: (minuteCount) =>
       void (currentTime = addMinutes(currentTime, minuteCount)),
     runDueTasks: () => runDueTasks(dependencies, taskDefinitions),
-    async stop() {
+    async stopServer() {
       httpServer.close().closeAllConnections();
       await Promise.all([serverApp, fixtureApp].map(deleteApp));
     },

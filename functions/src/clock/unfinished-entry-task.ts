@@ -16,7 +16,7 @@ import { loadTimeline } from '../timesheet/timeline';
  */
 export const unfinishedEntryTask: UnfinishedEntryTask = {
   kind: UNFINISHED_ENTRY_TASK_KIND,
-  async run(context, transaction, { userId, entryId }) {
+  async runTask(context, transaction, { userId, entryId }) {
     const { db, org, now } = context;
     const user = await findRecord(db.users.doc(userId));
     if (!user) return;

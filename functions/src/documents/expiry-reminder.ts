@@ -29,7 +29,7 @@ export const expiryReminderTask: TaskDefinition<{
   userId: string;
 }> = {
   kind: 'document_expiry_reminder',
-  async run(context, transaction, { documentId, userId }) {
+  async runTask(context, transaction, { documentId, userId }) {
     const [user, documents] = await Promise.all([
       findRecord(context.db.users.doc(userId)),
       listComplianceDocuments(context, userId),

@@ -5,7 +5,7 @@ import { getFilePath } from './file-urls';
 /** Deletes an upload that no record uses. */
 export const deleteUploadTask: TaskDefinition<{ uploadId: string }> = {
   kind: 'delete_upload',
-  async run(context, transaction, { uploadId }) {
+  async runTask(context, transaction, { uploadId }) {
     const reference = context.db.uploads.doc(uploadId);
     const upload = await findRecord(reference, transaction);
     if (!upload || upload.status === 'attached') return;

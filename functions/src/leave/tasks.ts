@@ -5,7 +5,7 @@ import { notifyOwner, publishAbsenceChange } from './absence-notifications';
 
 export const fitNoteReminderTask: TaskDefinition<{ reportId: string }> = {
   kind: 'fit_note_reminder',
-  async run(context, transaction, { reportId }) {
+  async runTask(context, transaction, { reportId }) {
     const report = await findRecord(
       context.db.sicknessReports.doc(reportId),
       transaction,

@@ -23,7 +23,7 @@ function needsReminder({ now }: OrgContext, shift: Shift): boolean {
  */
 export const shiftReminderTask: TaskDefinition<{ shiftId: string }> = {
   kind: 'shift_reminder',
-  async run(context, transaction, { shiftId }) {
+  async runTask(context, transaction, { shiftId }) {
     const { db, org, now } = context;
     const shift = await findRecord(db.shifts.doc(shiftId), transaction);
     if (!shift?.userId || !needsReminder(context, shift)) return;

@@ -42,7 +42,7 @@ export async function runDueTasks(
       if (!definition)
         throw new Error(`No task definition has kind "${task.kind}"`);
       const context = createOrgContext(dependencies, await getOrg(task.orgId));
-      const result = await definition.run(
+      const result = await definition.runTask(
         context,
         transaction,
         task.payload as never,

@@ -9,7 +9,7 @@ export interface TaskDefinition<Payload extends object> {
    * Runs in the transaction that deletes the task, so its writes happen once.
    * Returning `dueAt` reschedules the task instead.
    */
-  run(
+  runTask(
     context: OrgContext,
     transaction: Transaction,
     payload: Payload,

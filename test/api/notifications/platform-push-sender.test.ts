@@ -55,7 +55,7 @@ const createMessage = (platform) => ({
 });
 
 afterAll(async () => {
-  stub.stop();
+  stub.stopServer();
   await deleteApp(app);
 });
 

@@ -47,7 +47,7 @@ const NON_IDENTIFYING_PATTERN = new RegExp(
 );
 
 /** Splits at separators and between letters and digits, so `E-0042` and `e42` are both `['e', '42']`. */
-function tokenize(text: string): string[] {
+function tokenizeText(text: string): string[] {
   return (
     normalizeSearchText(text)
       .replaceAll("'", '')
@@ -56,7 +56,7 @@ function tokenize(text: string): string[] {
 }
 
 function getFileTokens(fileName: string): string[] {
-  return tokenize(
+  return tokenizeText(
     normalizeSearchText(fileName)
       .replace(/\.pdf$/, '')
       .replace(NON_IDENTIFYING_PATTERN, ' '),
@@ -75,14 +75,14 @@ function listTokenRuns(tokens: string[]): string[][] {
 /** Indexes users by payroll number, and by each rotation of their name (`annlee`, `leeann`). */
 function indexRecipients(users: Recipient[]) {
   const nameEntries = users.flatMap((user) =>
-    tokenize(user.name).map((_, index, tokens) => ({
+    tokenizeText(user.name).map((_, index, tokens) => ({
       user,
       key: [...tokens.slice(index), ...tokens.slice(0, index)].join(''),
     })),
   );
   return {
     usersByNumber: groupBy(users, ({ payrollNumber }) =>
-      tokenize(payrollNumber ?? '').join(' '),
+      tokenizeText(payrollNumber ?? '').join(' '),
     ),
     entriesByName: groupBy(nameEntries, ({ key }) => key),
   };
@@ -122,7 +122,7 @@ function isConflictingToken(
   const containsToken = ({ run }: TokenMatch) => run.includes(token);
   if (ownMatches.some(containsToken) || YEAR_PATTERN.test(token)) return false;
   if (!/^\d/.test(token))
-    return !tokenize(user.name).some(
+    return !tokenizeText(user.name).some(
       (word) => word === token || word.charAt(0) === token,
     );
   const isOwnNumberMissing =
@@ -182,7 +182,7 @@ export function matchPayslips(
         );
   const fillerTokens = new Set([
     ...FILLER_WORDS,
-    ...tokenize(orgName),
+    ...tokenizeText(orgName),
     ...sharedTokens,
   ]);
 

@@ -21,14 +21,19 @@ const FAULTS = [
   'read_failure',
   'write_failure',
 ] as const;
-const ACTIONS = ['restart', 'change_user', 'flush', 'fetch_status'] as const;
+const ACTIONS = [
+  'restart_app',
+  'change_user',
+  'flush',
+  'fetch_status',
+] as const;
 const INSTANT = '2027-01-11T09:00:00.000Z';
 
 type Fault = (typeof FAULTS)[number];
 
 const stepArbitrary = fc.record({
   command: fc.oneof(
-    fc.constant('tap' as const),
+    fc.constant('record_event' as const),
     fc.constantFrom(...FAULTS),
     fc.constantFrom(...ACTIONS),
   ),
@@ -150,7 +155,7 @@ function createSimulation() {
   let sender = createSender(userId);
 
   const commands = {
-    async tap() {
+    async record_event() {
       const id = String(++tapCount);
       const event: ClockEventPayload = {
         ...NO_EVIDENCE,
@@ -168,7 +173,7 @@ function createSimulation() {
       // `sender` may belong to another user by now.
       await queue.flushEvents(sender);
     },
-    async restart() {
+    async restart_app() {
       getQueue = startProcess();
     },
     change_user() {
