@@ -30,8 +30,11 @@ export function useAction<Result, Input = void>(
   return useMutation({
     mutationFn: (input: Input) => mutationFn(input),
     onSuccess: () => successText && showSuccess(successText),
-    onSettled: () =>
-      invalidatedKey &&
-      queryClient.invalidateQueries({ queryKey: invalidatedKey }),
+    async onSettled() {
+      if (!invalidatedKey) return;
+      // Invalidation does not restart a query's first fetch, whose response may predate the change.
+      await queryClient.cancelQueries({ queryKey: invalidatedKey });
+      await queryClient.invalidateQueries({ queryKey: invalidatedKey });
+    },
   });
 }
