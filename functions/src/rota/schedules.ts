@@ -94,6 +94,23 @@ export const loadTeamSchedules: ScheduleLoader = (
     listUserWeekShifts(context, userIds, weeks, transaction),
   );
 
+/** Loads only the weeks in which each user's `listShifts(userId)` can be assessed, with one read per week. */
+export function loadSparseSchedules(
+  context: OrgContext,
+  users: User[],
+  listShifts: (userId: string) => Interval[],
+): Promise<Schedule[]> {
+  const weeks = getShiftWeeks(
+    context,
+    users.flatMap(({ id }) => listShifts(id)),
+  );
+  const listRanges = (userId: string) =>
+    listShifts(userId).map((shift) => getShiftWeeks(context, [shift]));
+  return assembleSchedules(context, users, weeks, undefined, (userIds) =>
+    listUserWeekShifts(context, userIds, weeks, undefined, listRanges),
+  );
+}
+
 /** Loads the schedule of one user around `shifts`. */
 export async function loadSchedule(
   context: OrgContext,

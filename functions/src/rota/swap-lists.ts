@@ -1,6 +1,7 @@
 import { indexById } from '@shiftlark/domain/common';
 import {
   assessSwap,
+  getSwapSides,
   isSwapPending,
   type SwapRequest,
   type SwapRow,
@@ -10,7 +11,7 @@ import type { RequestContext } from '../context';
 import { listPage } from '../db/pagination';
 import { listRecordsByIds } from '../db/read';
 import type { Handler } from '../http/handler';
-import { getShiftWeeks, loadSchedules } from './schedules';
+import { loadSparseSchedules } from './schedules';
 import { queryAcceptedSwaps } from './swap-queries';
 
 const SWAP_PAGE_SIZE = 15;
@@ -27,13 +28,13 @@ async function toSwapRows(
   );
   const usersById = indexById(users);
   const pendingSwaps = swaps.filter((swap) => isSwapPending(swap, context.now));
-  const schedules = await loadSchedules(
+  const schedules = await loadSparseSchedules(
     context,
     pendingSwaps.length > 0 ? users.filter(({ id }) => isAssessed(id)) : [],
-    getShiftWeeks(
-      context,
-      pendingSwaps.flatMap(({ fromShift, toShift }) => [fromShift, toShift]),
-    ),
+    (userId) =>
+      pendingSwaps
+        .filter(({ userIds }) => userIds.includes(userId))
+        .map((swap) => getSwapSides(swap, userId).receivedShift),
   );
   return swaps.map((swap) => ({
     ...swap,

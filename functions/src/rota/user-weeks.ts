@@ -68,16 +68,19 @@ export function writeUserWeeks(
   }
 }
 
-/** Equals `listAssignedShifts` over the schedule interval of `weeks`, with one read per user and week. */
+/** Equals `listAssignedShifts` over the schedule interval of `weeks`, with one read per user and week. `listRanges` narrows `weeks` for each user. */
 export async function listUserWeekShifts(
   { db, org }: OrgContext,
   userIds: readonly string[],
   weeks: DateRange,
   transaction?: Transaction,
+  listRanges: (userId: string) => DateRange[] = () => [weeks],
 ): Promise<Shift[]> {
   const records = await listRecordsByIds(
     db.userWeeks,
-    userIds.flatMap((userId) => listUserWeekIds(userId, weeks)),
+    userIds.flatMap((userId) =>
+      listRanges(userId).flatMap((range) => listUserWeekIds(userId, range)),
+    ),
     transaction,
   );
   const interval = getScheduleInterval(weeks, org.timezone);
