@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@?firebase',
   'lucide-react-native',
-  'temporal-',
 ];
 
 module.exports = {
@@ -20,8 +19,6 @@ module.exports = {
   testTimeout: 60_000,
   setupFiles: ['<rootDir>/test/support/jest-setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
-  // test/support imports the app's dependencies, which npm does not always hoist.
-  modulePaths: ['<rootDir>/app/node_modules'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
