@@ -1,12 +1,18 @@
 import { getErrorText } from '@shiftlark/api';
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRefresh } from '@/hooks/common';
 import { useNextPage, type PagingState } from '@/hooks/common/useNextPage';
 import { spacing } from '@/theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './Layout';
+import { LayoutGate } from './LayoutGate';
 import { Notice } from './Notice';
 import {
   isAccessError,
@@ -19,6 +25,8 @@ import { useContentPadding } from './Screen';
 import { Skeleton } from './Skeleton';
 
 const DRAW_DISTANCE = 250;
+/** The default of 2 rows per layout pass needs up to 7 passes to fill the viewport. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
 export interface QueryListProps<Item> {
   query: QueryState<unknown> & PagingState;
@@ -62,55 +70,63 @@ export function QueryList<Item>({
     query,
     items?.length ?? 0,
   );
+  // A new function re-renders every row.
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => (
+      <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+    ),
+    [gap, renderItem],
+  );
 
   return (
-    <FlashList
-      {...refreshProps}
-      data={hasData ? items : undefined}
-      drawDistance={drawDistance}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-      )}
-      onEndReached={requestNextPage}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={contentPadding}
-      ListHeaderComponent={
-        header || isOutdated ? (
-          <Column style={styles.header}>
-            <OfflineNotice query={query} />
-            {header}
-          </Column>
-        ) : null
-      }
-      ListEmptyComponent={
-        hasData ? (
-          query.hasNextPage ? null : (
-            <EmptyState {...empty} />
-          )
-        ) : (
-          <QueryFallback query={query} />
-        )
-      }
-      ListFooterComponent={
-        <Column>
-          {query.isFetchNextPageError ? (
-            <Notice
-              tone="neutral"
-              message={getErrorText(query.error)}
-              action={{ label: 'Load more', onPress: retryNextPage }}
-            />
+    <LayoutGate>
+      <FlashList
+        {...refreshProps}
+        data={hasData ? items : undefined}
+        drawDistance={drawDistance}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={renderRow}
+        overrideProps={OVERRIDE_PROPS}
+        onEndReached={requestNextPage}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={contentPadding}
+        ListHeaderComponent={
+          header || isOutdated ? (
+            <Column style={styles.header}>
+              <OfflineNotice query={query} />
+              {header}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={
+          hasData ? (
+            query.hasNextPage ? null : (
+              <EmptyState {...empty} />
+            )
           ) : (
-            query.hasNextPage && <Skeleton cardCount={1} />
-          )}
-          {footer}
-        </Column>
-      }
-    />
+            <QueryFallback query={query} />
+          )
+        }
+        ListFooterComponent={
+          <Column>
+            {query.isFetchNextPageError ? (
+              <Notice
+                tone="neutral"
+                message={getErrorText(query.error)}
+                action={{ label: 'Load more', onPress: retryNextPage }}
+              />
+            ) : (
+              query.hasNextPage && <Skeleton cardCount={1} />
+            )}
+            {footer}
+          </Column>
+        }
+      />
+    </LayoutGate>
   );
 }
 
