@@ -1,19 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import {
   ActivityIndicator,
-  StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import {
-  fonts,
+  createThemedStyles,
   MAX_CONTROL_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   useIsLargeText,
   useTheme,
 } from '@/theme';
+import { Icon } from './Icon';
+import { getContentColor, Text } from './Text';
 
 export interface ButtonProps {
   label: string;
@@ -31,84 +33,115 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const PAPER_MODES = {
-  filled: 'contained',
-  tonal: 'contained-tonal',
-  outlined: 'outlined',
-  text: 'text',
-} as const;
+/** 12% opacity, as the suffix of a hex colour. */
+const RIPPLE_ALPHA = '1F';
 
-/** Paper's own spinner is a progress bar without an accessible name. */
-function renderSpinner({ color }: { color: string }) {
-  return <ActivityIndicator aria-hidden color={color} />;
-}
-
+/** Not Paper's `Button`, which deep-merges the theme and animates a shadow for each instance. */
 export function Button({
   label,
   onPress,
   variant = 'filled',
   tone = 'primary',
   size = 'medium',
-  icon: Glyph,
+  icon,
   isLoading,
   isDisabled,
   fill,
   accessibilityLabel,
   style,
 }: ButtonProps) {
-  const { colors, tones } = useTheme();
+  const styles = useStyles();
+  const theme = useTheme();
+  const { colors, tones } = theme;
   const isLargeText = useIsLargeText();
-  const buttonColors = {
-    filled: colors[`${tone}Fill`],
-    tonal: tones[tone].tint,
-    outlined: colors.surface,
+  const backgroundColor = {
+    filled: isDisabled ? colors.outline : colors[`${tone}Fill`],
+    tonal: isDisabled ? colors.outline : tones[tone].tint,
+    outlined: isDisabled ? undefined : colors.surface,
     text: undefined,
-  };
+  }[variant];
+  const enabledColor = variant === 'filled' ? 'onFill' : tone;
+  const color = isDisabled ? 'secondary' : enabledColor;
+  const hexColor = getContentColor(theme, color);
+  const hasBorder = variant === 'outlined';
   return (
-    <PaperButton
-      compact
-      mode={PAPER_MODES[variant]}
-      buttonColor={buttonColors[variant]}
-      textColor={variant === 'filled' ? colors.onFill : tones[tone].text}
-      icon={
-        isLoading
-          ? renderSpinner
-          : Glyph &&
-            (({ color }) => (
-              <Glyph color={color} size={size === 'large' ? 22 : 18} />
-            ))
-      }
-      disabled={isDisabled}
-      onPress={() => isLoading || onPress()}
-      accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+    <View
       style={[
         styles.button,
-        { borderColor: colors.outline },
+        { backgroundColor },
+        hasBorder && styles.border,
         fill && (isLargeText ? styles.grow : styles.fill),
         style,
       ]}
-      contentStyle={[
-        styles[size],
-        variant === 'outlined' && styles.insideBorder,
-      ]}
-      labelStyle={[styles.label, styles[`${size}Label`]]}
     >
-      {label}
-    </PaperButton>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={accessibilityLabel}
+        disabled={isDisabled}
+        onPress={() => isLoading || onPress()}
+        rippleColor={hexColor + RIPPLE_ALPHA}
+        style={hasBorder ? styles.rippleInsideBorder : styles.ripple}
+      >
+        <View
+          style={[
+            styles.content,
+            styles[size],
+            hasBorder && styles.insideBorder,
+          ]}
+        >
+          {(isLoading || icon) && (
+            <View style={variant === 'text' ? styles.textIcon : styles.icon}>
+              {isLoading ? (
+                <ActivityIndicator aria-hidden color={hexColor} />
+              ) : (
+                icon && (
+                  <Icon
+                    icon={icon}
+                    color={color}
+                    size={size === 'large' ? 22 : 18}
+                  />
+                )
+              )}
+            </View>
+          )}
+          <Text
+            weight="semibold"
+            align="center"
+            color={color}
+            selectable={false}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={[styles.label, styles[`${size}Label`]]}
+          >
+            {label}
+          </Text>
+        </View>
+      </TouchableRipple>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  button: { borderRadius: radii.control },
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: { minWidth: 'auto', borderRadius: radii.control },
+  border: { borderWidth: 1, borderColor: colors.outline },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  ripple: { borderRadius: radii.control },
+  rippleInsideBorder: { borderRadius: radii.control - 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   insideBorder: { marginVertical: -1 },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
   medium: { minHeight: 50, paddingHorizontal: 8 },
   large: { minHeight: 60, paddingHorizontal: 8 },
+  icon: { marginLeft: 8 },
+  textIcon: { marginLeft: 6 },
   label: {
-    fontFamily: fonts.semibold,
+    marginVertical: 10,
     marginHorizontal: 8,
     lineHeight: 24,
     flexShrink: 1,
@@ -116,4 +149,4 @@ const styles = StyleSheet.create({
   smallLabel: { fontSize: 14 },
   mediumLabel: { fontSize: 16 },
   largeLabel: { fontSize: 18 },
-});
+}));

@@ -7,6 +7,7 @@ import {
   useTheme,
   type Tone,
 } from '@/theme';
+import { getLayoutStyle } from './Layout';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -36,7 +37,7 @@ export function Card({
 }: CardProps) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const contentStyles = [styles.content, { gap }, contentStyle];
+  const contentStyles = [styles.content, getLayoutStyle(gap), contentStyle];
   return (
     <View
       testID={testID}

@@ -1,5 +1,21 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme';
+
+const layoutStylesByKey = new Map<string, ViewStyle>();
+
+/** Returns a shared style, since an inline one is converted or compared at each render. */
+export function getLayoutStyle(
+  gap: number,
+  alignItems?: RowProps['align'],
+  justifyContent?: RowProps['justify'],
+): ViewStyle {
+  const key = `${gap} ${alignItems} ${justifyContent}`;
+  const style =
+    layoutStylesByKey.get(key) ??
+    StyleSheet.create({ layout: { gap, alignItems, justifyContent } }).layout;
+  layoutStylesByKey.set(key, style);
+  return style;
+}
 
 interface ColumnProps extends ViewProps {
   gap?: number;
@@ -13,7 +29,12 @@ export function Column({
   style,
   ...props
 }: ColumnProps) {
-  return <View {...props} style={[{ gap }, fill && styles.fill, style]} />;
+  return (
+    <View
+      {...props}
+      style={[getLayoutStyle(gap), fill && styles.fill, style]}
+    />
+  );
 }
 
 interface RowProps extends ColumnProps {
@@ -36,7 +57,7 @@ export function Row({
       {...props}
       style={[
         styles.row,
-        { gap, alignItems: align, justifyContent: justify },
+        getLayoutStyle(gap, align, justify),
         wrap && styles.wrap,
         fill && styles.fill,
         style,
