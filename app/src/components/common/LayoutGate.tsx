@@ -22,7 +22,8 @@ export function LayoutGate({ children }: { children: ReactNode }) {
   const isLocked = use(IsLockedContext);
   const [hasLayout, setHasLayout] = useState(true);
   useLayoutEffect(() => {
-    setHasLayout(viewRef.current?.offsetWidth !== 0);
+    if (!isFocused || isLocked)
+      setHasLayout(viewRef.current?.offsetWidth !== 0);
   }, [isFocused, isLocked]);
 
   return (

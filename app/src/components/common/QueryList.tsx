@@ -6,7 +6,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useRefresh } from '@/hooks/common';
 import { useNextPage, type PagingState } from '@/hooks/common/useNextPage';
 import { spacing } from '@/theme';
@@ -48,6 +53,19 @@ function getItemId(item: unknown): string {
   return (item as { id: string }).id;
 }
 
+/** A scroll event that arrives after the list is hidden has the offset 0, which would recycle the visible rows. */
+function renderScrollView({ onScroll, ...props }: ScrollViewProps) {
+  return (
+    <ScrollView
+      {...props}
+      scrollEventThrottle={1}
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+      }}
+    />
+  );
+}
+
 /** A virtualised list that fills a `Screen`, with query states, pull to refresh and paging. */
 export function QueryList<Item>({
   query,
@@ -87,6 +105,7 @@ export function QueryList<Item>({
         keyExtractor={getKey}
         getItemType={getItemType}
         renderItem={renderRow}
+        renderScrollComponent={renderScrollView}
         overrideProps={OVERRIDE_PROPS}
         onEndReached={requestNextPage}
         onEndReachedThreshold={1}
