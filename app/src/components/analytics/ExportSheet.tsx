@@ -36,7 +36,7 @@ const EXPORT_ROWS: Record<TableExport['kind'], ListRowProps> = {
   },
 };
 
-interface ExportSheetProps {
+export interface ExportSheetProps {
   filter: SiteRange;
   outsideTeamMin: number;
   onClose: () => void;

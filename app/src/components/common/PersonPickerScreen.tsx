@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@shiftlark/domain/common';
+import { filterBySearchText } from '@shiftlark/domain/common';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { spacing } from '@/theme';
@@ -33,7 +33,6 @@ export function PersonPickerScreen<
   ...headerProps
 }: PersonPickerScreenProps<Person>) {
   const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeSearchText(searchText);
   const isSearchable =
     people.length > MAX_OPTION_COUNT_WITHOUT_SEARCH || searchText !== '';
   return (
@@ -51,11 +50,9 @@ export function PersonPickerScreen<
     >
       <QueryList
         query={query}
-        items={people.filter(({ name }) =>
-          normalizeSearchText(name).includes(searchTerm),
-        )}
+        items={filterBySearchText(people, searchText, ({ name }) => name)}
         gap={spacing.sm}
-        empty={searchTerm ? NO_MATCHES_STATE : { ...empty, icon: Users }}
+        empty={searchText.trim() ? NO_MATCHES_STATE : { ...empty, icon: Users }}
         renderItem={(person) => (
           <ListGroup>
             <ListRow

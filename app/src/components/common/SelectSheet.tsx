@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@shiftlark/domain/common';
+import { filterBySearchText } from '@shiftlark/domain/common';
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
@@ -80,7 +80,6 @@ export function SelectSheet<Value>({
     );
   }
 
-  const searchTerm = normalizeSearchText(searchText);
   return (
     <BottomSheet title={title} onClose={onClose} isFullHeight>
       <View style={styles.search}>
@@ -91,9 +90,7 @@ export function SelectSheet<Value>({
         />
       </View>
       <FlashList
-        data={options.filter(({ label }) =>
-          normalizeSearchText(label).includes(searchTerm),
-        )}
+        data={filterBySearchText(options, searchText, ({ label }) => label)}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,6 @@
 import { createPreview } from '@shiftlark/domain/messages';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import { memo } from 'react';
 import { IconTile, QueryList } from '@/components/common';
 import { useSession } from '@/hooks/common';
 import { useAnnouncements } from '@/hooks/messages/useAnnouncements';
@@ -7,7 +8,7 @@ import { openScreen } from '@/services/common';
 import { spacing } from '@/theme';
 import { InboxCard } from './InboxCard';
 
-export function AnnouncementList() {
+export const AnnouncementList = memo(function AnnouncementList() {
   const isManager = useSession().user.role === 'manager';
   const query = useAnnouncements();
   return (
@@ -49,4 +50,4 @@ export function AnnouncementList() {
       )}
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import { formatCount } from '@shiftlark/domain/common';
 import { getParticipant } from '@shiftlark/domain/messages';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo } from 'react';
 import { Avatar, Notice, QueryList } from '@/components/common';
 import { useSession } from '@/hooks/common';
 import { useFailedMessages } from '@/hooks/messages/useOutbox';
@@ -9,7 +10,7 @@ import { openScreen } from '@/services/common';
 import { spacing } from '@/theme';
 import { InboxCard } from './InboxCard';
 
-export function ThreadList() {
+export const ThreadList = memo(function ThreadList() {
   const { user } = useSession();
   const query = useThreads();
   const failedMessages = useFailedMessages();
@@ -57,4 +58,4 @@ export function ThreadList() {
       }}
     />
   );
-}
+});

@@ -12,6 +12,7 @@ import {
   listDates,
   type LocalDate,
 } from '@shiftlark/domain/time';
+import { memo } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import {
   Chip,
@@ -100,7 +101,7 @@ function DaysField({ form, weekStart, allowsMultipleDays }: ShiftFieldsProps) {
   );
 }
 
-export function ShiftFields(props: ShiftFieldsProps) {
+export const ShiftFields = memo(function ShiftFields(props: ShiftFieldsProps) {
   const { form, siteId, weekStart } = props;
   const { control } = form;
   const patterns =
@@ -170,7 +171,7 @@ export function ShiftFields(props: ShiftFieldsProps) {
       />
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   day: {

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { use } from 'react';
+import { startTransition, use, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { IsLockedContext } from '@/contexts/lock';
 import type { ReadonlyStore } from '@/services/common/store';
@@ -43,7 +43,15 @@ export function useIsForeground(): boolean {
 
 /** True while the calling screen is focused and the app is in the foreground and unlocked. */
 export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const [isFocused, setIsFocused] = useState(() => navigation.isFocused());
+  // `useIsFocused` would re-render the covered screen before the new one is painted.
+  useFocusEffect(
+    useCallback(() => {
+      setIsFocused(true);
+      return () => startTransition(() => setIsFocused(false));
+    }, []),
+  );
   const isForeground = useIsForeground();
   return isFocused && isForeground && !use(IsLockedContext);
 }

@@ -1,16 +1,14 @@
 import { type SiteRange } from '@shiftlark/domain/analytics';
-import { normalizeSearchText } from '@shiftlark/domain/common';
+import { filterBySearchText } from '@shiftlark/domain/common';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { ExportSheet } from '@/components/analytics/ExportSheet';
+import { ExportButton } from '@/components/analytics/ExportButton';
 import { RangePicker } from '@/components/analytics/RangePicker';
 import { HOURS_TABLES } from '@/components/analytics/hours-table-items';
 import { HoursSummary } from '@/components/analytics/HoursSummary';
 import { HoursTableRow } from '@/components/analytics/HoursTableRow';
 import { LoadProgress } from '@/components/analytics/LoadProgress';
 import {
-  Button,
   NO_MATCHES_STATE,
   QueryList,
   Screen,
@@ -47,7 +45,6 @@ export function TeamHoursScreen({
   const [tableName, setTableName] =
     useState<keyof typeof HOURS_TABLES>('People');
   const [searchText, setSearchText] = useState('');
-  const [isExportOpen, setIsExportOpen] = useState(false);
   const { query, progress } = useHoursReport(filter);
   const report = query.data;
   const hasRecords = report !== undefined && report.dates.length > 0;
@@ -55,7 +52,7 @@ export function TeamHoursScreen({
     hasRecords &&
     tableName === 'People' &&
     report.users.length >= MIN_SEARCHABLE_USER_COUNT;
-  const searchTerm = isSearchable ? normalizeSearchText(searchText) : '';
+  const searchTerm = isSearchable ? searchText.trim() : '';
 
   function narrowFilter(changes: Partial<SiteRange>): void {
     setTableName('People');
@@ -63,10 +60,10 @@ export function TeamHoursScreen({
   }
 
   const { heading, listItems } = HOURS_TABLES[tableName];
-  const items = (
-    report ? listItems({ report, filter, getSiteName, narrowFilter }) : []
-  ).filter(
-    ({ name }) => !searchTerm || normalizeSearchText(name).includes(searchTerm),
+  const items = filterBySearchText(
+    report ? listItems({ report, filter, getSiteName, narrowFilter }) : [],
+    searchTerm,
+    ({ name }) => name,
   );
 
   return (
@@ -79,13 +76,9 @@ export function TeamHoursScreen({
         />
       }
       actions={
-        <Button
-          size="small"
-          variant="text"
-          icon={Share}
-          label="Export"
-
-          onPress={() => setIsExportOpen(true)}
+        <ExportButton
+          filter={filter}
+          outsideTeamMin={report?.outsideTeam.workedMin ?? 0}
         />
       }
       toolbar={
@@ -128,13 +121,6 @@ export function TeamHoursScreen({
         )}
         empty={searchTerm ? NO_MATCHES_STATE : NO_HOURS_STATE}
       />
-      {isExportOpen && (
-        <ExportSheet
-          filter={filter}
-          outsideTeamMin={report?.outsideTeam.workedMin ?? 0}
-          onClose={() => setIsExportOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import {
   formatCount,
-  normalizeSearchText,
+  filterBySearchText,
   sortBy,
 } from '@shiftlark/domain/common';
 import {
@@ -24,7 +24,10 @@ import { useCompliance } from '@/hooks/compliance/useCompliance';
 type Filter = ComplianceFindingType | 'all';
 
 /** Sorts all rows by severity, or returns the rows with a finding of one type, which is moved to the front. */
-function selectRows(rows: ComplianceRow[], filter: Filter): ComplianceRow[] {
+function selectRows(
+  rows: readonly ComplianceRow[],
+  filter: Filter,
+): readonly ComplianceRow[] {
   if (filter === 'all')
     return sortBy(rows, ({ findings: [first] }) =>
       first ? FINDING_TYPES.indexOf(first.type) : FINDING_TYPES.length,
@@ -42,8 +45,10 @@ export function ComplianceScreen() {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const rows = query.data ?? [];
-  const matchingRows = rows.filter(({ user }) =>
-    normalizeSearchText(user.name).includes(normalizeSearchText(searchText)),
+  const matchingRows = filterBySearchText(
+    rows,
+    searchText,
+    ({ user }) => user.name,
   );
   const compliantCount = rows.filter(
     ({ findings }) => findings.length === 0,

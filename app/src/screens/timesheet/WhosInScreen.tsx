@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@shiftlark/domain/common';
+import { filterBySearchText } from '@shiftlark/domain/common';
 import type { AttendanceStatus } from '@shiftlark/domain/timesheet';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -38,12 +38,11 @@ export function WhosInScreen() {
   const [searchText, setSearchText] = useState('');
   const attendance = useAttendance();
 
-  const searchTerm = normalizeSearchText(searchText);
-  const matchingRows = (attendance.data ?? []).filter(
-    (row) =>
-      (!siteId || row.siteIds.includes(siteId)) &&
-      normalizeSearchText(row.userName).includes(searchTerm),
-  );
+  const matchingRows = filterBySearchText(
+    attendance.data ?? [],
+    searchText,
+    ({ userName }) => userName,
+  ).filter(({ siteIds }) => !siteId || siteIds.includes(siteId));
   const filterRows = (filter: StatusFilter) =>
     matchingRows.filter(({ status }) => filter === 'all' || status === filter);
   const rows = filterRows(statusFilter);
@@ -88,7 +87,7 @@ export function WhosInScreen() {
           rows.length > 0 && <Skeleton cardCount={1} />
         }
         empty={
-          searchTerm
+          searchText.trim()
             ? {
                 ...NO_MATCHES_STATE,
                 message:

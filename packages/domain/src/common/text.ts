@@ -17,3 +17,16 @@ export function normalizeSearchText(text: string): string {
     .replace(/[‘’]/g, "'")
     .trim();
 }
+
+/** Returns `items` itself, without normalising their text, if `searchText` is blank. */
+export function filterBySearchText<Item>(
+  items: readonly Item[],
+  searchText: string,
+  getText: (item: Item) => string,
+): readonly Item[] {
+  const searchTerm = normalizeSearchText(searchText);
+  if (!searchTerm) return items;
+  return items.filter((item) =>
+    normalizeSearchText(getText(item)).includes(searchTerm),
+  );
+}

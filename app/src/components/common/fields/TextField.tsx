@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { IconButton } from '../IconButton';
 import { TextInput, type TextInputProps } from '../TextInput';
@@ -9,8 +9,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
   Omit<TextInputProps, 'value' | 'ref'>;
 
-/** The form value is the typed string; a yup number schema casts it on submit. */
-export function TextField<Values extends FieldValues>({
+function ControlledTextField<Values extends FieldValues>({
   control,
   name,
   label,
@@ -47,6 +46,11 @@ export function TextField<Values extends FieldValues>({
     </FieldFrame>
   );
 }
+
+/** The form value is the typed string; a yup number schema casts it on submit. */
+export const TextField = memo(
+  ControlledTextField,
+) as typeof ControlledTextField;
 
 export function PasswordField<Values extends FieldValues>(
   props: TextFieldProps<Values>,
