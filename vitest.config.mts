@@ -12,6 +12,8 @@ export default defineConfig({
     alias: { '@/': fileURLToPath(new URL('app/src/', import.meta.url)) },
   },
   test: {
+    // Server tests mostly wait for the emulators, so this suits two cores too.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

@@ -82,6 +82,9 @@ runScript(async () => {
   if (suites.some((suite) => suite.usesEmulators)) {
     await checkPrerequisites(testProfile);
     await rm(testProfile.directory, { recursive: true, force: true });
+    // In a run this short, the Firestore emulator's optimising compiler costs more CPU time than it saves.
+    process.env.JAVA_TOOL_OPTIONS ??=
+      '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
     await startEmulators(testProfile, { hasFunctions: usesBrowser });
   }
   for (const suite of suites) await suite.runSuite(runnerArguments);

@@ -9,10 +9,17 @@ export const previewDirectory = path.join(testProfile.directory, 'preview');
 const consoleDirectory = path.join(testProfile.directory, 'console');
 
 /** Builds the dev entries of the app and the console in production mode. */
-export async function buildBrowserBundles() {
+export async function buildBrowserBundles(exportArguments = []) {
   await runCommand(
     'expo',
-    ['export', '--platform', 'web', '--output-dir', previewDirectory],
+    [
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      previewDirectory,
+      ...exportArguments,
+    ],
     { cwd: path.join(ROOT_DIRECTORY, 'dev') },
   );
   await runCommand('vite', [
@@ -41,6 +48,6 @@ export async function serveBrowserBundles(gatewayOptions = {}) {
 }
 
 export async function startBrowserStack() {
-  await buildBrowserBundles();
+  await buildBrowserBundles(['--no-minify']);
   await serveBrowserBundles();
 }
