@@ -34,6 +34,9 @@ test('a manager clears the findings of an employee with a reminder and two check
   await pressButton('Confirm check');
   await expect(page.getByText(/^Checked by/)).toBeVisible();
   await pressButton('Back');
+  await expect(
+    page.getByText(/^Passport expired/).filter({ visible: true }),
+  ).toHaveCount(0);
 
   await pressButton('Record check');
   await expect(page.getByRole('radio', { name: 'DBS' })).toBeChecked();
