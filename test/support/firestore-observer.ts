@@ -1,5 +1,6 @@
 import { recordQuery } from './index-coverage';
 
+const GRPC_STATUS_OK = 0;
 const GRPC_STATUS_ABORTED = 10;
 
 /** For a transaction that lost a conflict, production returns ABORTED, which the SDK retries; the emulator can return INVALID_ARGUMENT. */
@@ -14,23 +15,35 @@ export function observeFirestore(firestore) {
 
   function observeCall({ methodDefinition, argument, call }) {
     const method = methodDefinition.path.split('/').at(-1);
+    const callTotals = { readCount: 0, writeCount: 0 };
+    function addCount(name, count) {
+      callTotals[name] += count;
+      totals[name] += count;
+    }
+    // A call that fails is not counted; the SDK's retry of it is.
+    call.on('status', ({ code }) => {
+      if (code === GRPC_STATUS_OK) return;
+      totals.readCount -= callTotals.readCount;
+      totals.writeCount -= callTotals.writeCount;
+    });
+
     if (method === 'Commit' || method === 'BatchWrite')
-      totals.writeCount += argument.writes?.length ?? 0;
+      addCount('writeCount', argument.writes?.length ?? 0);
     if (method === 'BatchGetDocuments')
-      totals.readCount += argument.documents.length;
+      addCount('readCount', argument.documents.length);
     if (method === 'RunAggregationQuery') {
       const { structuredQuery, aggregations } =
         argument.structuredAggregationQuery;
       recordQuery(structuredQuery, aggregations);
-      totals.readCount += 1;
+      addCount('readCount', 1);
     }
     if (method === 'RunQuery') {
       recordQuery(argument.structuredQuery);
       // An empty query is billed as one read.
-      totals.readCount += 1;
+      addCount('readCount', 1);
       let documentCount = 0;
       call.on('data', ({ document }) => {
-        if (document && ++documentCount > 1) totals.readCount += 1;
+        if (document && ++documentCount > 1) addCount('readCount', 1);
       });
     }
   }
