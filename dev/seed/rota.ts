@@ -17,6 +17,7 @@ import {
   toLocalTime,
   type LocalDate,
 } from '@shiftlark/domain/time';
+import { runScheduleTransaction } from '@shiftlark/functions/derived/schedule-transaction';
 import { writeShifts } from '@shiftlark/functions/rota/write-shifts';
 import type { SeededOrg, SeededStaffMember } from './org';
 import type { ShiftPattern as PatternName } from './organisations';
@@ -42,7 +43,7 @@ const NOTES_BY_WEEKDAY: Record<number, string> = {
 
 export async function seedRota(seededOrg: SeededOrg): Promise<void> {
   const { context, sites, staff } = seededOrg;
-  const { db, org, now, today } = context;
+  const { org, now, today } = context;
   const { timezone } = org;
   const patterns = staff.some(({ shiftPattern }) => shiftPattern === 'night')
     ? CARE_PATTERNS
@@ -149,10 +150,8 @@ export async function seedRota(seededOrg: SeededOrg): Promise<void> {
     ],
   );
 
-  await db.runTransaction((transaction) =>
-    Promise.resolve(
-      writeShifts(context, transaction, [...shifts, ...openShifts], []),
-    ),
+  await runScheduleTransaction(context, (transaction) =>
+    writeShifts(context, transaction, [...shifts, ...openShifts], []),
   );
   if (org.features.swaps) await seedSwaps(seededOrg, shifts);
 }

@@ -15,6 +15,30 @@ function flattenFilters(filter) {
   );
 }
 
+/** Returns the number of terms of `filter` in disjunctive normal form. */
+function countDisjunctions({ compositeFilter, fieldFilter } = {}) {
+  if (!compositeFilter)
+    return ['IN', 'ARRAY_CONTAINS_ANY'].includes(fieldFilter?.op)
+      ? fieldFilter.value.arrayValue.values.length
+      : 1;
+  return compositeFilter.filters
+    .map(countDisjunctions)
+    .reduce((total, count) =>
+      compositeFilter.op === 'OR' ? total + count : total * count,
+    );
+}
+
+/** Returns the number of filters in the longest of those terms. */
+function countConjuncts(filter) {
+  if (!filter?.compositeFilter) return filter ? 1 : 0;
+  const { op, filters } = filter.compositeFilter;
+  return filters
+    .map(countConjuncts)
+    .reduce((total, count) =>
+      op === 'OR' ? Math.max(total, count) : total + count,
+    );
+}
+
 /** Returns the index that production needs for a query, or `undefined` if the automatic indexes serve it. */
 export function getRequiredIndex(
   { from: [{ collectionId, allDescendants }], where, orderBy = [] },
@@ -75,14 +99,13 @@ export function findQueryViolation(
     orderBy = [],
   } = structuredQuery;
   const filters = flattenFilters(where);
-  const disjunctionCount = filters
-    .filter(({ op }) => op === 'IN' || op === 'ARRAY_CONTAINS_ANY')
-    .reduce((count, { value }) => count * value.arrayValue.values.length, 1);
+  const disjunctionCount = countDisjunctions(where);
   if (disjunctionCount > MAX_DISJUNCTION_COUNT)
     return `A query of ${collectionId} has ${disjunctionCount} disjunctions`;
 
   // Filters are counted in disjunctive normal form, and the parent path counts as 1.
-  const componentCount = disjunctionCount * filters.length + orderBy.length + 1;
+  const componentCount =
+    disjunctionCount * countConjuncts(where) + orderBy.length + 1;
   if (componentCount > MAX_COMPONENT_COUNT)
     return `A query of ${collectionId} has ${componentCount} components`;
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_USER_PROFILE } from '@shiftlark/domain/org';
+import { findRecord } from '@shiftlark/functions/db/read';
+import { runScheduleTransaction } from '@shiftlark/functions/derived/schedule-transaction';
 import pMap from 'p-map';
 import { callAuthEmulator } from './test-org';
 
@@ -48,4 +50,20 @@ export async function createStaffedOrg(server, staffCount) {
     { concurrency: 10 },
   );
   return { org, manager, employees };
+}
+
+/** Stores one user per element of `fieldsList`, with the other fields of `templateUser` and no account. */
+export async function createUserRecords(org, templateUser, fieldsList) {
+  const template = await findRecord(org.db.users.doc(templateUser.id));
+  const users = fieldsList.map(({ id = randomUUID(), ...fields }) => ({
+    ...template,
+    id,
+    email: `${id}@${org.id}.example`,
+    ...fields,
+  }));
+  await runScheduleTransaction(org.createContext(), (transaction) => {
+    for (const user of users) transaction.set(org.db.users.doc(user.id), user);
+    transaction.changes.createdUsers.push(...users);
+  });
+  return users;
 }

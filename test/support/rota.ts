@@ -4,6 +4,7 @@ import {
   createShiftInterval,
   publishDraftShift,
 } from '@shiftlark/domain/rota';
+import { runScheduleTransaction } from '@shiftlark/functions/derived/schedule-transaction';
 import { writeShifts } from '@shiftlark/functions/rota/write-shifts';
 
 /** `fields` has either `date`, with optional local times, or `start` and `end`. A null `userId` gives an open shift. */
@@ -40,7 +41,7 @@ export function buildTestShift(
 /** Stores one shift per element of `fieldsList`, with its reminder task but no notification. */
 export function createTestShifts(org, fieldsList) {
   const context = org.createContext();
-  return org.db.runTransaction(async (transaction) =>
+  return runScheduleTransaction(context, (transaction) =>
     writeShifts(
       context,
       transaction,
@@ -60,4 +61,17 @@ export function offerTestSwap(user, fromShift, toShift) {
     fromShiftId: fromShift.id,
     toShiftId: toShift.id,
   });
+}
+
+/** Publishes a shift for each user on their element of `dates`, and returns the accepted swap of the two. */
+export async function createAcceptedTestSwap(org, proposer, colleague, dates) {
+  const shifts = await createTestShifts(
+    org,
+    [proposer, colleague].map(({ id }, index) => ({
+      userId: id,
+      date: dates[index],
+    })),
+  );
+  const { id } = await offerTestSwap(proposer, ...shifts);
+  return colleague.api.answerSwap({ swapId: id, status: 'accepted' });
 }

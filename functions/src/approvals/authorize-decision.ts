@@ -4,8 +4,15 @@ import { listSiteManagers } from '../org/team';
 
 /** Returns whether no other manager shares a site with the caller. */
 export async function isSoleManager(context: RequestContext): Promise<boolean> {
-  const managers = await listSiteManagers(context, context.user.siteIds);
+  const managers = await listSiteManagers(context, context.user.siteIds, 2);
   return managers.every(({ id }) => id === context.user.id);
+}
+
+export function createSelfDecisionError(): ApiError {
+  return new ApiError(
+    'self_decision_denied',
+    "Another manager can decide the caller's item",
+  );
 }
 
 /**
@@ -17,12 +24,8 @@ export async function authorizeDecision(
   subjectUserIds: string[],
 ): Promise<{ isSelfDecision: boolean }> {
   const isSelfDecision = subjectUserIds.includes(context.user.id);
-  if (isSelfDecision && !(await isSoleManager(context))) {
-    throw new ApiError(
-      'self_decision_denied',
-      'Another manager shares a site with the caller',
-    );
-  }
+  if (isSelfDecision && !(await isSoleManager(context)))
+    throw createSelfDecisionError();
   return { isSelfDecision };
 }
 

@@ -5,25 +5,19 @@ import { listPage } from '../db/pagination';
 import { isSoleManager } from './authorize-decision';
 
 /** Reads one page of an approval queue, without the caller's own items unless they are the sole manager. */
-export async function listDecidableItems<Item extends object>(
+export async function listDecidableItems<
+  Item extends { id: string; userId: string },
+>(
   context: RequestContext,
   query: Query<Item, Item>,
   options: Parameters<typeof listPage<Item>>[1],
-  isOwnItem: (item: Item) => boolean,
 ): Promise<Page<Item>> {
-  const page = await listPage(query, options);
-  if (!page.items.some(isOwnItem) || (await isSoleManager(context)))
-    return page;
-  const items = page.items.filter((item) => !isOwnItem(item));
-  // The app displays an empty page as an empty queue.
-  return items.length === 0 && page.nextCursor
-    ? listDecidableItems(
-        context,
-        query,
-        { ...options, cursor: page.nextCursor },
-        isOwnItem,
-      )
-    : { ...page, items };
+  return (await isSoleManager(context))
+    ? listPage(query, options)
+    : listPage(query.where('userId', '!=', context.user.id), {
+        ...options,
+        hasOtherInequality: true,
+      });
 }
 
 /** Returns the total of `listDecidableItems`. `teamCount` includes `ownCount`. */

@@ -1,5 +1,5 @@
 import { sortBy } from '@shiftlark/domain/common';
-import { findRecord, listRecordsByIds } from '../db/read';
+import { findRecord, getRecord, listRecordsByIds } from '../db/read';
 import type { HandlerTable } from '../http/handler';
 import { getTeamUser, resolveSiteIds } from '../org/team';
 import { markDocumentChecked, recordCheck } from './checks';
@@ -16,16 +16,17 @@ export const complianceHandlers = {
 
   async getUserCompliance(context, { userId }) {
     const { db } = context;
-    const [user, status] = await Promise.all([
-      getTeamUser(context, userId),
+    await getTeamUser(context, userId);
+    const [profile, status] = await Promise.all([
+      getRecord(db.userSchedules.doc(userId), () => true),
       findRecord(db.complianceStatuses.doc(userId)),
     ]);
-    const [row, documents] = await Promise.all([
-      buildComplianceRow(context, user, status),
-      listRecordsByIds(db.documents, Object.keys(status?.documentsById ?? {})),
-    ]);
+    const documents = await listRecordsByIds(
+      db.documents,
+      Object.keys(status?.documentsById ?? {}),
+    );
     return {
-      ...row,
+      ...buildComplianceRow(context, profile, status),
       documents: sortBy(documents, ({ createdAt }) => createdAt).reverse(),
       remindedAt: status?.remindedAt ?? null,
     };

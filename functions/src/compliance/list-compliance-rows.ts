@@ -2,37 +2,38 @@ import { indexById, toUserSummary } from '@shiftlark/domain/common';
 import {
   findExcessHours,
   getReferencePeriod,
-  hasExcessWeek,
   listDocumentFindings,
   sortFindings,
   type ComplianceRow,
 } from '@shiftlark/domain/compliance';
-import type { User } from '@shiftlark/domain/org';
-import pMap from 'p-map';
 import type { OrgContext } from '../context';
 import type { ComplianceStatus } from '../db/collections/compliance';
 import { listRecordsByIds } from '../db/read';
-import { listUserAbsences } from '../leave/absence-queries';
-import { listCurrentUsers } from '../org/team';
+import { listCopiedAbsences } from '../derived/copies';
+import { listCurrentRecords } from '../org/team';
+import {
+  queryAbsenceProfiles,
+  type AbsenceProfile,
+} from '../rota/derived-schedules';
 import { getStatusDocuments } from './compliance-status';
 
-const ABSENCE_QUERY_CONCURRENCY = 20;
-
 /** Findings are derived on each read, because they depend on `today` and on the organisation's settings. */
-export async function buildComplianceRow(
+export function buildComplianceRow(
   context: OrgContext,
-  user: User,
+  user: AbsenceProfile,
   status: ComplianceStatus | undefined,
-): Promise<ComplianceRow> {
+): ComplianceRow {
   const { org, today } = context;
   const history = {
     user,
     workedMinByWeek: status?.workedMinByWeek ?? {},
     today,
   };
-  const absences = hasExcessWeek(history)
-    ? await listUserAbsences(context, user.id, getReferencePeriod(history))
-    : [];
+  const absences = listCopiedAbsences(
+    user.absences,
+    getReferencePeriod(history),
+    today,
+  );
   const excessHours = findExcessHours(history, absences);
   return {
     user: toUserSummary(user),
@@ -52,16 +53,18 @@ export async function listComplianceRows(
   context: OrgContext,
   siteIds: string[],
 ): Promise<ComplianceRow[]> {
-  const users = await listCurrentUsers(context, siteIds);
+  const users = await listCurrentRecords(
+    context,
+    queryAbsenceProfiles(context),
+    siteIds,
+  );
   const statusesById = indexById(
     await listRecordsByIds(
       context.db.complianceStatuses,
       users.map(({ id }) => id),
     ),
   );
-  return pMap(
-    users,
-    (user) => buildComplianceRow(context, user, statusesById.get(user.id)),
-    { concurrency: ABSENCE_QUERY_CONCURRENCY },
+  return users.map((user) =>
+    buildComplianceRow(context, user, statusesById.get(user.id)),
   );
 }

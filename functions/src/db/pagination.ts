@@ -32,16 +32,22 @@ export async function listPage<StoredRecord extends object>(
     direction = 'desc',
     cursor,
     pageSize = DEFAULT_PAGE_SIZE,
+    hasOtherInequality = false,
   }: {
     orderField: StringField<StoredRecord>;
     direction?: 'asc' | 'desc';
     cursor: string | undefined;
     pageSize?: number;
+    /**
+     * Whether `query` has an inequality filter on a field other than `orderField`. Firestore appends
+     * that field to the ordering, where it cannot follow the document id, so the `id` field breaks ties.
+     */
+    hasOtherInequality?: boolean;
   },
 ): Promise<Page<StoredRecord>> {
   const orderedQuery = query
     .orderBy(orderField, direction)
-    .orderBy(FieldPath.documentId(), direction)
+    .orderBy(hasOtherInequality ? 'id' : FieldPath.documentId(), direction)
     .limit(pageSize + 1);
   const { docs } = await (
     cursor ? orderedQuery.startAfter(...parseCursor(cursor)) : orderedQuery

@@ -37,23 +37,17 @@ export function getPolicy(
   return getRecord(db.policies.doc(policyId), () => true, transaction);
 }
 
-function queryCopies({ db }: OrgContext, policyId: string) {
+export function queryCopies({ db }: OrgContext, policyId: string) {
   return db.documents.where('policyId', '==', policyId);
 }
 
-async function addSignatureCounts(
+async function addRecipientCount(
   context: OrgContext,
   policy: Policy,
 ): Promise<PolicyRow> {
-  const copies = queryCopies(context, policy.id);
-  const [recipientCount, unsignedCount] = await Promise.all([
-    countRecords(copies),
-    countRecords(copies.where('signedAt', '==', null)),
-  ]);
   return {
     ...policy,
-    recipientCount,
-    signedCount: Math.max(0, recipientCount - unsignedCount),
+    recipientCount: await countRecords(queryCopies(context, policy.id)),
   };
 }
 
@@ -109,6 +103,7 @@ export const issuePolicy: Handler<'issuePolicy'> = async (
       file,
       issuedAt: today,
       withdrawnAt: null,
+      signedCount: 0,
       createdAt: now,
     };
     transaction.create(db.policies.doc(fields.id), newPolicy);
@@ -119,7 +114,7 @@ export const issuePolicy: Handler<'issuePolicy'> = async (
     ? listSiteUsers(context, [policy.siteId])
     : listRecords(db.users.where('status', '==', 'active')));
   await syncPolicyCopies(context, policy.id, users);
-  return addSignatureCounts(context, policy);
+  return addRecipientCount(context, policy);
 };
 
 export const withdrawPolicy: Handler<'withdrawPolicy'> = async (
@@ -158,7 +153,7 @@ export const listPolicies: Handler<'listPolicies'> = async (
   return {
     ...page,
     items: await Promise.all(
-      page.items.map((policy) => addSignatureCounts(context, policy)),
+      page.items.map((policy) => addRecipientCount(context, policy)),
     ),
   };
 };

@@ -1,4 +1,5 @@
 import { ApiError } from '@shiftlark/api';
+import { FieldValue } from 'firebase-admin/firestore';
 import { findRecord, getRecord } from '../db/read';
 import { createFileUrl, getFilePath } from '../files/file-urls';
 import type { Handler } from '../http/handler';
@@ -43,6 +44,10 @@ export const signDocument: Handler<'signDocument'> = (
       strokePath,
       fileSha256: document.file.sha256,
     });
+    if (document.policyId)
+      transaction.update(db.policies.doc(document.policyId), {
+        signedCount: FieldValue.increment(1),
+      });
     recordDocumentChange(context, transaction, {
       document,
       owner: user,

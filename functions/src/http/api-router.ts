@@ -1,6 +1,7 @@
 import { ApiError, hasJsonBody, type RouteTable } from '@shiftlark/api';
 import { Router, type Request } from 'express';
 import type { Dependencies, RequestContext } from '../context';
+import { migrateOrg } from '../org/migrate-org';
 import { authenticateCaller } from './authenticate';
 import { authorizeCaller } from './authorize';
 import { enforceRateLimit } from './rate-limit';
@@ -58,6 +59,8 @@ export function createApiRouter<Routes extends RouteTable>(
 
         if (route.hourlyRateLimit)
           await enforceRateLimit(caller.context, name, route.hourlyRateLimit);
+        // Clock events use no migrated record, and must not wait for a migration.
+        if (name !== 'sendClockEvents') await migrateOrg(caller.context);
         response.json(
           (await handlers[name as keyof Routes](
             caller.context,

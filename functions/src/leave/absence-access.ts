@@ -3,6 +3,10 @@ import type { User } from '@shiftlark/domain/org';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../context';
 import { createNotFoundError, findRecord } from '../db/read';
+import {
+  runScheduleTransaction,
+  type ScheduleTransaction,
+} from '../derived/schedule-transaction';
 import { getTeamUser } from '../org/team';
 
 export function toAbsenceOwner({ id, name, siteIds }: User): AbsenceOwner {
@@ -25,12 +29,12 @@ export function runRecordTransaction<StoredRecord extends AbsenceOwner, Result>(
   context: RequestContext,
   reference: DocumentReference<StoredRecord, StoredRecord>,
   operation: (
-    transaction: Transaction,
+    transaction: ScheduleTransaction,
     record: StoredRecord,
     owner: User,
   ) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.runTransaction(async (transaction) =>
+  return runScheduleTransaction(context, async (transaction) =>
     operation(
       transaction,
       ...(await getOwnedRecord(context, reference, transaction)),

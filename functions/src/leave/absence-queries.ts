@@ -1,16 +1,15 @@
-import {
-  toAbsences,
-  toLeaveAbsence,
-  type Absence,
-  type LeaveRequest,
-  type LeaveStatus,
-  type SicknessReport,
-  type TeamAbsence,
+import type {
+  Absence,
+  LeaveRequest,
+  LeaveStatus,
+  SicknessReport,
+  TeamAbsence,
 } from '@shiftlark/domain/leave';
 import type { DateRange } from '@shiftlark/domain/time';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import { listRecords } from '../db/read';
+import { listCopiedAbsences, listCopiedTeamAbsences } from '../derived/copies';
 
 /** `userIds` has at most `MAX_DISJUNCTION_COUNT` elements. */
 export type AbsenceScope =
@@ -34,7 +33,7 @@ function filterByScope<StoredRecord extends object>(
 }
 
 /** Reads the records of `scope` that match `query` and start on or before `range.endDate`. */
-async function listStartedRecords<StoredRecord extends object>(
+export async function listStartedRecords<StoredRecord extends object>(
   query: Query<StoredRecord, StoredRecord>,
   scope: AbsenceScope,
   range: DateRange,
@@ -93,9 +92,7 @@ async function listAbsences(
     listLeaveRequests(context, scope, 'approved', range, transaction),
     listSicknessReports(context, scope, range, transaction),
   ]);
-  return toAbsences(requests, reports, context.today).filter(
-    ({ endDate }) => endDate === null || endDate >= range.startDate,
-  );
+  return listCopiedAbsences({ requests, reports }, range, context.today);
 }
 
 /** Returns the approved leave and the sickness of one user that overlap `range`, by start date. */
@@ -128,21 +125,45 @@ export function listSiteAbsences(
   return listAbsences(context, { siteIds }, range, transaction);
 }
 
+/** `listSicknessReports` without reading the reports that are withdrawn, or expected to end before `range`. */
+async function listOverlappingSickness(
+  { db, today }: OrgContext,
+  scope: AbsenceScope,
+  range: DateRange,
+): Promise<SicknessReport[]> {
+  const openReports = db.sicknessReports.where('status', '==', 'open');
+  const queries = [
+    db.sicknessReports
+      .where('isWithdrawn', '==', false)
+      .where('endDate', '>=', range.startDate),
+    ...(range.startDate <= today
+      ? [openReports]
+      : [
+          openReports.where('expectedReturn', '==', null),
+          openReports.where('expectedReturn', '<=', today),
+          openReports.where('expectedReturn', '>', range.startDate),
+        ]),
+  ];
+  const results = await Promise.all(
+    queries.map((query) => listStartedRecords(query, scope, range)),
+  );
+  return results.flat();
+}
+
 /** `listSiteAbsences`, followed by the pending requests. */
 export async function listTeamAbsences(
   context: OrgContext,
   siteIds: string[],
   range: DateRange,
 ): Promise<TeamAbsence[]> {
-  const [absences, pendingRequests] = await Promise.all([
-    listSiteAbsences(context, siteIds, range),
+  const [reports, ...requestLists] = await Promise.all([
+    listOverlappingSickness(context, { siteIds }, range),
+    listLeaveRequests(context, { siteIds }, 'approved', range),
     listLeaveRequests(context, { siteIds }, 'pending', range),
   ]);
-  return [
-    ...absences.map((absence) => ({ ...absence, isPending: false })),
-    ...pendingRequests.map((request) => ({
-      ...toLeaveAbsence(request),
-      isPending: true,
-    })),
-  ];
+  return listCopiedTeamAbsences(
+    { requests: requestLists.flat(), reports },
+    range,
+    context.today,
+  );
 }

@@ -4,15 +4,28 @@ import {
   type Absence,
 } from '@shiftlark/domain/leave';
 import type { Shift } from '@shiftlark/domain/rota';
-import { addDays, toInterval } from '@shiftlark/domain/time';
+import { addDays, toInterval, type Interval } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext, RequestContext } from '../context';
 import { createNotFoundError, listRecordsByIds } from '../db/read';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import { releaseShifts } from '../rota/release-shifts';
 import { listUserShifts } from '../rota/shift-queries';
 
 /** Days after today that are searched for sickness with no known end. */
 const OPEN_ENDED_DAY_COUNT = 14;
+
+/** Returns those of `shifts` that overlap `absence` and have not ended. */
+export function filterAffectedShifts<Item extends Interval>(
+  { org, now }: OrgContext,
+  absence: Absence,
+  shifts: Item[],
+): Item[] {
+  return shifts.filter(
+    (shift) =>
+      shift.end > now && hasAbsenceOverlap(absence, shift, org.timezone),
+  );
+}
 
 /** Returns the user's published shifts that overlap `absence` and have not ended. */
 export async function listAffectedShifts(
@@ -20,7 +33,7 @@ export async function listAffectedShifts(
   absence: Absence,
   transaction?: Transaction,
 ): Promise<Shift[]> {
-  const { org, now, today } = context;
+  const { org, today } = context;
   const endDate = absence.endDate ?? addDays(today, OPEN_ENDED_DAY_COUNT);
   const range = clipRange(
     { startDate: absence.startDate, endDate },
@@ -34,10 +47,7 @@ export async function listAffectedShifts(
     toInterval(range, org.timezone),
     transaction,
   );
-  return shifts.filter(
-    (shift) =>
-      shift.end > now && hasAbsenceOverlap(absence, shift, org.timezone),
-  );
+  return filterAffectedShifts(context, absence, shifts);
 }
 
 /** Throws `not_found` unless each shift belongs to `ownerId` or to one of the caller's sites. */
@@ -52,13 +62,10 @@ async function assertShiftsInScope(
   if (shifts.length < new Set(shiftIds).size) throw createNotFoundError();
 }
 
-/**
- * Opens those of `shiftIds` that `absence` affects at the caller's sites, and returns their count.
- * Call it after the transaction's last read and before its first write.
- */
+/** Opens those of `shiftIds` that `absence` affects at the caller's sites, and returns their count. */
 export async function openAffectedShifts(
   context: RequestContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   absence: Absence,
   shiftIds: readonly string[] = [],
 ): Promise<number> {

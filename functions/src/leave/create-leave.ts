@@ -7,6 +7,7 @@ import {
 import type { User } from '@shiftlark/domain/org';
 import { authorizeDecision } from '../approvals/authorize-decision';
 import type { RequestContext } from '../context';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
 import { getTeamUser } from '../org/team';
 import { findCreatedRecord, hasFieldValues } from '../retries';
@@ -24,7 +25,7 @@ function createLeave(
   const { db, now } = context;
   const draft = { ...fields, workDates };
   const isRecorded = event.action === 'recorded';
-  return db.runTransaction(async (transaction) => {
+  return runScheduleTransaction(context, async (transaction) => {
     const account = await getLeaveAccount(
       context,
       owner,

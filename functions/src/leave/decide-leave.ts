@@ -7,6 +7,7 @@ import {
 } from '@shiftlark/domain/leave';
 import { authorizeDecision } from '../approvals/authorize-decision';
 import { createNotFoundError } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
 import { getOwnedRecord, runRecordTransaction } from './absence-access';
 import { openAffectedShifts } from './affected-shifts';
@@ -40,7 +41,7 @@ export const decideLeaveRequest: Handler<'decideLeaveRequest'> = async (
     note,
     ...(await authorizeDecision(context, [owner.id])),
   };
-  return context.db.runTransaction(async (transaction) => {
+  return runScheduleTransaction(context, async (transaction) => {
     // One query locks the request and the balance, so a concurrent decision never holds one lock while waiting for the other.
     const account = await getLeaveAccount(
       context,

@@ -5,6 +5,7 @@ import type { HandlerTable } from '../http/handler';
 import { getTeamUser, listSiteUsers, resolveSiteIds } from '../org/team';
 import { listUserShifts } from '../rota/shift-queries';
 import { listTeamAbsences } from './absence-queries';
+import { listLeaveApprovals } from './approval-queue';
 import { recordLeave, requestLeave } from './create-leave';
 import { cancelLeaveRequest, decideLeaveRequest } from './decide-leave';
 import { attachFitNote, getFitNoteUrl } from './fit-notes';
@@ -13,7 +14,7 @@ import {
   openSicknessShifts,
   restoreHolidayDays,
 } from './manage-sickness';
-import { getLeave, getLeaveRequest, listLeaveApprovals } from './read-leave';
+import { getLeave, getLeaveRequest } from './read-leave';
 import {
   closeSicknessReport,
   reportSickness,

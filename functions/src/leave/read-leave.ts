@@ -8,15 +8,12 @@ import {
 import { toShiftSummary } from '@shiftlark/domain/rota';
 import { addDays, addMonths } from '@shiftlark/domain/time';
 import { canDecideForUser } from '../approvals/authorize-decision';
-import { listDecidableItems } from '../approvals/decidable-items';
 import type { Handler } from '../http/handler';
 import { getTeamUser } from '../org/team';
 import { getOwnedRecord } from './absence-access';
 import { listSicknessReports, listTeamAbsences } from './absence-queries';
 import { listAffectedShifts } from './affected-shifts';
 import { getLeaveAccount } from './leave-account';
-
-const APPROVAL_PAGE_SIZE = 20;
 
 export const getLeave: Handler<'getLeave'> = async (context, { userId }) => {
   const owner = await getTeamUser(context, userId);
@@ -69,25 +66,4 @@ export const getLeaveRequest: Handler<'getLeaveRequest'> = async (
     otherAbsences: teamAbsences.filter(({ userId }) => userId !== owner.id),
     canDecide,
   };
-};
-
-export const listLeaveApprovals: Handler<'listLeaveApprovals'> = async (
-  context,
-  { cursor },
-) => {
-  const { db, user } = context;
-  if (user.siteIds.length === 0) return { items: [], nextCursor: null };
-  return listDecidableItems(
-    context,
-    db.leaveRequests
-      .where('status', '==', 'pending')
-      .where('siteIds', 'array-contains-any', user.siteIds),
-    {
-      orderField: 'startDate',
-      direction: 'asc',
-      cursor,
-      pageSize: APPROVAL_PAGE_SIZE,
-    },
-    ({ userId }) => userId === user.id,
-  );
 };

@@ -11,6 +11,7 @@ import {
   type SicknessReport,
 } from '@shiftlark/domain/leave';
 import { addDays, formatDate, toInstant } from '@shiftlark/domain/time';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
 import { getTeamUser } from '../org/team';
 import { assertRetryUnchanged, findCreatedRecord } from '../retries';
@@ -47,7 +48,7 @@ export const reportSickness: Handler<'reportSickness'> = async (
     fitNotes: [],
     createdAt: now,
   };
-  return db.runTransaction(async (transaction) => {
+  return runScheduleTransaction(context, async (transaction) => {
     const existingReport = await findCreatedRecord(
       db.sicknessReports.doc(report.id),
       owner.id,

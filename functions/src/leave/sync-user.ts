@@ -2,6 +2,7 @@ import type { LeaveRequest } from '@shiftlark/domain/leave';
 import { findLastEmploymentDate, type User } from '@shiftlark/domain/org';
 import type { RequestContext } from '../context';
 import { listRecords } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import { toAbsenceOwner } from './absence-access';
 import { publishAbsenceChange } from './absence-notifications';
 import { writeSickness } from './write-sickness';
@@ -31,7 +32,7 @@ export function syncLeaveUser(
   const { db, org, today } = context;
   const owner = toAbsenceOwner(user);
   const isDeactivated = user.status === 'deactivated';
-  return db.runTransaction(async (transaction) => {
+  return runScheduleTransaction(context, async (transaction) => {
     const [requests, reports] = await Promise.all([
       listRecords(db.leaveRequests.where('userId', '==', user.id), transaction),
       listRecords(
@@ -40,10 +41,12 @@ export function syncLeaveUser(
       ),
     ]);
     for (const request of requests) {
-      transaction.update(db.leaveRequests.doc(request.id), {
+      const fields = {
         ...owner,
         ...(isRequestSuspended(request, user, org.timezone) && { siteIds: [] }),
-      });
+      };
+      transaction.update(db.leaveRequests.doc(request.id), fields);
+      transaction.changes.requests.push({ ...request, ...fields });
     }
     for (const report of reports) {
       if (isDeactivated && report.status === 'open') {
@@ -55,6 +58,7 @@ export function syncLeaveUser(
         );
       } else {
         transaction.update(db.sicknessReports.doc(report.id), { ...owner });
+        transaction.changes.reports.push({ ...report, ...owner });
       }
     }
     if (requests.length + reports.length > 0)

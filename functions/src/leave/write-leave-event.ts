@@ -6,8 +6,8 @@ import {
   type LeaveRequest,
   type LeaveStatus,
 } from '@shiftlark/domain/leave';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext, RequestContext } from '../context';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import { writeAuditRecord } from '../org/write-audit-record';
 import {
   describeOpenedShifts,
@@ -69,7 +69,7 @@ export function describeLeave(
 /** Stores `request` with the event appended and the status that follows from it, audits it and notifies the owner. */
 export function writeLeaveEvent(
   context: RequestContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   request: Omit<LeaveRequest, 'status'>,
   {
     action,
@@ -97,6 +97,7 @@ export function writeLeaveEvent(
   const description = describeLeave(context, updatedRequest);
 
   transaction.set(db.leaveRequests.doc(id), updatedRequest);
+  transaction.changes.requests.push(updatedRequest);
   writeAuditRecord(context, transaction, {
     action: `leave_${action}`,
     recordId: id,

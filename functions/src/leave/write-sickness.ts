@@ -1,7 +1,10 @@
-import type { SicknessReport } from '@shiftlark/domain/leave';
+import {
+  isSicknessWithdrawn,
+  type SicknessReport,
+} from '@shiftlark/domain/leave';
 import { formatDateWithYear } from '@shiftlark/domain/time';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import { writeAuditRecord } from '../org/write-audit-record';
 import { publishAbsenceChange } from './absence-notifications';
 
@@ -14,12 +17,14 @@ const AUDIT_VERBS = {
 
 export function writeSickness(
   context: OrgContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   report: SicknessReport,
   action: keyof typeof AUDIT_VERBS,
 ): SicknessReport {
   const { id, userId, userName, startDate, endDate, expectedReturn } = report;
-  transaction.set(context.db.sicknessReports.doc(id), report);
+  const record = { ...report, isWithdrawn: isSicknessWithdrawn(report) };
+  transaction.set(context.db.sicknessReports.doc(id), record);
+  transaction.changes.reports.push(record);
   writeAuditRecord(context, transaction, {
     action: `absence_${action}`,
     recordId: id,
@@ -28,5 +33,5 @@ export function writeSickness(
     details: { startDate, endDate, expectedReturn },
   });
   publishAbsenceChange(context, transaction, report);
-  return report;
+  return record;
 }

@@ -16,7 +16,7 @@ import {
   listRecordsByIds,
 } from '../db/read';
 import type { Handler } from '../http/handler';
-import { listSiteManagers, listSiteUsers } from '../org/team';
+import { listCurrentUsers, listSiteManagers } from '../org/team';
 
 const MESSAGE_PAGE_SIZE = 30;
 
@@ -56,7 +56,7 @@ export const listMessageContacts: Handler<'listMessageContacts'> = async (
 ) => {
   const { user, today } = context;
   const candidates = await (
-    user.role === 'manager' ? listSiteUsers : listSiteManagers
+    user.role === 'manager' ? listCurrentUsers : listSiteManagers
   )(context, user.siteIds);
   const contacts = candidates
     .filter((candidate) => canMessageUser(user, candidate, today))

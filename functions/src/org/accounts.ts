@@ -3,6 +3,7 @@ import { removeDuplicates } from '@shiftlark/domain/common';
 import type { User, UserProfile } from '@shiftlark/domain/org';
 import type { OrgContext } from '../context';
 import { createNotFoundError, findRecord } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import { publishUserChange } from './publish-user-change';
 import { assertAccountReplaceable, prepareReservations } from './reservations';
 import { writeAuditRecord } from './write-audit-record';
@@ -107,7 +108,7 @@ export async function createUser(
   // A refusal must precede the record's creation.
   await inspectAccounts(context, newUser);
 
-  const user = await db.runTransaction(async (transaction) => {
+  const user = await runScheduleTransaction(context, async (transaction) => {
     const existingUser = await findRecord(db.users.doc(id), transaction);
     if (existingUser) return existingUser;
     const writeReservations = await prepareReservations(
@@ -117,6 +118,7 @@ export async function createUser(
     );
     writeReservations();
     transaction.create(db.users.doc(id), newUser);
+    transaction.changes.createdUsers.push(newUser);
     writeAuditRecord(context, transaction, {
       action: 'user_created',
       recordId: id,

@@ -12,6 +12,7 @@ import { createOrgDatabase } from '../db/org-database';
 import { findRecord, listRecords } from '../db/read';
 import { createUser } from './accounts';
 import { reinviteUser } from './invitations';
+import { FORMAT_VERSION } from './migrate-org';
 
 /** Rejects if an organisation with `orgId` exists. */
 export async function createOrg(
@@ -23,6 +24,7 @@ export async function createOrg(
   const org = {
     ...settings,
     id: orgId,
+    formatVersion: FORMAT_VERSION,
     clockSettingsUpdatedAt: now,
     createdAt: now,
     updatedAt: now,

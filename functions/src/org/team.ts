@@ -1,10 +1,6 @@
 import { sortByName } from '@shiftlark/domain/common';
-import {
-  hasEmploymentEnded,
-  sharesSite,
-  type User,
-} from '@shiftlark/domain/org';
-import type { Transaction } from 'firebase-admin/firestore';
+import { sharesSite, type User } from '@shiftlark/domain/org';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { OrgContext, RequestContext } from '../context';
 import { createNotFoundError, getRecord, listRecords } from '../db/read';
 
@@ -37,40 +33,73 @@ export async function getTeamUser(
   );
 }
 
+/** A user record, or a copy of one. */
+type TeamRecord = Pick<
+  User,
+  'id' | 'name' | 'siteIds' | 'status' | 'employmentEndDate'
+>;
+
+/** Restricts `query` to the users of `siteIds`, which must not be empty, with status `active`. */
+export function filterSiteUsers<Item extends TeamRecord>(
+  query: Query<Item, Item>,
+  siteIds: string[],
+): Query<Item, Item> {
+  return query
+    .where('siteIds', 'array-contains-any', siteIds)
+    .where('status', '==', 'active');
+}
+
 /** Returns the users of `siteIds` with status `active`, sorted by name. Users past their leaving date are included. */
 export async function listSiteUsers(
   { db }: OrgContext,
   siteIds: string[],
 ): Promise<User[]> {
   if (siteIds.length === 0) return [];
-  const users = await listRecords(
-    db.users
-      .where('siteIds', 'array-contains-any', siteIds)
-      .where('status', '==', 'active'),
-  );
+  const users = await listRecords(filterSiteUsers(db.users, siteIds));
   return sortByName(users, ({ name }) => name);
 }
 
+/** Reads from `query` at most `maxCount` active users of `siteIds`, and none past their leaving date. The result is sorted by name. */
+export async function listCurrentRecords<Item extends TeamRecord>(
+  { today }: OrgContext,
+  query: Query<Item, Item>,
+  siteIds: string[],
+  maxCount?: number,
+): Promise<Item[]> {
+  if (siteIds.length === 0) return [];
+  const siteQuery = filterSiteUsers(query, siteIds);
+  const recordsById = new Map<string, Item>();
+  for (const partQuery of [
+    siteQuery.where('employmentEndDate', '==', null),
+    siteQuery.where('employmentEndDate', '>=', today),
+  ]) {
+    if (recordsById.size === maxCount) break;
+    const records = await listRecords(
+      maxCount ? partQuery.limit(maxCount - recordsById.size) : partQuery,
+    );
+    for (const record of records) recordsById.set(record.id, record);
+  }
+  return sortByName([...recordsById.values()], ({ name }) => name);
+}
+
 /** `listSiteUsers` without the users past their leaving date. */
-export async function listCurrentUsers(
+export function listCurrentUsers(
   context: OrgContext,
   siteIds: string[],
 ): Promise<User[]> {
-  const users = await listSiteUsers(context, siteIds);
-  return users.filter((user) => !hasEmploymentEnded(user, context.today));
+  return listCurrentRecords(context, context.db.users, siteIds);
 }
 
-/** Returns the current managers of `siteIds`. It takes no transaction, so that it locks no user record. */
-export async function listSiteManagers(
-  { db, today }: OrgContext,
+/** Returns the current managers of `siteIds`, or any `maxCount` of them. It takes no transaction, so that it locks no user record. */
+export function listSiteManagers(
+  context: OrgContext,
   siteIds: string[],
+  maxCount?: number,
 ): Promise<User[]> {
-  if (siteIds.length === 0) return [];
-  const managers = await listRecords(
-    db.users
-      .where('siteIds', 'array-contains-any', siteIds)
-      .where('status', '==', 'active')
-      .where('role', '==', 'manager'),
+  return listCurrentRecords(
+    context,
+    context.db.users.where('role', '==', 'manager'),
+    siteIds,
+    maxCount,
   );
-  return managers.filter((manager) => !hasEmploymentEnded(manager, today));
 }

@@ -6,8 +6,10 @@ import {
   type UserProfile,
 } from '@shiftlark/domain/org';
 import type { Transaction } from 'firebase-admin/firestore';
+import { syncAssistantUser } from '../assistant/history';
 import type { RequestContext } from '../context';
 import { getRecord, listRecords } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import { syncUserDocuments } from '../documents/sync-user';
 import { syncLeaveUser } from '../leave/sync-user';
 import { syncRotaUser } from '../rota/sync-user';
@@ -54,7 +56,7 @@ async function changeUser(
   ) => Promise<UserChange | undefined> | UserChange | undefined,
 ): Promise<User> {
   const { db, now } = context;
-  const user = await db.runTransaction(async (transaction) => {
+  const user = await runScheduleTransaction(context, async (transaction) => {
     const previousUser = await getRecord(
       db.users.doc(userId),
       () => true,
@@ -79,6 +81,7 @@ async function changeUser(
 
     writeReservations();
     transaction.set(db.users.doc(userId), nextUser);
+    transaction.changes.updatedUsers.push(nextUser);
     writeAuditRecord(context, transaction, {
       ...change.audit,
       recordId: userId,
@@ -94,6 +97,7 @@ async function changeUser(
   await syncLeaveUser(context, user);
   await syncTimesheetUser(context, user);
   await syncUserDocuments(context, user);
+  await syncAssistantUser(context, userId);
   return sendPendingInvitation(context, user);
 }
 

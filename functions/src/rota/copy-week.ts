@@ -17,12 +17,12 @@ import { diffDays, formatDayMonth, getWeekRange } from '@shiftlark/domain/time';
 import pMap from 'p-map';
 import type { RequestContext } from '../context';
 import { listRecords, listRecordsByIds } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
 import { resolveSiteIds } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { loadTeamSchedules } from './derived-schedules';
 import { publishShiftChange } from './rota-notifications';
-import { loadTeamSchedules } from './schedules';
-import { listShiftUsers } from './shift-access';
 import { MAX_DISJUNCTION_COUNT, querySiteRota } from './shift-queries';
 import { writeShifts } from './write-shifts';
 
@@ -43,8 +43,12 @@ function storeCopies(
 ): Promise<WeekCopyResult['skippedShifts']> {
   const { db, org } = context;
   const week = getWeekRange(weekStart);
-  return db.runTransaction(async (transaction) => {
-    const users = await listShiftUsers(context, copies);
+  return runScheduleTransaction(context, async (transaction) => {
+    const users = await listRecordsByIds(
+      db.userSchedules,
+      copies.flatMap(({ userId }) => userId ?? []),
+      transaction,
+    );
     const [schedules, earlierCopies, unassignedShifts] = await Promise.all([
       loadTeamSchedules(context, users, week, transaction),
       listRecordsByIds(

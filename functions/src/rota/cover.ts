@@ -5,18 +5,29 @@ import {
   type ShiftSummary,
 } from '@shiftlark/domain/rota';
 import type { OrgContext } from '../context';
-import { getShiftWeeks, loadTeamSchedules } from './schedules';
-import { listCurrentStaff } from './site-staff';
+import { getShiftRetentionStart } from '../derived/user-schedules';
+import { listCurrentRecords } from '../org/team';
+import { loadTeamSchedules, toSchedules } from './derived-schedules';
+import { getScheduleInterval, getShiftWeeks } from './schedule-ranges';
 
 /** Ranks the other users of the site of `shift`. Only that site's managers may see the result. */
 export async function listCoverCandidates(
   context: OrgContext,
   shift: ShiftSummary & Pick<Shift, 'userId'>,
 ): Promise<CoverCandidate[]> {
-  const users = await listCurrentStaff(context, shift.siteId, [shift.userId]);
+  const { db, org } = context;
+  const copies = (
+    await listCurrentRecords(context, db.userSchedules, [shift.siteId])
+  ).filter(({ id }) => id !== shift.userId);
+  const weeks = getShiftWeeks(context, [shift]);
+  const isRetained =
+    getScheduleInterval(weeks, org.timezone).start >=
+    getShiftRetentionStart(context);
   return rankCoverCandidates(
-    await loadTeamSchedules(context, users, getShiftWeeks(context, [shift])),
+    isRetained
+      ? toSchedules(context, copies, [shift])
+      : await loadTeamSchedules(context, copies, weeks),
     shift,
-    context.org.timezone,
+    org.timezone,
   );
 }

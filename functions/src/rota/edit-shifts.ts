@@ -19,6 +19,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../context';
 import { createNotFoundError, listRecordsByIds } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import { assertFeatureEnabled } from '../http/authorize';
 import type { Handler } from '../http/handler';
 import { getTeamUser, resolveSiteIds } from '../org/team';
@@ -84,7 +85,7 @@ export const checkShifts: Handler<'checkShifts'> = (
   );
 
 export const createShifts: Handler<'createShifts'> = (context, input) =>
-  context.db.runTransaction(async (transaction) => {
+  runScheduleTransaction(context, async (transaction) => {
     const { db, org } = context;
     const drafts = buildDrafts(context, input);
     const storedShifts = await listRecordsByIds(
@@ -152,8 +153,8 @@ function changeShift(
   { shiftId, version }: ShiftVersion,
   change: ShiftChange,
 ): Promise<Shift> {
-  const { db, org, now } = context;
-  return db.runTransaction(async (transaction) => {
+  const { org, now } = context;
+  return runScheduleTransaction(context, async (transaction) => {
     const previous = await getManagedShift(context, shiftId, transaction);
     if (previous.status === 'cancelled')
       throw new ApiError('shift_cancelled', 'shift.status is cancelled');
@@ -206,7 +207,7 @@ export const deleteShift: Handler<'deleteShift'> = (
   context,
   { shiftId, version },
 ) =>
-  context.db.runTransaction(async (transaction) => {
+  runScheduleTransaction(context, async (transaction) => {
     const previous = await getManagedShift(context, shiftId, transaction);
     if (previous.status === 'cancelled') return;
     assertShiftVersion(previous, version);

@@ -1,5 +1,4 @@
 import { toUserSummary } from '@shiftlark/domain/common';
-import { hasEmploymentEnded } from '@shiftlark/domain/org';
 import {
   filterShiftsByStart,
   listRecentPatterns,
@@ -17,9 +16,12 @@ import type { RequestContext } from '../context';
 import { listPage } from '../db/pagination';
 import { countRecords, listRecords } from '../db/read';
 import type { Handler } from '../http/handler';
-import { resolveSiteIds } from '../org/team';
-import { loadTeamSchedules } from './schedules';
-import { listShiftUsers } from './shift-access';
+import { filterSiteUsers, resolveSiteIds } from '../org/team';
+import {
+  loadOwnerSchedules,
+  loadTeamSchedules,
+  queryAbsenceProfiles,
+} from './derived-schedules';
 import { querySiteRota, queryWeekDrafts } from './shift-queries';
 
 /** Fills a phone's screen. Later pages have the default size. */
@@ -47,24 +49,24 @@ export const listRotaRows: Handler<'listRotaRows'> = async (
   context,
   { siteId, weekStart, cursor },
 ) => {
-  const { db, org } = context;
   const week = getWeekRange(weekStart);
-  const interval = toInterval(week, org.timezone);
+  const interval = toInterval(week, context.org.timezone);
   const { items: users, nextCursor } = await listPage(
-    db.users
-      .where('siteIds', 'array-contains-any', resolveSiteIds(context, siteId))
-      .where('status', '==', 'active'),
+    filterSiteUsers(
+      queryAbsenceProfiles(context),
+      resolveSiteIds(context, siteId),
+    ).where('lastRotaDate', '>=', weekStart),
     {
       orderField: 'name',
+      hasOtherInequality: true,
       ...createPageOptions(cursor),
     },
   );
-  const items = (await loadTeamSchedules(context, users, week)).flatMap(
+  const items = (await loadTeamSchedules(context, users, week)).map(
     (schedule) => {
       const { user, absences } = schedule;
       const weekShifts = filterShiftsByStart(schedule.shifts, interval);
       const shifts = weekShifts.filter((shift) => shift.siteId === siteId);
-      if (shifts.length === 0 && hasEmploymentEnded(user, weekStart)) return [];
       return {
         user: toUserSummary(user),
         shifts,
@@ -91,9 +93,9 @@ export const listRotaDayRows: Handler<'listRotaDayRows'> = async (
       ...createPageOptions(cursor),
     },
   );
-  const schedules = await loadTeamSchedules(
+  const schedules = await loadOwnerSchedules(
     context,
-    await listShiftUsers(context, shifts),
+    shifts,
     getWeekRange(date),
   );
   const items = shifts.map((shift) => {

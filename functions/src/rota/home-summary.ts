@@ -9,11 +9,14 @@ import {
   toInterval,
   type Interval,
 } from '@shiftlark/domain/time';
-import { countDecidableItems } from '../approvals/decidable-items';
+import {
+  queryAcceptedSwaps,
+  queryDecidableSwaps,
+} from '../approvals/swap-deciders';
 import type { RequestContext } from '../context';
 import { countRecords, listRecords } from '../db/read';
 import { listUserShifts, queryUserShifts } from './shift-queries';
-import { listPendingSwaps, queryAcceptedSwaps } from './swap-queries';
+import { listPendingSwaps } from './swap-queries';
 
 async function listSummaryShifts(
   context: RequestContext,
@@ -55,12 +58,7 @@ export async function countSwapApprovals(
 ): Promise<number> {
   const { org, user } = context;
   if (!org.features.swaps || user.siteIds.length === 0) return 0;
-  const [acceptedCount, ownSwaps] = await Promise.all([
-    countRecords(queryAcceptedSwaps(context)),
-    listPendingSwaps(context, user.id),
-  ]);
-  const ownCount = ownSwaps.filter(
-    ({ status }) => status === 'accepted',
-  ).length;
-  return countDecidableItems(context, acceptedCount, ownCount);
+  // Most queues are empty, which takes one read to establish.
+  if ((await countRecords(queryAcceptedSwaps(context))) === 0) return 0;
+  return countRecords(await queryDecidableSwaps(context));
 }

@@ -15,9 +15,10 @@ import { addMinutes, type Interval } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../context';
 import { createNotFoundError, findRecord, getRecord } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
+import { loadUpcomingSchedule } from './derived-schedules';
 import { sendRotaNotification, SWAPS_LINK } from './rota-notifications';
-import { getShiftWeeks, getUserSchedule, loadSchedules } from './schedules';
 import { listPendingSwaps } from './swap-queries';
 import { writeSwap } from './write-swap';
 
@@ -61,20 +62,14 @@ async function loadOfferSchedules(
   colleagueId: string,
   intervals: Interval[],
 ) {
-  const { db, user } = context;
-  const colleague = await getRecord(
-    db.users.doc(colleagueId),
-    (candidate) => candidate.id !== user.id && sharesSite(user, candidate),
-  );
-  const schedules = await loadSchedules(
-    context,
-    [user, colleague],
-    getShiftWeeks(context, intervals),
-  );
-  return {
-    proposer: getUserSchedule(schedules, user.id),
-    colleague: getUserSchedule(schedules, colleagueId),
-  };
+  const { user } = context;
+  const [proposer, colleague] = await Promise.all([
+    loadUpcomingSchedule(context, user.id, intervals),
+    loadUpcomingSchedule(context, colleagueId, intervals),
+  ]);
+  if (colleague.isCaller || !sharesSite(user, colleague.user))
+    throw createNotFoundError();
+  return { proposer, colleague };
 }
 
 export const listSwapOptions: Handler<'listSwapOptions'> = async (
@@ -117,7 +112,7 @@ export const offerSwap: Handler<'offerSwap'> = (
   context,
   { id, fromShiftId, toShiftId },
 ) =>
-  context.db.runTransaction(async (transaction) => {
+  runScheduleTransaction(context, async (transaction) => {
     const { db, org, user, now } = context;
     const storedSwap = await findRecord(db.swapRequests.doc(id), transaction);
     if (storedSwap?.fromUserId === user.id) return storedSwap;

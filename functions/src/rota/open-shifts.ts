@@ -6,9 +6,11 @@ import {
 } from '@shiftlark/domain/rota';
 import { listPage } from '../db/pagination';
 import { getRecord } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
 import { getTeamUser, listSiteManagers } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { loadUpcomingSchedule } from './derived-schedules';
 import { createShiftLink, sendRotaNotification } from './rota-notifications';
 import { loadSchedule } from './schedules';
 import { assertShiftVersion } from './shift-access';
@@ -28,7 +30,9 @@ export const listOpenShifts: Handler<'listOpenShifts'> = async (
     { orderField: 'start', direction: 'asc', cursor },
   );
   if (shifts.length === 0) return { items: [], nextCursor };
-  const schedule = excludeDrafts(await loadSchedule(context, user, shifts));
+  const schedule = excludeDrafts(
+    await loadUpcomingSchedule(context, user.id, shifts),
+  );
   return {
     items: shifts.map((shift) => ({
       shift,
@@ -42,7 +46,7 @@ export const pickUpShift: Handler<'pickUpShift'> = (
   context,
   { shiftId, version },
 ) =>
-  context.db.runTransaction(async (transaction) => {
+  runScheduleTransaction(context, async (transaction) => {
     const { db, org, user, now } = context;
     const shift = await getRecord(
       db.shifts.doc(shiftId),

@@ -4,8 +4,8 @@ import {
   type SwapRejectReason,
 } from '@shiftlark/domain/rota';
 import { toLocalDate } from '@shiftlark/domain/time';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import {
   announceOpenShifts,
   createShiftLink,
@@ -21,13 +21,10 @@ function classifyChange(previous: Shift, next: Shift): SwapRejectReason {
   return next.userId === previous.userId ? 'shift_changed' : 'shift_reassigned';
 }
 
-/**
- * Rejects the swaps of a shift that a manager edited, and notifies the users affected.
- * It reads and then writes, so call it after the last read of `transaction`.
- */
+/** Rejects the swaps of a shift that a manager edited, and notifies the users affected. */
 export async function propagateShiftChange(
   context: OrgContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   previous: Shift,
   next: Shift,
 ): Promise<void> {

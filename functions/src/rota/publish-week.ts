@@ -17,17 +17,17 @@ import type { Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { RequestContext } from '../context';
 import { countRecords, listRecords, listRecordsByIds } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
 import { commitChange } from '../notifications/publish-change';
 import { resolveSiteIds } from '../org/team';
 import { writeAuditRecord } from '../org/write-audit-record';
+import { loadOwnerSchedules } from './derived-schedules';
 import {
   announceOpenShifts,
   listOpenShiftRecipientIds,
   sendRotaNotification,
 } from './rota-notifications';
-import { loadTeamSchedules } from './schedules';
-import { listShiftUsers } from './shift-access';
 import { queryWeekDrafts } from './shift-queries';
 import { writeShifts } from './write-shifts';
 
@@ -47,9 +47,9 @@ async function planPublication(
   drafts: Shift[],
 ) {
   const draftsByUserId = groupBy(drafts, ({ userId }) => userId);
-  const schedules = await loadTeamSchedules(
+  const schedules = await loadOwnerSchedules(
     context,
-    await listShiftUsers(context, drafts),
+    drafts,
     getWeekRange(weekStart),
   );
   return {
@@ -105,7 +105,7 @@ function publishDrafts(
 ): Promise<Shift[]> {
   const { db, now } = context;
   const versionsById = new Map(drafts.map(({ id, version }) => [id, version]));
-  return db.runTransaction(async (transaction) => {
+  return runScheduleTransaction(context, async (transaction) => {
     const storedShifts = await listRecordsByIds(
       db.shifts,
       [...versionsById.keys()],

@@ -1,7 +1,7 @@
 import { formatCount, groupBy } from '@shiftlark/domain/common';
 import { applyShiftChange, type Shift } from '@shiftlark/domain/rota';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import { publishChange } from '../notifications/publish-change';
 import { writeAuditRecord } from '../org/write-audit-record';
 import {
@@ -18,12 +18,11 @@ import { rejectSwapsOfShifts } from './write-swap';
  * published shifts become open and drafts become unassigned. It rejects their swaps
  * and notifies the sites' other staff; notifying `userId` is left to the caller.
  *
- * `shifts` must have been read in `transaction`. This function reads and then
- * writes, so call it after the transaction's last read and before its first write.
+ * `shifts` must have been read in `transaction`.
  */
 export async function releaseShifts(
   context: OrgContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   userId: string,
   shifts: readonly Shift[],
 ): Promise<Shift[]> {

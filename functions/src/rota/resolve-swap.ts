@@ -1,6 +1,6 @@
 import { ApiError, assertNoViolation } from '@shiftlark/api';
-import { indexById, removeDuplicates } from '@shiftlark/domain/common';
-import { sharesSite } from '@shiftlark/domain/org';
+import { indexById } from '@shiftlark/domain/common';
+import { sharesSite, type User } from '@shiftlark/domain/org';
 import {
   assessSwap,
   findGivenShift,
@@ -12,20 +12,24 @@ import {
   type Shift,
   type SwapRequest,
 } from '@shiftlark/domain/rota';
-import type { Transaction } from 'firebase-admin/firestore';
-import { authorizeDecision } from '../approvals/authorize-decision';
+import {
+  authorizeSwapDecision,
+  canReadSwapUser,
+  HIDDEN_USER_NAME,
+  listApprovalSiteIds,
+} from '../approvals/swap-deciders';
 import type { RequestContext } from '../context';
-import { getRecord, listRecordsByIds } from '../db/read';
+import { createNotFoundError, getRecord, listRecordsByIds } from '../db/read';
+import {
+  runScheduleTransaction,
+  type ScheduleTransaction,
+} from '../derived/schedule-transaction';
 import type { Handler } from '../http/handler';
 import { notifyUsers } from '../notifications/notify-users';
 import { listSiteManagers } from '../org/team';
 import { sendRotaNotification, SWAPS_LINK } from './rota-notifications';
-import {
-  getShiftWeeks,
-  getUserSchedule,
-  loadSchedule,
-  loadSchedules,
-} from './schedules';
+import { getShiftWeeks } from './schedule-ranges';
+import { getUserSchedule, loadSchedule, loadSchedules } from './schedules';
 import { listPendingSwaps } from './swap-queries';
 import { transferShift } from './transfer-shift';
 import { rejectSwapsOfShifts, writeSwap } from './write-swap';
@@ -40,11 +44,38 @@ function createNotPendingError(
   });
 }
 
+/** Tells the managers who can see `swap` that the caller has accepted it. */
+async function notifySwapManagers(
+  context: RequestContext,
+  transaction: ScheduleTransaction,
+  swap: SwapRequest,
+): Promise<void> {
+  const { db, org, user } = context;
+  const users = await listRecordsByIds(db.users, swap.userIds);
+  const managers = await listSiteManagers(
+    context,
+    listApprovalSiteIds(swap, users),
+  );
+  for (const manager of managers) {
+    if (manager.id === swap.fromUserId) continue;
+    const name = canReadSwapUser(manager, swap, user)
+      ? user.name
+      : HIDDEN_USER_NAME;
+    notifyUsers(context, transaction, [manager.id], {
+      category: 'approvals',
+      title: 'Swap to approve',
+      body: `${name} has agreed to take ${formatShift(swap.fromShift, org.timezone)}.`,
+      link: { screen: 'Approvals', params: { tab: 'swaps' } },
+      areas: ['rota'],
+    });
+  }
+}
+
 export const answerSwap: Handler<'answerSwap'> = (
   context,
   { swapId, status },
 ) =>
-  context.db.runTransaction(async (transaction) => {
+  runScheduleTransaction(context, async (transaction) => {
     const { db, org, user, now } = context;
     const swap = await getRecord(
       db.swapRequests.doc(swapId),
@@ -61,21 +92,7 @@ export const answerSwap: Handler<'answerSwap'> = (
         assessSwap(await loadSchedule(context, user, [swap.fromShift]), swap)
           .blocker,
       );
-      const managerIds = (
-        await listSiteManagers(context, removeDuplicates(swap.siteIds))
-      ).map(({ id }) => id);
-      notifyUsers(
-        context,
-        transaction,
-        managerIds.filter((id) => id !== swap.fromUserId),
-        {
-          category: 'approvals',
-          title: 'Swap to approve',
-          body: `${user.name} has agreed to take ${shiftText}.`,
-          link: { screen: 'Approvals', params: { tab: 'swaps' } },
-          areas: ['rota'],
-        },
-      );
+      await notifySwapManagers(context, transaction, swap);
     }
     sendRotaNotification(context, transaction, [swap.fromUserId], {
       title: `${user.name} ${status} your swap`,
@@ -86,7 +103,7 @@ export const answerSwap: Handler<'answerSwap'> = (
   });
 
 export const withdrawSwap: Handler<'withdrawSwap'> = (context, { swapId }) =>
-  context.db.runTransaction(async (transaction) => {
+  runScheduleTransaction(context, async (transaction) => {
     const { db, org, user, now } = context;
     const swap = await getRecord(
       db.swapRequests.doc(swapId),
@@ -105,7 +122,7 @@ export const withdrawSwap: Handler<'withdrawSwap'> = (context, { swapId }) =>
 
 function getGivenShift(
   { now }: RequestContext,
-  schedule: Schedule,
+  schedule: Schedule<Shift>,
   swap: SwapRequest,
 ): Shift {
   const shift = findGivenShift(schedule, swap, now);
@@ -120,14 +137,10 @@ function getGivenShift(
 /** Checks the swap again, exchanges the users of its shifts, and returns the overridden warnings. */
 async function exchangeShifts(
   context: RequestContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   swap: SwapRequest,
+  users: User[],
 ) {
-  const users = await listRecordsByIds(
-    context.db.users,
-    swap.userIds,
-    transaction,
-  );
   const [schedules, ...pendingSwapLists] = await Promise.all([
     loadSchedules(
       context,
@@ -143,8 +156,16 @@ async function exchangeShifts(
   const colleague = getUserSchedule(schedules, swap.toUserId);
   const fromShift = getGivenShift(context, proposer, swap);
   const toShift = getGivenShift(context, colleague, swap);
-  const assessments = schedules.map((schedule) => assessSwap(schedule, swap));
-  for (const { blocker } of assessments) assertNoViolation(blocker);
+  const overriddenWarnings = schedules.flatMap((schedule) => {
+    const { blocker, warnings } = assessSwap(schedule, swap);
+    if (blocker && !canReadSwapUser(context.user, swap, schedule.user))
+      throw new ApiError(
+        'swap_user_unavailable',
+        `User ${schedule.user.id} cannot take the received shift`,
+      );
+    assertNoViolation(blocker);
+    return warnings;
+  });
 
   await transferShift(context, transaction, fromShift, colleague);
   await transferShift(context, transaction, toShift, proposer);
@@ -158,20 +179,23 @@ async function exchangeShifts(
     [fromShift.id, toShift.id],
     'shift_reassigned',
   );
-  return assessments.flatMap(({ warnings }) => warnings);
+  return overriddenWarnings;
 }
 
 export const decideSwap: Handler<'decideSwap'> = (
   context,
   { swapId, status, note = '' },
 ) =>
-  context.db.runTransaction(async (transaction) => {
+  runScheduleTransaction(context, async (transaction) => {
     const { db, org, user, now } = context;
     const swap = await getRecord(
       db.swapRequests.doc(swapId),
-      (candidate) => sharesSite(user, candidate),
+      () => true,
       transaction,
     );
+    const users = await listRecordsByIds(db.users, swap.userIds, transaction);
+    if (!sharesSite(user, { siteIds: listApprovalSiteIds(swap, users) }))
+      throw createNotFoundError();
     const { deciderName } = swap;
     if (deciderName)
       throw new ApiError('already_decided', `swap.status is ${swap.status}`, {
@@ -180,11 +204,11 @@ export const decideSwap: Handler<'decideSwap'> = (
     if (!isSwapPending(swap, now)) throw createNotPendingError(context, swap);
     if (swap.status === 'proposed')
       throw new ApiError('swap_not_accepted', 'swap.status is proposed');
-    const { isSelfDecision } = await authorizeDecision(context, swap.userIds);
+    const { isSelfDecision } = await authorizeSwapDecision(context, users);
 
     const isApproved = status === 'approved';
     const overriddenWarnings = isApproved
-      ? await exchangeShifts(context, transaction, swap)
+      ? await exchangeShifts(context, transaction, swap, users)
       : [];
     for (const userId of swap.userIds) {
       const { givenShift, receivedShift } = getSwapSides(swap, userId);

@@ -1,114 +1,45 @@
-import { groupBy, splitIntoChunks } from '@shiftlark/domain/common';
 import type { User } from '@shiftlark/domain/org';
 import type { Schedule, Shift } from '@shiftlark/domain/rota';
-import {
-  addDays,
-  getWeekRange,
-  getWeekStart,
-  toLocalDate,
-  type DateRange,
-  type Interval,
-} from '@shiftlark/domain/time';
+import type { DateRange, Interval } from '@shiftlark/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import { createNotFoundError } from '../db/read';
 import { listAbsencesOfUsers } from '../leave/absence-queries';
-import { listAssignedShifts, MAX_DISJUNCTION_COUNT } from './shift-queries';
-import { getScheduleInterval, listUserWeekShifts } from './user-weeks';
+import {
+  getAbsenceRange,
+  getScheduleInterval,
+  getShiftWeeks,
+} from './schedule-ranges';
+import { listAssignedShifts } from './shift-queries';
 
-/** Loads what the rules need for any shift that starts in `weeks`, drafts included, in the order of `users`. */
-type ScheduleLoader = (
+/**
+ * Loads what the rules need for any shift that starts in `weeks`, drafts included, for up to
+ * `MAX_DISJUNCTION_COUNT` users. It reads the source records, so the shifts can be written back.
+ */
+export async function loadSchedules(
   context: OrgContext,
   users: User[],
   weeks: DateRange,
   transaction?: Transaction,
-) => Promise<Schedule[]>;
-
-/** Returns the whole weeks that `shifts` touch, or the current week if there are none. */
-export function getShiftWeeks(
-  { org, now }: OrgContext,
-  shifts: Interval[],
-): DateRange {
-  const instants = shifts.flatMap(({ start, end }) => [start, end]).sort();
-  return {
-    startDate: getWeekStart(toLocalDate(instants[0] ?? now, org.timezone)),
-    endDate: getWeekRange(toLocalDate(instants.at(-1) ?? now, org.timezone))
-      .endDate,
-  };
-}
-
-async function assembleSchedules(
-  context: OrgContext,
-  users: User[],
-  weeks: DateRange,
-  transaction: Transaction | undefined,
-  listShifts: (userIds: string[]) => Promise<Shift[]>,
-): Promise<Schedule[]> {
+): Promise<Schedule<Shift>[]> {
   const { timezone } = context.org;
   const userIds = users.map(({ id }) => id);
-  const absenceRange = { ...weeks, endDate: addDays(weeks.endDate, 1) };
-  const [shifts, ...absenceChunks] = await Promise.all([
-    listShifts(userIds),
-    ...splitIntoChunks(userIds, MAX_DISJUNCTION_COUNT).map((chunk) =>
-      listAbsencesOfUsers(context, chunk, absenceRange, transaction),
-    ),
-  ]);
-  const shiftsByUserId = groupBy(shifts, ({ userId }) => userId);
-  const absencesByUserId = groupBy(
-    absenceChunks.flat(),
-    ({ userId }) => userId,
-  );
-  return users.map((user) => ({
-    user,
-    isCaller: user.id === context.user?.id,
-    shifts: shiftsByUserId.get(user.id) ?? [],
-    absences: absencesByUserId.get(user.id) ?? [],
-    timezone,
-  }));
-}
-
-/** Reads one record per shift. Use it where `weeks` can be long, or where the shifts are written back. */
-export const loadSchedules: ScheduleLoader = (
-  context,
-  users,
-  weeks,
-  transaction,
-) =>
-  assembleSchedules(context, users, weeks, transaction, (userIds) =>
+  const [shifts, absences] = await Promise.all([
     listAssignedShifts(
       context,
       userIds,
-      getScheduleInterval(weeks, context.org.timezone),
+      getScheduleInterval(weeks, timezone),
       transaction,
     ),
-  );
-
-/** Reads one record per user and week. Use it for many users in one or two weeks. */
-export const loadTeamSchedules: ScheduleLoader = (
-  context,
-  users,
-  weeks,
-  transaction,
-) =>
-  assembleSchedules(context, users, weeks, transaction, (userIds) =>
-    listUserWeekShifts(context, userIds, weeks, transaction),
-  );
-
-/** Loads only the weeks in which each user's `listShifts(userId)` can be assessed, with one read per week. */
-export function loadSparseSchedules(
-  context: OrgContext,
-  users: User[],
-  listShifts: (userId: string) => Interval[],
-): Promise<Schedule[]> {
-  const weeks = getShiftWeeks(
-    context,
-    users.flatMap(({ id }) => listShifts(id)),
-  );
-  const listRanges = (userId: string) =>
-    listShifts(userId).map((shift) => getShiftWeeks(context, [shift]));
-  return assembleSchedules(context, users, weeks, undefined, (userIds) =>
-    listUserWeekShifts(context, userIds, weeks, undefined, listRanges),
-  );
+    listAbsencesOfUsers(context, userIds, getAbsenceRange(weeks), transaction),
+  ]);
+  return users.map((user) => ({
+    user,
+    isCaller: user.id === context.user?.id,
+    shifts: shifts.filter(({ userId }) => userId === user.id),
+    absences: absences.filter(({ userId }) => userId === user.id),
+    timezone,
+  }));
 }
 
 /** Loads the schedule of one user around `shifts`. */
@@ -117,7 +48,7 @@ export async function loadSchedule(
   user: User,
   shifts: Interval[],
   transaction?: Transaction,
-): Promise<Schedule> {
+): Promise<Schedule<Shift>> {
   return getUserSchedule(
     await loadSchedules(
       context,
@@ -130,9 +61,9 @@ export async function loadSchedule(
 }
 
 export function getUserSchedule(
-  schedules: Schedule[],
+  schedules: Schedule<Shift>[],
   userId: string,
-): Schedule {
+): Schedule<Shift> {
   const schedule = schedules.find(({ user }) => user.id === userId);
   if (!schedule) throw createNotFoundError();
   return schedule;

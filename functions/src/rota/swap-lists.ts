@@ -1,85 +1,116 @@
-import { indexById } from '@shiftlark/domain/common';
+import type { UserSummary } from '@shiftlark/domain/common';
 import {
   assessSwap,
-  getSwapSides,
   isSwapPending,
+  type Schedule,
   type SwapRequest,
   type SwapRow,
 } from '@shiftlark/domain/rota';
-import { listDecidableItems } from '../approvals/decidable-items';
+import {
+  canReadSwapUser,
+  HIDDEN_USER_NAME,
+  queryDecidableSwaps,
+} from '../approvals/swap-deciders';
 import type { RequestContext } from '../context';
+import type { SwapApprovalRecord } from '../db/collections/derived';
 import { listPage } from '../db/pagination';
 import { listRecordsByIds } from '../db/read';
 import type { Handler } from '../http/handler';
-import { loadSparseSchedules } from './schedules';
-import { queryAcceptedSwaps } from './swap-queries';
+import { loadUpcomingSchedule, toSchedules } from './derived-schedules';
 
 const SWAP_PAGE_SIZE = 15;
 
-/** Adds names to `swaps`, and to the pending ones the assessments of the users that `isAssessed` selects. */
-async function toSwapRows(
-  context: RequestContext,
-  swaps: SwapRequest[],
-  isAssessed: (userId: string) => boolean,
-): Promise<SwapRow[]> {
-  const users = await listRecordsByIds(
-    context.db.users,
-    swaps.flatMap(({ userIds }) => userIds),
-  );
-  const usersById = indexById(users);
-  const pendingSwaps = swaps.filter((swap) => isSwapPending(swap, context.now));
-  const schedules = await loadSparseSchedules(
-    context,
-    pendingSwaps.length > 0 ? users.filter(({ id }) => isAssessed(id)) : [],
-    (userId) =>
-      pendingSwaps
-        .filter(({ userIds }) => userIds.includes(userId))
-        .map((swap) => getSwapSides(swap, userId).receivedShift),
-  );
-  return swaps.map((swap) => ({
+/** Adds to `swap` the names in `users`, and an assessment for each of `schedules`. */
+function toSwapRow(
+  swap: SwapRequest,
+  users: UserSummary[],
+  schedules: Schedule[],
+): SwapRow {
+  const getName = (userId: string) =>
+    users.find(({ id }) => id === userId)?.name ?? HIDDEN_USER_NAME;
+  return {
     ...swap,
-    fromUserName: usersById.get(swap.fromUserId)?.name ?? '',
-    toUserName: usersById.get(swap.toUserId)?.name ?? '',
-    assessments: schedules
-      .filter(
-        ({ user }) =>
-          pendingSwaps.includes(swap) && swap.userIds.includes(user.id),
-      )
-      .map((schedule) => ({
-        ...assessSwap(schedule, swap),
-        userId: schedule.user.id,
-      })),
-  }));
+    fromUserName: getName(swap.fromUserId),
+    toUserName: getName(swap.toUserId),
+    assessments: schedules.map((schedule) => ({
+      ...assessSwap(schedule, swap),
+      userId: schedule.user.id,
+    })),
+  };
 }
 
 export const listSwaps: Handler<'listSwaps'> = async (context, { cursor }) => {
-  const { db, user } = context;
-  const { items, nextCursor } = await listPage(
+  const { db, user, now } = context;
+  const { items: swaps, nextCursor } = await listPage(
     db.swapRequests.where('userIds', 'array-contains', user.id),
     { orderField: 'createdAt', cursor, pageSize: SWAP_PAGE_SIZE },
   );
+  const pendingSwaps = swaps.filter((swap) => isSwapPending(swap, now));
+  const [users, schedule] = await Promise.all([
+    listRecordsByIds(
+      db.users,
+      swaps.flatMap(({ userIds }) => userIds),
+    ),
+    pendingSwaps.length > 0
+      ? loadUpcomingSchedule(
+          context,
+          user.id,
+          pendingSwaps.flatMap(({ fromShift, toShift }) => [
+            fromShift,
+            toShift,
+          ]),
+        )
+      : null,
+  ]);
   return {
-    items: await toSwapRows(context, items, (userId) => userId === user.id),
+    items: swaps.map((swap) =>
+      toSwapRow(
+        swap,
+        users,
+        schedule && pendingSwaps.includes(swap) ? [schedule] : [],
+      ),
+    ),
     nextCursor,
   };
 };
+
+function toApprovalRow(
+  context: RequestContext,
+  {
+    schedulesByUserId,
+    approvalSiteIds: _approvalSiteIds,
+    managerKey: _managerKey,
+    deleteAt: _deleteAt,
+    ...swap
+  }: SwapApprovalRecord,
+): SwapRow {
+  const copies = swap.userIds
+    .flatMap((userId) => schedulesByUserId[userId] ?? [])
+    .filter((copy) => canReadSwapUser(context.user, swap, copy));
+  return toSwapRow(
+    swap,
+    copies,
+    toSchedules(context, copies, [swap.fromShift, swap.toShift]),
+  );
+}
 
 export const listSwapApprovals: Handler<'listSwapApprovals'> = async (
   context,
   { cursor },
 ) => {
-  const { user } = context;
-  if (user.siteIds.length === 0) return { items: [], nextCursor: null };
-  const page = await listDecidableItems(
-    context,
-    queryAcceptedSwaps(context),
+  if (context.user.siteIds.length === 0) return { items: [], nextCursor: null };
+  const { items, nextCursor } = await listPage(
+    await queryDecidableSwaps(context),
     {
       orderField: 'expiresAt',
       direction: 'asc',
       cursor,
       pageSize: SWAP_PAGE_SIZE,
+      hasOtherInequality: true,
     },
-    ({ userIds }) => userIds.includes(user.id),
   );
-  return { ...page, items: await toSwapRows(context, page.items, () => true) };
+  return {
+    items: items.map((record) => toApprovalRow(context, record)),
+    nextCursor,
+  };
 };

@@ -1,6 +1,6 @@
 import type { SwapRequest } from '@shiftlark/domain/rota';
-import type { Query, Transaction } from 'firebase-admin/firestore';
-import type { OrgContext, RequestContext } from '../context';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { OrgContext } from '../context';
 import { listRecords } from '../db/read';
 
 /** Returns the proposed and accepted swaps of `userId` that have not expired. */
@@ -16,16 +16,4 @@ export function listPendingSwaps(
       .where('expiresAt', '>', now),
     transaction,
   );
-}
-
-/** Matches the accepted, unexpired swaps at the caller's sites. `user.siteIds` must not be empty. */
-export function queryAcceptedSwaps({
-  db,
-  user,
-  now,
-}: RequestContext): Query<SwapRequest, SwapRequest> {
-  return db.swapRequests
-    .where('siteIds', 'array-contains-any', user.siteIds)
-    .where('status', '==', 'accepted')
-    .where('expiresAt', '>', now);
 }

@@ -2,6 +2,7 @@ import type { User } from '@shiftlark/domain/org';
 import { findEligibilityViolation } from '@shiftlark/domain/rota';
 import type { OrgContext } from '../context';
 import { listRecords } from '../db/read';
+import { runScheduleTransaction } from '../derived/schedule-transaction';
 import { releaseShifts } from './release-shifts';
 
 /**
@@ -10,7 +11,7 @@ import { releaseShifts } from './release-shifts';
  */
 export function syncRotaUser(context: OrgContext, user: User): Promise<number> {
   const { db, org, now } = context;
-  return db.runTransaction(async (transaction) => {
+  return runScheduleTransaction(context, async (transaction) => {
     const shifts = await listRecords(
       db.shifts.where('userId', '==', user.id).where('start', '>', now),
       transaction,

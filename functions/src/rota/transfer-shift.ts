@@ -5,8 +5,8 @@ import {
   type Shift,
 } from '@shiftlark/domain/rota';
 import { hasOverlap } from '@shiftlark/domain/time';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import { listSiteManagers } from '../org/team';
 import { publishShiftChange, sendRotaNotification } from './rota-notifications';
 import { writeShifts } from './write-shifts';
@@ -18,9 +18,9 @@ import { writeShifts } from './write-shifts';
  */
 export async function transferShift(
   context: OrgContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   shift: Shift,
-  { user, shifts, timezone }: Schedule,
+  { user, shifts, timezone }: Schedule<Shift>,
 ): Promise<Shift> {
   const { now } = context;
   const transferredShift = applyShiftChange(

@@ -1,9 +1,8 @@
 import { getScheduledMinutes, type Shift } from '@shiftlark/domain/rota';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
 import type { ShiftRecord } from '../db/collections/rota';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import { scheduleShiftReminder } from './shift-reminder';
-import { writeUserWeeks } from './user-weeks';
 
 export function toShiftRecord(shift: Shift): ShiftRecord {
   return { ...shift, scheduledMin: getScheduledMinutes(shift) };
@@ -11,11 +10,11 @@ export function toShiftRecord(shift: Shift): ShiftRecord {
 
 /**
  * Replaces the stored `previousShifts` with `shifts`, and returns the new records. A previous
- * shift whose id is not in `shifts` is deleted. It also writes the reminder tasks and `userWeeks`.
+ * shift whose id is not in `shifts` is deleted. It also writes the reminder tasks.
  */
 export function writeShifts(
   context: OrgContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   shifts: readonly Shift[],
   previousShifts: readonly Shift[],
 ): ShiftRecord[] {
@@ -29,6 +28,7 @@ export function writeShifts(
     transaction.set(db.shifts.doc(record.id), record);
     scheduleShiftReminder(context, transaction, record);
   }
-  writeUserWeeks(context, transaction, records, previousShifts);
+  transaction.changes.previousShifts.push(...previousShifts);
+  transaction.changes.shifts.push(...records);
   return records;
 }

@@ -4,8 +4,8 @@ import {
   type SwapRejectReason,
   type SwapRequest,
 } from '@shiftlark/domain/rota';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { OrgContext } from '../context';
+import type { ScheduleTransaction } from '../derived/schedule-transaction';
 import { publishChange } from '../notifications/publish-change';
 import { writeAuditRecord } from '../org/write-audit-record';
 import { sendRotaNotification, SWAPS_LINK } from './rota-notifications';
@@ -13,13 +13,14 @@ import { sendRotaNotification, SWAPS_LINK } from './rota-notifications';
 /** Stores `swap` in its new status, with the audit record and the change for its users and managers. */
 export function writeSwap(
   context: OrgContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   swap: SwapRequest,
   auditDetails: object = {},
 ): SwapRequest {
   const { db, org, now } = context;
   const storedSwap = { ...swap, updatedAt: now };
   transaction.set(db.swapRequests.doc(swap.id), storedSwap);
+  transaction.changes.swaps.push(storedSwap);
   writeAuditRecord(context, transaction, {
     action: `swap_${swap.status}`,
     recordId: swap.id,
@@ -37,7 +38,7 @@ export function writeSwap(
 /** Rejects those of `pendingSwaps` that involve one of `shiftIds`, and notifies their users. */
 export function rejectSwapsOfShifts(
   context: OrgContext,
-  transaction: Transaction,
+  transaction: ScheduleTransaction,
   pendingSwaps: SwapRequest[],
   shiftIds: string[],
   rejectReason: SwapRejectReason,

@@ -22,12 +22,12 @@ export const listTimesheetApprovals: Handler<'listTimesheetApprovals'> = async (
 ) => {
   const { user } = context;
   if (user.siteIds.length === 0) return { items: [], nextCursor: null };
-  return listDecidableItems(
-    context,
-    queryTeamQueue(context),
-    { orderField: 'start', direction: 'asc', cursor, pageSize },
-    ({ userId }) => userId === user.id,
-  );
+  return listDecidableItems(context, queryTeamQueue(context), {
+    orderField: 'start',
+    direction: 'asc',
+    cursor,
+    pageSize,
+  });
 };
 
 export async function countTimesheetApprovals(

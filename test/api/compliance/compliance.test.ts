@@ -79,7 +79,11 @@ test('findings follow the required kinds, unsigned policies, hours and the opt-o
     'Averages 50h 30m a week over 2 weeks, with no opt-out',
     'Fire safety policy isn’t signed',
   ]);
-  await org.db.users.doc(employee.id).update({ hasWeeklyHoursOptOut: true });
+  const admin = await org.createAdmin();
+  await admin.api.updateUser({
+    userId: employee.id,
+    hasWeeklyHoursOptOut: true,
+  });
   expect(await listFindings()).toHaveLength(2);
 });
 

@@ -1,19 +1,15 @@
-import { getErrorText } from '@shiftlark/api';
 import {
   ABSENCE_TYPE_LABELS,
   formatDays,
   formatLeavePeriod,
-  type LeaveRequest,
+  type LeaveApprovalRow,
   type LeaveRequestDetail,
 } from '@shiftlark/domain/leave';
 import type { ReactNode } from 'react';
 import { NOTHING_TO_APPROVE_STATE } from '@/components/approvals/DecisionButtons';
 import { Card, PersonHeading, QueryList, Text } from '@/components/common';
 import { useToday } from '@/hooks/common';
-import {
-  useLeaveApprovals,
-  useLeaveRequest,
-} from '@/hooks/leave/useLeaveRequests';
+import { useLeaveApprovals } from '@/hooks/leave/useLeaveRequests';
 import { openScreen } from '@/services/common';
 import {
   BalanceFacts,
@@ -24,19 +20,18 @@ import {
 import { useLeaveDecision } from './useLeaveDecision';
 
 interface LeaveApprovalCardProps {
-  request: LeaveRequest;
+  request: LeaveApprovalRow;
   renderFooter: (detail: LeaveRequestDetail) => ReactNode;
 }
 
-/** Each rendered card loads its own detail, so that a page of the queue reads only its rows. */
 function LeaveApprovalCard({ request, renderFooter }: LeaveApprovalCardProps) {
   const today = useToday();
-  const { data: detail, error } = useLeaveRequest(request.id);
+  const { facts } = request;
   return (
     <Card
       tone="warning"
       onPress={() => openScreen('LeaveRequest', { requestId: request.id })}
-      footer={detail && renderFooter(detail)}
+      footer={renderFooter({ ...facts, request })}
     >
       <PersonHeading
         name={request.userName}
@@ -45,18 +40,9 @@ function LeaveApprovalCard({ request, renderFooter }: LeaveApprovalCardProps) {
       <Text weight="medium">{formatLeavePeriod(request, today)}</Text>
       {request.note ? <Text variant="small">“{request.note}”</Text> : null}
       <ZeroDaysFact days={request.days} />
-      {detail && (
-        <>
-          <BalanceFacts request={request} balances={detail.balances} />
-          <OtherAbsencesFact absences={detail.otherAbsences} />
-          <ShiftsFact shifts={detail.shifts} />
-        </>
-      )}
-      {!detail && (
-        <Text variant="small" color={error ? 'danger' : 'secondary'}>
-          {error ? getErrorText(error) : 'Checking the balance and the rota…'}
-        </Text>
-      )}
+      <BalanceFacts request={request} balances={facts.balances} />
+      <OtherAbsencesFact absences={facts.otherAbsences} />
+      <ShiftsFact shifts={facts.shifts} />
     </Card>
   );
 }

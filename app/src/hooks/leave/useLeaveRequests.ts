@@ -12,10 +12,11 @@ export function useLeaveRequest(requestId: string) {
   });
 }
 
+/** Keyed under `rota`, like `useLeaveRequest`. */
 export function useLeaveApprovals() {
   const api = useApi();
   return usePagedQuery({
-    queryKey: ['leave', 'approvals'],
+    queryKey: ['rota', 'leaveApprovals'],
     fetchPage: (cursor) => api.listLeaveApprovals({ cursor }),
   });
 }

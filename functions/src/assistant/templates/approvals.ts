@@ -3,7 +3,7 @@ import { sharesSite } from '@shiftlark/domain/org';
 import { toLocalDate, type LocalDate } from '@shiftlark/domain/time';
 import type { RequestContext } from '../../context';
 import { getApprovalCounts } from '../../home/approval-counts';
-import { listLeaveApprovals } from '../../leave/read-leave';
+import { listLeaveQueue } from '../../leave/approval-queue';
 import { listSwapApprovals } from '../../rota/swap-lists';
 import { listTimesheetApprovals } from '../../timesheet/approval-queue';
 import {
@@ -53,7 +53,7 @@ async function countFilteredApprovals(
         pageSize: MAX_FILTERED_ITEM_COUNT,
       }),
     ),
-    listAllItems(async (cursor) => listLeaveApprovals(context, { cursor })),
+    listAllItems((cursor) => listLeaveQueue(context, cursor)),
     context.org.features.swaps
       ? listAllItems(async (cursor) => listSwapApprovals(context, { cursor }))
       : [],

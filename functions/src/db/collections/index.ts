@@ -2,6 +2,7 @@ import { assistantCollections } from './assistant';
 import { clockCollections } from './clock';
 import { complianceCollections } from './compliance';
 import { coreCollections } from './core';
+import { derivedCollections } from './derived';
 import { documentsCollections } from './documents';
 import { leaveCollections } from './leave';
 import { messagesCollections } from './messages';
@@ -17,6 +18,7 @@ export const collections = {
   ...clockCollections,
   ...complianceCollections,
   ...coreCollections,
+  ...derivedCollections,
   ...documentsCollections,
   ...leaveCollections,
   ...messagesCollections,

@@ -6,14 +6,7 @@ export interface ShiftRecord extends Shift {
   scheduledMin: number;
 }
 
-/** The document id is `{userId}_{weekStart}`. */
-export interface UserWeekRecord {
-  /** Copies of the user's drafts and published shifts in and around the week. A reminder does not update `remindedAt` here. */
-  shiftsById?: Record<string, Shift>;
-}
-
 export const rotaCollections = {
   shifts: declareCollection<ShiftRecord>(),
   swapRequests: declareCollection<SwapRequest>(),
-  userWeeks: declareCollection<UserWeekRecord>(),
 };

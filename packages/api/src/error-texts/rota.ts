@@ -30,6 +30,7 @@ export const rotaErrorTexts = {
   shift_started: 'This shift has already started.',
   swap_shift_unavailable:
     'One of these shifts has started or changed, so they can’t be swapped.',
+  swap_user_unavailable: 'Their colleague can’t work that shift any more.',
   swap_already_offered: 'There’s already a swap waiting for these two shifts.',
   swap_not_accepted: 'The colleague hasn’t accepted this swap yet.',
   swap_not_pending: ({ state }: { state: string }) =>

@@ -61,12 +61,12 @@ export interface Policy {
   requiresSignature: boolean;
   issuedAt: LocalDate;
   withdrawnAt: Instant | null;
+  signedCount: number;
   createdAt: Instant;
 }
 
 export interface PolicyRow extends Policy {
   recipientCount: number;
-  signedCount: number;
 }
 
 export interface IssuedDocumentRow extends UserDocument {

@@ -8,7 +8,7 @@ import {
   type Interval,
   type LocalDate,
 } from '../time';
-import type { Absence, LeaveRequest, SicknessReport } from './types';
+import type { Absence, LeaveDates, SicknessDates } from './types';
 
 export type DayPart = 'full' | 'morning' | 'afternoon';
 
@@ -24,7 +24,7 @@ export const ABSENCE_AREAS: Area[] = ['leave', 'rota', 'timesheet'];
 const MIDDAY = '12:00';
 const MIDNIGHT = '00:00';
 
-export function toLeaveAbsence(request: LeaveRequest): Absence {
+export function toLeaveAbsence(request: LeaveDates): Absence {
   const {
     id,
     userId,
@@ -57,7 +57,7 @@ export function getSicknessEndDate(
   {
     endDate,
     expectedReturn,
-  }: Pick<SicknessReport, 'endDate' | 'expectedReturn'>,
+  }: Pick<SicknessDates, 'endDate' | 'expectedReturn'>,
   today: LocalDate,
 ): LocalDate | null {
   return (
@@ -69,7 +69,7 @@ export function getSicknessEndDate(
 }
 
 export function toSicknessAbsence(
-  report: SicknessReport,
+  report: SicknessDates,
   today: LocalDate,
 ): Absence {
   const { id, userId, userName, siteIds, startDate } = report;
@@ -92,14 +92,14 @@ export function toSicknessAbsence(
 export function isSicknessWithdrawn({
   startDate,
   endDate,
-}: SicknessReport): boolean {
+}: SicknessDates): boolean {
   return endDate !== null && endDate < startDate;
 }
 
 /** Returns the approved leave and the sickness in the records, by start date. */
 export function toAbsences(
-  requests: readonly LeaveRequest[],
-  reports: readonly SicknessReport[],
+  requests: readonly LeaveDates[],
+  reports: readonly SicknessDates[],
   today: LocalDate,
 ): Absence[] {
   return sortBy(

@@ -10,6 +10,7 @@ import {
 } from './leave-days';
 import type {
   LeaveBalance,
+  LeaveDates,
   LeavePolicy,
   LeaveProfile,
   LeaveRequest,
@@ -17,11 +18,11 @@ import type {
 } from './types';
 
 /** Everything that one user's balances are derived from. */
-export interface LeaveAccount {
+export interface LeaveAccount<Request extends LeaveDates = LeaveRequest> {
   profile: LeaveProfile;
   policy: LeavePolicy;
   /** At least every pending and approved request that overlaps the leave years in question. */
-  requests: readonly LeaveRequest[];
+  requests: readonly Request[];
   today: LocalDate;
 }
 
@@ -69,7 +70,7 @@ export function getWorkingPattern(
 }
 
 export function calculateLeaveBalance(
-  { profile, policy, requests, today }: LeaveAccount,
+  { profile, policy, requests, today }: LeaveAccount<LeaveDates>,
   year: number,
 ): LeaveBalance {
   const range = getLeaveYearRange(year, policy);

@@ -42,6 +42,10 @@ export interface LeaveRequestDetail extends AbsenceDetail {
   otherAbsences: TeamAbsence[];
 }
 
+export interface LeaveApprovalRow extends LeaveRequest {
+  facts: Omit<LeaveRequestDetail, 'request'>;
+}
+
 export interface SicknessReportDetail extends AbsenceDetail {
   report: SicknessReport;
   holidayOverlap: HolidayOverlap;

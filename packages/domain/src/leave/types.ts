@@ -123,6 +123,13 @@ export interface SicknessReport extends AbsenceOwner {
   createdAt: Instant;
 }
 
+/** The fields of a request that determine an absence and a balance. */
+export type LeaveDates = Omit<LeaveRequest, 'note' | 'events' | 'createdAt'>;
+
+/** The fields of a report that determine an absence. */
+export type SicknessDates = AbsenceOwner &
+  Pick<SicknessReport, 'id' | 'startDate' | 'endDate' | 'expectedReturn'>;
+
 export type AbsenceType = LeaveType | 'sickness';
 
 /** Approved leave or sickness, without the reason or any note. */

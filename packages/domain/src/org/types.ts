@@ -38,6 +38,8 @@ export interface OrgSettings {
 export interface Org extends OrgSettings {
   /** The organisation code in lower case. */
   id: string;
+  /** The version of the organisation's stored records; absent in version 1. */
+  formatVersion?: number;
   /** Last change of `features.locationCheckIn` or `features.plateClock`. */
   clockSettingsUpdatedAt: Instant;
   createdAt: Instant;

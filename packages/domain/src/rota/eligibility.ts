@@ -1,13 +1,13 @@
-import { hasEmploymentEnded, type User } from '../org';
+import { hasEmploymentEnded } from '../org';
 import { toLocalDate } from '../time';
-import type { ShiftSummary } from './types';
+import type { ScheduleUser, ShiftSummary } from './types';
 
 export type EligibilityCode =
   'shift_user_not_at_site' | 'shift_outside_employment';
 
 /** Staff work only at their own sites, and only between their employment dates. */
 export function findEligibilityViolation(
-  user: User,
+  user: ScheduleUser,
   shift: Pick<ShiftSummary, 'siteId' | 'start'>,
   timezone: string,
 ): EligibilityCode | null {

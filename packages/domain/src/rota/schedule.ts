@@ -1,19 +1,23 @@
 import { hasAbsenceOverlap, type Absence } from '../leave';
-import type { User } from '../org';
 import { hasOverlap, toLocalDate, type LocalDate } from '../time';
 import { findEligibilityViolation, type EligibilityCode } from './eligibility';
 import { formatShift } from './format';
-import type { Shift, ShiftSummary } from './types';
+import type {
+  ScheduleShift,
+  ScheduleUser,
+  ShiftSummary,
+  WorkingTimeProfile,
+} from './types';
 import {
   findWorkingTimeViolations,
   type WorkingTimeViolation,
 } from './working-time';
 
 /** One user's shifts at every site, and their absences, around the dates being checked. */
-export interface Schedule {
-  user: User;
+export interface Schedule<Item extends ScheduleShift = ScheduleShift> {
+  user: ScheduleUser;
   isCaller: boolean;
-  shifts: Shift[];
+  shifts: Item[];
   absences: Absence[];
   timezone: string;
 }
@@ -66,7 +70,7 @@ function createBlocker(
 }
 
 export function findOverlappingAbsence(
-  { absences, timezone }: Schedule,
+  { absences, timezone }: Pick<Schedule, 'absences' | 'timezone'>,
   shift: ShiftSummary,
 ): Absence | undefined {
   return absences.find((absence) =>
@@ -98,7 +102,7 @@ export function findAssignmentBlocker(
 
 /** Returns the warnings that involve `checkedShifts`, which may or may not be in `schedule` already. */
 export function listShiftWarnings(
-  schedule: Schedule,
+  schedule: Omit<Schedule, 'user' | 'isCaller'> & { user: WorkingTimeProfile },
   checkedShifts: ShiftSummary[],
 ): ShiftWarning[] {
   const { user, timezone } = schedule;

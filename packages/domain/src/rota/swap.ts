@@ -9,7 +9,13 @@ import {
   type ShiftBlocker,
 } from './schedule';
 import { hasSameSlot, toShiftSummary } from './shift';
-import type { Shift, ShiftSummary, SwapRequest, SwapStatus } from './types';
+import type {
+  ScheduleShift,
+  Shift,
+  ShiftSummary,
+  SwapRequest,
+  SwapStatus,
+} from './types';
 
 export type SwapTerms = Pick<
   SwapRequest,
@@ -57,7 +63,7 @@ export function isSwapPending(swap: SwapRequest, now: Instant): boolean {
 }
 
 export function isShiftSwappable(
-  { status, start }: Shift,
+  { status, start }: ScheduleShift,
   now: Instant,
 ): boolean {
   return status === 'published' && start > now;
@@ -75,7 +81,7 @@ export function getSwapSides(
 
 /** Returns the shift that the user of `schedule` gives, if they still hold it as proposed. */
 export function findGivenShift(
-  schedule: Schedule,
+  schedule: Schedule<Shift>,
   terms: SwapTerms,
   now: Instant,
 ): Shift | undefined {

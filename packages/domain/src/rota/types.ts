@@ -1,3 +1,4 @@
+import type { User } from '../org';
 import type { DateRange, Instant, Interval, LocalTime } from '../time';
 
 export type ShiftStatus = 'draft' | 'published' | 'open' | 'cancelled';
@@ -11,6 +12,28 @@ export interface ShiftSummary extends ShiftTimes {
   id: string;
   siteId: string;
 }
+
+/** The fields of a shift that the rules read. */
+export interface ScheduleShift extends ShiftSummary {
+  status: ShiftStatus;
+}
+
+export type WorkingTimeProfile = Pick<
+  User,
+  'dateOfBirth' | 'hasWeeklyHoursOptOut'
+>;
+
+/** The fields of a user that the rules read. */
+export type ScheduleUser = WorkingTimeProfile &
+  Pick<
+    User,
+    | 'id'
+    | 'name'
+    | 'status'
+    | 'siteIds'
+    | 'employmentStartDate'
+    | 'employmentEndDate'
+  >;
 
 export interface ShiftContent extends ShiftTimes {
   note: string;
