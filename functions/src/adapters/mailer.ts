@@ -3,6 +3,8 @@ export interface MailMessage {
   subject: string;
   /** Plain text only, so that users' text is never interpreted as markup. */
   text: string;
+  /** Messages with equal keys get equal Message-ID headers, by which a mailbox can discard the later. */
+  idempotencyKey?: string;
 }
 
 export interface Mailer {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { ApiError } from '@shiftlark/api';
 import * as logger from 'firebase-functions/logger';
 import { createTransport } from 'nodemailer';
@@ -5,6 +6,11 @@ import type { Mailer } from './mailer';
 
 /** Below the client's request timeout, so that the client receives `mail_unavailable`. */
 const SMTP_TIMEOUT_MS = 6000;
+
+function createMessageId(idempotencyKey: string, fromAddress: string): string {
+  const digest = createHash('sha256').update(idempotencyKey).digest('hex');
+  return `<${digest}@${fromAddress.split('@').at(-1)}>`;
+}
 
 export function createSmtpMailer({
   smtpUrl,
@@ -30,10 +36,13 @@ export function createSmtpMailer({
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    async sendMail(message) {
+    async sendMail({ idempotencyKey, ...message }) {
       try {
         await transport.sendMail({
           ...message,
+          ...(idempotencyKey && {
+            messageId: createMessageId(idempotencyKey, fromAddress),
+          }),
           from: { name: 'Shiftlark', address: fromAddress },
         });
       } catch (error) {

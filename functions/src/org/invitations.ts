@@ -5,6 +5,7 @@ import pMap from 'p-map';
 import type { OrgContext } from '../context';
 import { getRecord } from '../db/read';
 import { syncUserDocuments } from '../documents/sync-user';
+import { assertRetryUnchanged } from '../retries';
 import { createUser, syncAccount } from './accounts';
 import { assertValidProfile } from './assert-valid-profile';
 import { createInvitationMail } from './invitation-mail';
@@ -17,19 +18,21 @@ const INVITATION_CONCURRENCY = 5;
 async function sendInvitation(
   { db, org, now, services }: OrgContext,
   user: User,
+  idempotencyKey?: string,
 ): Promise<User> {
   const resetLink = await services.auth.generatePasswordResetLink(user.email);
   const oobCode = new URL(resetLink).searchParams.get('oobCode');
   if (!oobCode)
     throw new Error('The password reset link has no oobCode parameter');
-  await services.mailer.sendMail(
-    createInvitationMail({
+  await services.mailer.sendMail({
+    ...createInvitationMail({
       user,
       org,
       oobCode,
       consoleUrl: services.config.consoleUrl,
     }),
-  );
+    ...(idempotencyKey && { idempotencyKey }),
+  });
   await db.users.doc(user.id).update({ invitedAt: now });
   return { ...user, invitedAt: now };
 }
@@ -41,14 +44,19 @@ export async function sendPendingInvitation(
 ): Promise<User> {
   if (user.invitedAt !== null || user.status !== 'active') return user;
   try {
-    return await sendInvitation(context, user);
+    // A crash between the email and `invitedAt` repeats the email with the same key.
+    return await sendInvitation(
+      context,
+      user,
+      `invitation/${user.id}/${user.email}/${user.updatedAt}`,
+    );
   } catch (error) {
     if (hasErrorCode(error, 'mail_unavailable')) return user;
     throw error;
   }
 }
 
-/** Repeating it with the same `id` completes the remaining steps and sends no second invitation. */
+/** Repeating it with the same `id` completes the remaining steps and sends no second invitation. A repeat with another `profile` is refused. */
 export async function inviteUser(
   context: OrgContext,
   profile: UserProfile,
@@ -57,6 +65,10 @@ export async function inviteUser(
   await assertValidProfile(context, profile);
   const user = await createUser(context, profile, { id });
   await syncUserDocuments(context, user);
+  assertRetryUnchanged(user, {
+    ...profile,
+    email: profile.email.toLowerCase(),
+  });
   return sendPendingInvitation(context, user);
 }
 

@@ -1,5 +1,5 @@
 import { getErrorText } from '@shiftlark/api';
-import { normalizeSearchText } from '@shiftlark/domain/common';
+import { normalizeSearchText, pickFields } from '@shiftlark/domain/common';
 import { getLeaveYear } from '@shiftlark/domain/leave';
 import {
   normalizePayrollNumber,
@@ -136,12 +136,17 @@ export function createImportPreview(
         }),
       });
     }
+    const status = problems.length > 0 ? 'invalid' : getRowStatus(user);
     return {
       id: String(rowNumber),
       rowNumber,
       userId: user?.id ?? crypto.randomUUID(),
-      profile,
-      status: problems.length > 0 ? 'invalid' : getRowStatus(user),
+      // The server refuses to repeat an invitation with values that differ from the stored ones.
+      profile:
+        user && status === 'uninvited'
+          ? pickFields(user, Object.keys(profile) as (keyof UserProfile)[])
+          : profile,
+      status,
       problems: problems.map(({ columnName, text }) => ({
         heading:
           columnName &&
