@@ -2,6 +2,7 @@ import {
   formatCsvTable,
   hasUndecidedChange,
   HOURS_ENTRY_FIELDS,
+  includesWork,
   toDecimalHours,
   type CsvTable,
 } from '@shiftlark/domain/analytics';
@@ -10,7 +11,8 @@ import type { TimesheetEntry } from '@shiftlark/domain/timesheet';
 import type { RequestContext } from '../context';
 import { listRecordsByIds } from '../db/read';
 import { toDateTimeCell } from './date-time-cell';
-import { listScopeEntries } from './record-queries';
+import { listFormerSiteScopes } from './former-sites';
+import { listAcrossScopes, listScopeEntries } from './record-queries';
 import { loadTeamUsers, type TeamScope } from './scope';
 
 const ENTRY_FIELDS = [
@@ -32,14 +34,17 @@ const STATUS_LABELS: Record<TimesheetEntry['status'], string> = {
   queried: 'Queried',
 };
 
-/** One row per entry of the caller's team, oldest first. */
+/** One row per entry that the payroll export of `scope` counts, oldest first. */
 export async function loadEntriesTable(
   context: RequestContext,
   scope: TeamScope,
 ): Promise<CsvTable> {
   const { timezone } = context.org;
+  const workScopes = [scope, ...(await listFormerSiteScopes(context, scope))];
   const [entries, sites] = await Promise.all([
-    listScopeEntries(context, scope, ENTRY_FIELDS),
+    listAcrossScopes(workScopes, (workScope) =>
+      listScopeEntries(context, workScope, ENTRY_FIELDS),
+    ),
     listRecordsByIds(context.db.sites, scope.siteIds),
   ]);
   const sitesById = indexById(sites);
@@ -50,7 +55,9 @@ export async function loadEntriesTable(
   );
   const rows = entries.flatMap((entry) => {
     const user = usersById.get(entry.userId);
-    return user ? [{ ...entry, user }] : [];
+    return user && includesWork(scope, user, entry.siteId)
+      ? [{ ...entry, user }]
+      : [];
   });
   return formatCsvTable<(typeof rows)[number]>(
     {

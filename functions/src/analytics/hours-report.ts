@@ -6,7 +6,12 @@ import {
   type RangePage,
 } from '@shiftlark/domain/analytics';
 import type { RequestContext } from '../context';
-import { listScopeEntries, listScopeShifts } from './record-queries';
+import { listFormerSiteScopes } from './former-sites';
+import {
+  listAcrossScopes,
+  listScopeEntries,
+  listScopeShifts,
+} from './record-queries';
 import {
   loadRangePage,
   loadTeamUsers,
@@ -18,8 +23,12 @@ async function loadHoursReport(
   context: RequestContext,
   scope: ReportScope,
 ): Promise<HoursReport> {
-  const [entries, shifts] = await Promise.all([
-    listScopeEntries(context, scope, HOURS_ENTRY_FIELDS),
+  const formerSiteScopes = await listFormerSiteScopes(context, scope);
+  const listEntries = (entryScope: ReportScope) =>
+    listScopeEntries(context, entryScope, HOURS_ENTRY_FIELDS);
+  const [entries, formerSiteEntries, shifts] = await Promise.all([
+    listEntries(scope),
+    listAcrossScopes(formerSiteScopes, listEntries),
     listScopeShifts(context, scope),
   ]);
   const records = [...entries, ...shifts];
@@ -30,6 +39,7 @@ async function loadHoursReport(
       scope,
       records.map(({ userId }) => userId),
     ),
+    formerSiteEntries,
   );
 }
 

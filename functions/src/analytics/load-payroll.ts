@@ -14,7 +14,6 @@ import {
 import { toAbsences } from '@shiftlark/domain/leave';
 import type { User } from '@shiftlark/domain/org';
 import { addDays, isDateInRange } from '@shiftlark/domain/time';
-import pMap from 'p-map';
 import type { RequestContext } from '../context';
 import { listRecords } from '../db/read';
 import {
@@ -23,10 +22,13 @@ import {
   type AbsenceScope,
 } from '../leave/absence-queries';
 import { MAX_DISJUNCTION_COUNT } from '../rota/shift-queries';
-import { listScopeEntries, listScopeShifts } from './record-queries';
+import { listFormerSiteScopes } from './former-sites';
+import {
+  listAcrossScopes,
+  listScopeEntries,
+  listScopeShifts,
+} from './record-queries';
 import { loadTeamUsers, type ReportScope } from './scope';
-
-const USER_QUERY_CONCURRENCY = 20;
 
 /** Returns scopes that together cover the caller's team, or the organisation. They can overlap. */
 async function listAbsenceScopes(
@@ -101,14 +103,10 @@ async function listOtherSiteEntries(
         .get(userId)
         ?.siteIds.some((siteId) => !siteIds.includes(siteId)) ?? true,
   );
-  const results = await pMap(
-    userIds,
-    (userId) => listNearbyEntries(context, { range, siteIds: null, userId }),
-    {
-      concurrency: USER_QUERY_CONCURRENCY,
-    },
+  return listAcrossScopes(
+    userIds.map((userId) => ({ range, siteIds: null, userId })),
+    (userScope) => listNearbyEntries(context, userScope),
   );
-  return results.flat();
 }
 
 export async function loadPayroll(
@@ -116,10 +114,15 @@ export async function loadPayroll(
   scope: ReportScope,
 ): Promise<Payroll> {
   const { org, now, today } = context;
+  const workScopes = [scope, ...(await listFormerSiteScopes(context, scope))];
   const [nearbyEntries, shifts, { requests, sicknessReports }] =
     await Promise.all([
-      listNearbyEntries(context, scope),
-      listScopeShifts(context, scope),
+      listAcrossScopes(workScopes, (workScope) =>
+        listNearbyEntries(context, workScope),
+      ),
+      listAcrossScopes(workScopes, (workScope) =>
+        listScopeShifts(context, workScope),
+      ),
       loadAbsenceRecords(context, scope),
     ]);
   const entries = nearbyEntries.filter(({ date }) =>

@@ -3,9 +3,23 @@ import { groupBy } from '@shiftlark/domain/common';
 import { toInterval, toLocalDate } from '@shiftlark/domain/time';
 import type { TimesheetEntry } from '@shiftlark/domain/timesheet';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import type { OrgContext } from '../context';
 import { filterByStart } from '../rota/shift-queries';
 import type { ReportScope } from './scope';
+
+const SCOPE_QUERY_CONCURRENCY = 20;
+
+/** Concatenates the results of `listScopeRecords` for each of `scopes`. */
+export async function listAcrossScopes<Item>(
+  scopes: ReportScope[],
+  listScopeRecords: (scope: ReportScope) => Promise<Item[]>,
+): Promise<Item[]> {
+  const results = await pMap(scopes, listScopeRecords, {
+    concurrency: SCOPE_QUERY_CONCURRENCY,
+  });
+  return results.flat();
+}
 
 /** Returns `null` for a scope with no sites, which Firestore cannot query. */
 function restrictToScope(

@@ -56,6 +56,8 @@ export async function listRecordsByIds<StoredRecord extends object>(
 }
 
 /** Firestore bills one read per 1,000 matching records. */
-export async function countRecords(query: Query): Promise<number> {
+export async function countRecords<StoredRecord extends object>(
+  query: Query<StoredRecord, StoredRecord>,
+): Promise<number> {
   return (await query.count().get()).data().count;
 }

@@ -1,42 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { findRecord } from '@shiftlark/functions/db/read';
 import { getPolicyCopyId } from '@shiftlark/functions/documents/policy-copies';
-import { FieldValue } from 'firebase-admin/firestore';
 import { afterEach, expect, test, vi } from 'vitest';
 import { server } from '../../support/api-test';
 import { issueTestPolicy, signTestDocument } from '../../support/documents';
+import { convertToVersion1 } from '../../support/format-versions';
 import { reportSickness } from '../../support/leave';
 import { buildClockEvent } from '../../support/timesheet';
 import { createScheduledTeam } from './fixtures';
 
-const VERSION_2_COLLECTIONS = [
-  'absenceCalendars',
-  'leaveApprovals',
-  'swapApprovals',
-  'userSchedules',
-];
-const VERSION_2_FIELDS = [
-  ['assistantQueries', 'isVisible'],
-  ['policies', 'signedCount'],
-  ['sicknessReports', 'isWithdrawn'],
-  ['userWeeks', 'user'],
-  ['userWeeks', 'absences'],
-];
-
 afterEach(() => vi.restoreAllMocks());
-
-async function convertToVersion1({ db }) {
-  const batch = db.org.firestore.batch();
-  batch.update(db.org, { formatVersion: FieldValue.delete() });
-  for (const name of VERSION_2_COLLECTIONS) {
-    for (const { ref } of (await db[name].get()).docs) batch.delete(ref);
-  }
-  for (const [name, field] of VERSION_2_FIELDS) {
-    for (const { ref } of (await db[name].get()).docs)
-      batch.update(ref, { [field]: FieldValue.delete() });
-  }
-  await batch.commit();
-}
 
 test('version 1 accepts clock events at once, and gives the same lists after an interrupted migration', async () => {
   const team = await createScheduledTeam();

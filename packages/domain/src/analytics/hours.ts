@@ -86,6 +86,7 @@ export function mergeRows<Row extends HoursRow>(
 export function buildHoursReport(
   records: readonly HoursRecord[],
   teamUsersById: ReadonlyMap<string, UserSummary>,
+  formerSiteEntries: readonly HoursEntry[] = [],
 ): HoursReport {
   const buildRows = (field: 'date' | 'siteId' | 'userId') =>
     [...groupBy(records, (record) => record[field])].map(([id, group]) => ({
@@ -105,6 +106,7 @@ export function buildHoursReport(
     outsideTeam: sumHoursRecords(
       records.filter(({ userId }) => !teamUsersById.has(userId)),
     ),
+    formerSitesMin: sumHoursRecords(formerSiteEntries).workedMin,
   };
 }
 
@@ -121,5 +123,6 @@ export function mergeHoursReports(
     ),
     users: sortUserRows(mergeRows(reports.flatMap(({ users }) => users))),
     outsideTeam: sumHours(reports.map(({ outsideTeam }) => outsideTeam)),
+    formerSitesMin: sumBy(reports, (report) => report.formerSitesMin),
   };
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../common';
 import { formatCsvTable, toDecimalHours } from './csv';
 import { getUnapprovedMinutes } from './hours';
-import { formatIssueCounts } from './labels';
+import { formatHours, formatIssueCounts } from './labels';
 import type { CsvTable, Payroll, PayrollIssue, PayrollRow } from './types';
 
 function formatNotes(
@@ -11,6 +11,8 @@ function formatNotes(
   return [
     formatIssueCounts(issues),
     row.hasOtherSites && 'Hours at other sites are not included',
+    row.formerSitesMin > 0 &&
+      `Includes ${formatHours(row.formerSitesMin)} at a previous site`,
     !row.includesAbsence && 'Absence is in their first site’s export',
     row.isDeactivated && 'Account deactivated',
   ]

@@ -24,7 +24,7 @@ import {
   type PayrollRow,
 } from './types';
 
-/** The records are those of `siteIds` in `range`. */
+/** The records are those in `range` of `siteIds`, and of the former sites of the users whose first site is one of them. */
 export interface PayrollInput {
   org: Org;
   today: LocalDate;
@@ -51,8 +51,25 @@ export function sumAbsenceDays(rows: readonly AbsenceDays[]): AbsenceDays {
   };
 }
 
-function includesFirstSite({ siteIds }: PayrollInput, user: User): boolean {
+type ExportScope = Pick<PayrollInput, 'siteIds'>;
+
+export function includesFirstSite(
+  { siteIds }: ExportScope,
+  user: Pick<User, 'siteIds'>,
+): boolean {
   return siteIds?.some((siteId) => siteId === user.siteIds[0]) ?? true;
+}
+
+/** Work is exported with its site while the user has that site, and otherwise with their first site. */
+export function includesWork(
+  scope: ExportScope,
+  user: User | undefined,
+  siteId: string,
+): boolean {
+  if (!user) return false;
+  return user.siteIds.includes(siteId)
+    ? (scope.siteIds?.includes(siteId) ?? true)
+    : includesFirstSite(scope, user);
 }
 
 /** Returns the dates on which the export counts the absence of `user`, or `null` if there are none. */
@@ -110,10 +127,20 @@ export function getIssueKey({ kind, id }: PayrollIssue): string {
 export function buildPayroll(input: PayrollInput): Payroll {
   const { org, today, siteIds, teamUsersById } = input;
   const getUserId = ({ userId }: { userId: string }) => userId;
+  const isOtherSite = (siteId: string) => siteIds?.includes(siteId) === false;
+  const isIncluded = ({ userId, siteId }: { userId: string; siteId: string }) =>
+    includesWork(input, teamUsersById.get(userId), siteId);
   const allIssues = listIssues(input);
-  const userIdsWithIssue = new Set(allIssues.map(getUserId));
+  const issues = allIssues.flatMap((issue) => {
+    const user = teamUsersById.get(issue.userId);
+    return user &&
+      (!issue.period || includesWork(input, user, issue.period.siteId))
+      ? { ...issue, userName: user.name }
+      : [];
+  });
+  const userIdsWithIssue = new Set(issues.map(getUserId));
   const recordsByUserId = groupBy(
-    [...input.entries, ...input.shifts],
+    [...input.entries, ...input.shifts].filter(isIncluded),
     getUserId,
   );
   const requestsByUserId = groupBy(input.requests, getUserId);
@@ -121,7 +148,8 @@ export function buildPayroll(input: PayrollInput): Payroll {
 
   function buildRow(user: User): PayrollRow | [] {
     const { id, name, payrollNumber, employmentEndDate } = user;
-    const hours = sumHoursRecords(recordsByUserId.get(id) ?? []);
+    const records = recordsByUserId.get(id) ?? [];
+    const hours = sumHoursRecords(records);
     const range = findAbsenceRange(input, user);
     const days = range
       ? countAbsenceDays({
@@ -143,25 +171,22 @@ export function buildPayroll(input: PayrollInput): Payroll {
       payrollNumber,
       employmentEndDate,
       isDeactivated: user.status === 'deactivated',
-      hasOtherSites:
-        siteIds !== null &&
-        user.siteIds.some((siteId) => !siteIds.includes(siteId)),
+      hasOtherSites: user.siteIds.some(isOtherSite),
+      formerSitesMin: sumHoursRecords(
+        records.filter(({ siteId }) => isOtherSite(siteId)),
+      ).workedMin,
       includesAbsence: includesFirstSite(input, user),
       ...hours,
       ...days,
     };
   }
 
-  const issues = allIssues.flatMap((issue) => {
-    const user = teamUsersById.get(issue.userId);
-    return user ? { ...issue, userName: user.name } : [];
-  });
   return {
     rows: sortUserRows([...teamUsersById.values()].flatMap(buildRow)),
     issues: sortIssues(issues),
     outsideTeam: {
       workedMin: sumHoursRecords(
-        input.entries.filter(({ userId }) => !teamUsersById.has(userId)),
+        input.entries.filter((entry) => !isIncluded(entry)),
       ).workedMin,
       issueCount: allIssues.length - issues.length,
     },
@@ -179,7 +204,11 @@ export function mergePayrolls(payrolls: readonly Payroll[]): Payroll {
     rows: sortUserRows(
       mergeRows(
         payrolls.flatMap(({ rows }) => rows),
-        (group) => ({ ...sumHours(group), ...sumAbsenceDays(group) }),
+        (group) => ({
+          ...sumHours(group),
+          ...sumAbsenceDays(group),
+          formerSitesMin: sumBy(group, (row) => row.formerSitesMin),
+        }),
       ),
     ),
     issues: sortIssues([...issuesByKey.values()]),

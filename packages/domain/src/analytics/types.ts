@@ -43,6 +43,8 @@ export interface HoursReport {
   users: UserHoursRow[];
   /** The part of `totals` of users who no longer share a site with the caller. */
   outsideTeam: HoursTotals;
+  /** What team members worked at sites that they have left. It is in the exports, and in no other figure of the report. */
+  formerSitesMin: number;
 }
 
 export interface PayrollRow extends UserHoursRow, AbsenceDays {
@@ -51,6 +53,8 @@ export interface PayrollRow extends UserHoursRow, AbsenceDays {
   isDeactivated: boolean;
   /** The user has a site that the export does not cover. */
   hasOtherSites: boolean;
+  /** The part of `workedMin` from sites outside the export, which the user has left. */
+  formerSitesMin: number;
   /** The export covers the user's first site. If not, every day count is 0. */
   includesAbsence: boolean;
 }
@@ -83,7 +87,7 @@ export interface Payroll {
   rows: PayrollRow[];
   /** By kind, then by date. */
   issues: PayrollIssue[];
-  /** What `rows` and `issues` omit because its users are outside the caller's team. */
+  /** What `rows` and `issues` omit because its users have moved to other sites. */
   outsideTeam: { workedMin: number; issueCount: number };
 }
 
