@@ -3,12 +3,8 @@ import { expect, it } from 'vitest';
 import { expectApiError } from '../support/api-test';
 import { addTestDocument, createPng } from '../support/documents';
 import { reportSickness, requestLeave } from '../support/leave';
-import {
-  buildTimes,
-  createTeam,
-  editTimes,
-  proposeTimes,
-} from './timesheet/fixtures';
+import { createTeam, editTimes, proposeTimes } from './timesheet/fixtures';
+import { buildTimes } from './timesheet/january-times';
 
 /** Each function sends the request `id`, with one value changed if `isEdited`. */
 const requestSenders = {

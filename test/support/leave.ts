@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createManagedPair } from './org';
 
 function createLeaveInput(startDate, endDate, fields) {
   return {
@@ -62,10 +63,6 @@ export async function getCurrentBalance(user) {
   return (await user.api.getLeave()).balances[0];
 }
 
-export async function createLeaveTeam(org, employeeFields = {}) {
-  const [manager, employee] = await Promise.all([
-    org.createManager({ name: 'Helen Marsden' }),
-    org.createEmployee({ name: 'Amara Okafor', ...employeeFields }),
-  ]);
-  return { org, manager, employee };
+export function createLeaveTeam(org, employeeFields = {}) {
+  return createManagedPair(org, { name: 'Amara Okafor', ...employeeFields });
 }

@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { splitIntoChunks } from '@shiftlark/domain/common';
 import { createThreadId } from '@shiftlark/domain/messages';
 import { addMinutes } from '@shiftlark/domain/time';
+import { createManagedPair } from './org';
 
 export async function createMessagingPair(org) {
-  const [manager, employee] = await Promise.all([
-    org.createManager({ name: 'Helen Marsden' }),
-    org.createEmployee({ name: 'Amy Lee' }),
-  ]);
+  const { manager, employee } = await createManagedPair(org);
   return {
     org,
     manager,

@@ -67,3 +67,11 @@ export async function createUserRecords(org, templateUser, fieldsList) {
   });
   return users;
 }
+
+export async function createManagedPair(org, employeeFields = {}) {
+  const [manager, employee] = await Promise.all([
+    org.createManager({ name: 'Helen Marsden' }),
+    org.createEmployee({ name: 'Amy Lee', ...employeeFields }),
+  ]);
+  return { org, manager, employee };
+}

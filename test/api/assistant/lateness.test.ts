@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createTestShifts } from '../../support/rota';
-import { clockOnline, createTeam, runTasksAt } from '../timesheet/fixtures';
+import { clockOnline, createTeam } from '../timesheet/fixtures';
+import { runTasksAt } from '../timesheet/january-times';
 
 it('reports a missed shift on the morning after a forgotten clock-out', async () => {
   const { org, manager, employee } = await createTeam();

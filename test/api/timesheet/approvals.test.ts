@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { syncTimesheetUser } from '@shiftlark/functions/timesheet/sync-user';
-import { expect, it } from 'vitest';
+import { expect } from 'vitest';
 import { expectApiError } from '../../support/api-test';
 import { listNotificationTitles } from '../../support/notifications';
 import { createPublishedShift } from '../../support/rota';
 import { createWorkedEntry } from '../../support/timesheet';
 import {
-  buildTimes,
   clockOnline,
-  createTeam,
   decideEntry,
   editTimes,
+  it,
   replyToEntry,
   sendEvents,
   toTarget,
 } from './fixtures';
+import { buildTimes } from './january-times';
 
 async function createScheduledEntry(org, user, day, fields) {
   const shift = { userId: user.id, date: `2027-01-${day}` };
@@ -30,8 +30,11 @@ async function listQueueIds(manager) {
   return items.map(({ id }) => id);
 }
 
-it('lists finished entries oldest first, by page, with their schedule', async () => {
-  const { org, manager, employee } = await createTeam();
+it('lists finished entries oldest first, by page, with their schedule', async ({
+  org,
+  manager,
+  employee,
+}) => {
   for (const day of ['04', '05', '06'])
     await createScheduledEntry(org, employee, day, { endTime: '17:10' });
   await clockOnline(employee, 'in 09:00');
@@ -51,8 +54,11 @@ it('lists finished entries oldest first, by page, with their schedule', async ()
   ).toMatchObject({ items: [{ date: '2027-01-06' }], nextCursor: null });
 });
 
-it('makes a rejected entry queried until the employee replies', async () => {
-  const { org, manager, employee } = await createTeam();
+it('makes a rejected entry queried until the employee replies', async ({
+  org,
+  manager,
+  employee,
+}) => {
   const entry = await createScheduledEntry(org, employee, '08');
   await expectApiError(
     decideEntry(manager, entry, 'reject', { note: '' }),
@@ -90,15 +96,21 @@ it('makes a rejected entry queried until the employee replies', async () => {
   ]);
 });
 
-it('refuses to approve a version that the manager has not seen', async () => {
-  const { org, manager, employee } = await createTeam();
+it('refuses to approve a version that the manager has not seen', async ({
+  org,
+  manager,
+  employee,
+}) => {
   const entry = await createScheduledEntry(org, employee, '10');
   await sendEvents(employee, ['break_start 10T14:00', 'break_end 10T14:10']);
   await expectApiError(decideEntry(manager, entry, 'approve'), 'entry_changed');
 });
 
-it('applies one of two concurrent decisions and names who decided first', async () => {
-  const { org, manager, employee } = await createTeam();
+it('applies one of two concurrent decisions and names who decided first', async ({
+  org,
+  manager,
+  employee,
+}) => {
   const managers = [manager, await org.createManager({ name: 'David Osei' })];
   const entry = await createScheduledEntry(org, employee, '08');
   const results = await Promise.allSettled([
@@ -118,8 +130,10 @@ it('applies one of two concurrent decisions and names who decided first', async 
   expect(await org.listNotifications(employee)).toHaveLength(1);
 });
 
-it('lets only a sole manager decide their own hours, and audits that', async () => {
-  const { org, manager } = await createTeam();
+it('lets only a sole manager decide their own hours, and audits that', async ({
+  org,
+  manager,
+}) => {
   const entries = [
     await createScheduledEntry(org, manager, '07'),
     await createScheduledEntry(org, manager, '08'),
@@ -157,8 +171,11 @@ it('lets only a sole manager decide their own hours, and audits that', async () 
   expect(await listQueueIds(otherManager)).toEqual([entries[1].id]);
 });
 
-it('approves in bulk only unchanged entries without flags, with one notification per user', async () => {
-  const { org, manager, employee } = await createTeam();
+it('approves in bulk only unchanged entries without flags, with one notification per user', async ({
+  org,
+  manager,
+  employee,
+}) => {
   const colleague = await org.createEmployee();
   const entries = [
     await createScheduledEntry(org, employee, '06'),
@@ -184,8 +201,11 @@ it('approves in bulk only unchanged entries without flags, with one notification
   ]);
 });
 
-it("moves a user's queue and clock state to the managers of their new site", async () => {
-  const { org, manager, employee } = await createTeam();
+it("moves a user's queue and clock state to the managers of their new site", async ({
+  org,
+  manager,
+  employee,
+}) => {
   const entry = await createScheduledEntry(org, employee, '08');
   await clockOnline(employee, 'in 09:00');
   await sendEvents(employee, ['break_end 09:00']);

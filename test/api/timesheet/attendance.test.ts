@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { buildAttendanceRows } from '@shiftlark/domain/timesheet';
-import { expect, it } from 'vitest';
+import { expect } from 'vitest';
 import { server } from '../../support/api-test';
 import { createTestShifts } from '../../support/rota';
-import { clockOnline, createTeam, sendEvents, setTime } from './fixtures';
+import { clockOnline, it, sendEvents } from './fixtures';
+import { setTime } from './january-times';
 
 function listStatuses(snapshot) {
   return buildAttendanceRows(
@@ -13,8 +14,11 @@ function listStatuses(snapshot) {
   ).map(({ userName, status }) => `${userName}: ${status}`);
 }
 
-it('lists who is in, on a break, due and absent in the team', async () => {
-  const { org, manager, employee: amy } = await createTeam();
+it('lists who is in, on a break, due and absent in the team', async ({
+  org,
+  manager,
+  employee: amy,
+}) => {
   const names = ['Ben', 'Cara', 'Dev', 'Élise', 'Finn', 'Gita'];
   const [ben, cara, dev, elise, finn, gita] = await Promise.all(
     names.map((name) => org.createEmployee({ name })),
@@ -77,8 +81,11 @@ it('lists who is in, on a break, due and absent in the team', async () => {
   expect(listStatuses(snapshot)).toContain('Gita: late');
 });
 
-it('refreshes by cursor, reading only the users who changed', async () => {
-  const { org, manager, employee } = await createTeam();
+it('refreshes by cursor, reading only the users who changed', async ({
+  org,
+  manager,
+  employee,
+}) => {
   await clockOnline(employee, 'in 09:00');
   await clockOnline(await org.createEmployee({ name: 'Ben' }), 'in 09:00');
   setTime('12:00');

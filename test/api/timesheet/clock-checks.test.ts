@@ -6,9 +6,8 @@ import {
   createTeam,
   listEntries,
   sendEvents,
-  setTime,
-  toJanuaryInstant,
 } from './fixtures';
+import { setTime, toJanuaryInstant } from './january-times';
 
 const PLATE_ID = '04A224B1C35E80';
 const METRES_PER_DEGREE = 111_195;

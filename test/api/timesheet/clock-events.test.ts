@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect } from 'vitest';
 import { expectApiError, server } from '../../support/api-test';
 import { createTestShifts } from '../../support/rota';
 import {
   buildEvent,
   clockOnline,
-  createTeam,
   getWeeklyTotals,
   getWorkPeriod,
+  it,
   listEntries,
   sendEvents,
-  setTime,
-  toJanuaryInstant,
 } from './fixtures';
+import { setTime, toJanuaryInstant } from './january-times';
 
 describe('one device', () => {
-  it('follows the state machine and deducts the break', async () => {
-    const { employee } = await createTeam();
+  it('follows the state machine and deducts the break', async ({
+    employee,
+  }) => {
     await clockOnline(employee, 'in 09:00', 'break_start 12:00');
     expect(await getWorkPeriod(employee)).toMatchObject({
       clockInAt: toJanuaryInstant('09:00'),
@@ -41,8 +41,10 @@ describe('one device', () => {
     });
   });
 
-  it('counts a Sunday night in the week of its clock-in', async () => {
-    const { org, employee } = await createTeam();
+  it('counts a Sunday night in the week of its clock-in', async ({
+    org,
+    employee,
+  }) => {
     await clockOnline(employee, 'in 17T22:00', 'out 18T06:00');
     expect(await getWeeklyTotals(org, employee)).toEqual({ '2027-01-11': 480 });
     expect(
@@ -55,8 +57,10 @@ describe('one device', () => {
     ).toEqual([]);
   });
 
-  it('stores a resent uuid once and repeats its first result', async () => {
-    const { org, employee } = await createTeam();
+  it('stores a resent uuid once and repeats its first result', async ({
+    org,
+    employee,
+  }) => {
     const events = [
       buildEvent(employee, 'out 08:00'),
       buildEvent(employee, 'in 09:00'),
@@ -72,8 +76,10 @@ describe('one device', () => {
     expect(await org.readAllData()).toEqual(storedData);
   });
 
-  it('keeps the queue order of events with equal times', async () => {
-    const { org, employee } = await createTeam();
+  it('keeps the queue order of events with equal times', async ({
+    org,
+    employee,
+  }) => {
     const texts = [
       'in 09:00',
       'break_start 09:00',
@@ -100,8 +106,7 @@ describe('one device', () => {
     ).toEqual([0, 60]);
   });
 
-  it('rejects a clock-out that precedes the clock-in', async () => {
-    const { employee } = await createTeam();
+  it('rejects a clock-out that precedes the clock-in', async ({ employee }) => {
     expect(
       (await sendEvents(employee, ['in 09:00', 'out 08:55'])).outcomes,
     ).toEqual(['sent', 'clock_event_out_of_order']);
@@ -110,8 +115,9 @@ describe('one device', () => {
     ]);
   });
 
-  it('uses the time of arrival when the device clock is fast', async () => {
-    const { employee } = await createTeam();
+  it('uses the time of arrival when the device clock is fast', async ({
+    employee,
+  }) => {
     await sendEvents(employee, ['in 20T09:00'], toJanuaryInstant('20T09:00'));
     const entry = await clockOnline(employee, 'out 17:00');
     expect(entry).toMatchObject({
@@ -125,8 +131,10 @@ describe('one device', () => {
     });
   });
 
-  it('reads at most 12 documents per event, late ones included', async () => {
-    const { org, employee } = await createTeam();
+  it('reads at most 12 documents per event, late ones included', async ({
+    org,
+    employee,
+  }) => {
     await createTestShifts(
       org,
       [8, 9, 10, 11, 12, 13].map((day) => ({
@@ -155,8 +163,11 @@ describe('one device', () => {
 });
 
 describe('malformed events', () => {
-  it('block no other event, and managers see them', async () => {
-    const { org, manager, employee } = await createTeam();
+  it('block no other event, and managers see them', async ({
+    org,
+    manager,
+    employee,
+  }) => {
     const otherManager = await org.createManager({
       siteIds: [(await org.createSite()).id],
     });
@@ -188,8 +199,11 @@ describe('malformed events', () => {
     );
   });
 
-  it("rejects the uuid of another user's event and changes nothing", async () => {
-    const { org, manager, employee } = await createTeam();
+  it("rejects the uuid of another user's event and changes nothing", async ({
+    org,
+    manager,
+    employee,
+  }) => {
     const { results } = await sendEvents(manager, ['in 08:00']);
     const storedData = await org.readAllData();
     expect(
@@ -202,8 +216,10 @@ describe('malformed events', () => {
     expect(await org.readAllData()).toEqual(storedData);
   });
 
-  it('accepts 100 events and refuses 101, naming the limit', async () => {
-    const { org, employee } = await createTeam();
+  it('accepts 100 events and refuses 101, naming the limit', async ({
+    org,
+    employee,
+  }) => {
     setTime('26T09:00');
     const texts = Array.from({ length: 25 }, (_, index) =>
       String(index + 1).padStart(2, '0'),

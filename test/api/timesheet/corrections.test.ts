@@ -1,25 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect } from 'vitest';
 import { expectApiError } from '../../support/api-test';
 import { listNotificationTitles } from '../../support/notifications';
 import {
-  buildTimes,
   clockOnline,
   createTeam,
-  createWorkedDay,
   decideEntry,
   editTimes,
   getWeeklyTotals,
   getWorkPeriod,
+  it,
+  listEntries,
   proposeTimes,
   sendEvents,
-  setTime,
-  toJanuaryInstant,
 } from './fixtures';
+import { buildTimes, setTime, toJanuaryInstant } from './january-times';
 
 describe("an employee's proposal", () => {
-  it('changes no figure until it is approved, and keeps the original times', async () => {
-    const { org, manager, employee, entry } = await createWorkedDay();
+  it('changes no figure until it is approved, and keeps the original times', async ({
+    org,
+    manager,
+    employee,
+    workedEntry: entry,
+  }) => {
     const proposed = await proposeTimes(
       employee,
       entry,
@@ -51,8 +54,11 @@ describe("an employee's proposal", () => {
     expect(await getWeeklyTotals(org, employee)).toEqual({ '2027-01-11': 510 });
   });
 
-  it('leaves approved hours approved while it waits and when it is declined', async () => {
-    const { manager, employee, entry } = await createWorkedDay();
+  it('leaves approved hours approved while it waits and when it is declined', async ({
+    manager,
+    employee,
+    workedEntry: entry,
+  }) => {
     const proposed = await proposeTimes(
       employee,
       await decideEntry(manager, entry, 'approve'),
@@ -103,8 +109,11 @@ describe("an employee's proposal", () => {
     ).toMatchObject({ status: 'pending', workedMin: 450 });
   });
 
-  it('is stored once when it is retried', async () => {
-    const { org, manager, employee } = await createTeam();
+  it('is stored once when it is retried', async ({
+    org,
+    manager,
+    employee,
+  }) => {
     const fields = { id: randomUUID() };
     const times = buildTimes('10T09:00', '10T17:00');
     const entry = await proposeTimes(employee, null, times, fields);
@@ -117,8 +126,10 @@ describe("an employee's proposal", () => {
     expect(await org.readAllData()).toEqual(storedData);
   });
 
-  it('is refused, with the cause, for impossible times', async () => {
-    const { employee, entry } = await createWorkedDay();
+  it('is refused, with the cause, for impossible times', async ({
+    employee,
+    workedEntry: entry,
+  }) => {
     await clockOnline(employee, 'in 19:00');
     setTime('20:00');
     for (const [times, code] of [
@@ -150,8 +161,11 @@ describe("an employee's proposal", () => {
     ).toMatchObject({ workedMin: 120, status: 'pending' });
   });
 
-  it('is checked for overlap again on approval', async () => {
-    const { manager, employee, entry } = await createWorkedDay();
+  it('is checked for overlap again on approval', async ({
+    manager,
+    employee,
+    workedEntry: entry,
+  }) => {
     const proposed = await proposeTimes(
       employee,
       entry,
@@ -166,8 +180,12 @@ describe("an employee's proposal", () => {
 });
 
 describe("a manager's edit", () => {
-  it('moves minutes between weeks, and is audited and notified', async () => {
-    const { org, manager, employee, entry } = await createWorkedDay();
+  it('moves minutes between weeks, and is audited and notified', async ({
+    org,
+    manager,
+    employee,
+    workedEntry: entry,
+  }) => {
     const edited = await editTimes(
       manager,
       employee,
@@ -197,8 +215,7 @@ describe("a manager's edit", () => {
     ]);
   });
 
-  it("sets the user's clock state", async () => {
-    const { manager, employee } = await createTeam();
+  it("sets the user's clock state", async ({ manager, employee }) => {
     let entry = await clockOnline(employee, 'in 09:00', 'break_start 12:00');
     setTime('14:00');
     entry = await editTimes(
@@ -226,8 +243,11 @@ describe("a manager's edit", () => {
     });
   });
 
-  it('keeps late events working after the latest entry is moved before another', async () => {
-    const { manager, employee } = await createWorkedDay();
+  it('keeps late events working after the latest entry is moved before another', async ({
+    manager,
+    employee,
+    workedEntry,
+  }) => {
     const latestEntry = await clockOnline(employee, 'in 18:00', 'out 19:00');
     await editTimes(
       manager,
@@ -238,10 +258,18 @@ describe("a manager's edit", () => {
     expect((await sendEvents(employee, ['in 10:00'])).outcomes).toEqual([
       'already_clocked_in',
     ]);
+    expect((await listEntries(employee)).map(({ id }) => id)).toEqual([
+      latestEntry.id,
+      workedEntry.id,
+    ]);
   });
 
-  it('can mark an entry as not worked, which frees its time', async () => {
-    const { org, manager, employee, entry } = await createWorkedDay();
+  it('can mark an entry as not worked, which frees its time', async ({
+    org,
+    manager,
+    employee,
+    workedEntry: entry,
+  }) => {
     const voided = await decideEntry(manager, entry, 'void');
     expect(voided).toMatchObject({
       isVoid: true,

@@ -1,32 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { test } from 'vitest';
 import { server } from '../../support/api-test';
+import { createManagedPair } from '../../support/org';
 import { buildClockEvent } from '../../support/timesheet';
-
-/** Converts `HH:mm` on 11 January 2027, or `DDTHH:mm` in that month, to an instant. */
-export function toJanuaryInstant(text) {
-  return (
-    text &&
-    new Date(`2027-01-${text.includes('T') ? '' : '11T'}${text}Z`).toISOString()
-  );
-}
-
-export function setTime(text) {
-  server.setCurrentTime(toJanuaryInstant(text));
-}
-
-export async function runTasksAt(text) {
-  setTime(text);
-  await server.runDueTasks();
-}
-
-export async function createTeam(settings) {
-  const org = await server.createOrg(settings);
-  const [manager, employee] = await Promise.all([
-    org.createManager({ name: 'Helen Marsden' }),
-    org.createEmployee({ name: 'Amy Lee' }),
-  ]);
-  return { org, manager, employee };
-}
+import { setTime, toJanuaryInstant } from './january-times';
 
 /** `text` is `type time`, such as `in 09:00`. */
 export function buildEvent(user, text, fields) {
@@ -88,14 +65,6 @@ export async function getWeeklyTotals(org, user) {
   );
 }
 
-export function buildTimes(start, end, ...breaks) {
-  const toSpan = (span) => ({
-    start: toJanuaryInstant(span[0]),
-    end: toJanuaryInstant(span[1]),
-  });
-  return { ...toSpan([start, end]), breaks: breaks.map(toSpan) };
-}
-
 export function toTarget(entry) {
   return entry && { entryId: entry.id, version: entry.version };
 }
@@ -147,9 +116,20 @@ export function replyToEntry(user, entry) {
   });
 }
 
-export async function createWorkedDay() {
-  const team = await createTeam();
-  const entry = await clockOnline(team.employee, 'in 09:00', 'out 17:00');
-  setTime('20:00');
-  return { ...team, entry };
+export async function createTeam() {
+  return createManagedPair(await server.createOrg());
 }
+
+/** Creates the fixtures that a test names in its parameter. `workedEntry` is the employee's 09:00-17:00, and sets the time to 20:00. */
+export const it = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+  team: async ({}, provide) => provide(await createTeam()),
+  org: ({ team }, provide) => provide(team.org),
+  manager: ({ team }, provide) => provide(team.manager),
+  employee: ({ team }, provide) => provide(team.employee),
+  workedEntry: async ({ employee }, provide) => {
+    const entry = await clockOnline(employee, 'in 09:00', 'out 17:00');
+    setTime('20:00');
+    await provide(entry);
+  },
+});

@@ -2,7 +2,6 @@ import { expect, it } from 'vitest';
 import { expectApiError } from '../../support/api-test';
 import { createPublishedShift } from '../../support/rota';
 import {
-  buildTimes,
   clockOnline,
   createTeam,
   decideEntry,
@@ -11,11 +10,14 @@ import {
   listEntries,
   proposeTimes,
   replyToEntry,
-  runTasksAt,
   sendEvents,
+} from './fixtures';
+import {
+  buildTimes,
+  runTasksAt,
   setTime,
   toJanuaryInstant,
-} from './fixtures';
+} from './january-times';
 
 const REMINDER = 'You’re still clocked in';
 const FINISH_REQUEST = 'What time did you finish?';

@@ -1,22 +1,21 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect } from 'vitest';
 import { server } from '../../support/api-test';
 import {
-  buildTimes,
   createTeam,
-  createWorkedDay,
   decideEntry,
   editTimes,
   getWeeklyTotals,
   getWorkPeriod,
+  it,
   listEntries,
   sendEvents,
-  setTime,
-  toJanuaryInstant,
 } from './fixtures';
+import { buildTimes, setTime, toJanuaryInstant } from './january-times';
 
 describe('several devices', () => {
-  it('rejects a second clock-in, also when both arrive together', async () => {
-    const { employee } = await createTeam();
+  it('rejects a second clock-in, also when both arrive together', async ({
+    employee,
+  }) => {
     const responses = await Promise.all([
       sendEvents(employee, ['in 09:00']),
       sendEvents(employee, ['in 09:00']),
@@ -146,8 +145,10 @@ describe('a late event', () => {
     },
   );
 
-  it('forms its own entry when it does not overlap a manual entry of the same day', async () => {
-    const { manager, employee } = await createTeam();
+  it('forms its own entry when it does not overlap a manual entry of the same day', async ({
+    manager,
+    employee,
+  }) => {
     setTime('21:00');
     await editTimes(manager, employee, null, buildTimes('14:00', '20:00'));
     await sendEvents(employee, [
@@ -162,8 +163,10 @@ describe('a late event', () => {
     ]);
   });
 
-  it('flags an entry with a manual start that it shortens', async () => {
-    const { manager, employee } = await createTeam();
+  it('flags an entry with a manual start that it shortens', async ({
+    manager,
+    employee,
+  }) => {
     setTime('18:00');
     await editTimes(manager, employee, null, buildTimes('09:00', null));
     await sendEvents(employee, ['out 17:00']);
@@ -173,8 +176,11 @@ describe('a late event', () => {
     ]);
   });
 
-  it('leaves approved figures unchanged and returns the entry to the queue', async () => {
-    const { manager, employee, entry } = await createWorkedDay();
+  it('leaves approved figures unchanged and returns the entry to the queue', async ({
+    manager,
+    employee,
+    workedEntry: entry,
+  }) => {
     await decideEntry(manager, entry, 'approve');
     await sendEvents(employee, ['break_start 12:00', 'break_end 12:30']);
     const [flagged] = (await manager.api.listTimesheetApprovals()).items;

@@ -1,24 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect } from 'vitest';
 import { expectApiError } from '../../support/api-test';
 import {
-  buildTimes,
   createTeam,
-  createWorkedDay,
   decideEntry,
   editTimes,
+  it,
   proposeTimes,
   replyToEntry,
   toTarget,
 } from './fixtures';
+import { buildTimes } from './january-times';
 
-it("hides an entry from colleagues, other sites' managers and other organisations", async () => {
-  const {
-    org,
-    manager,
-    employee,
-    entry: pendingEntry,
-  } = await createWorkedDay();
+it("hides an entry from colleagues, other sites' managers and other organisations", async ({
+  org,
+  manager,
+  employee,
+  workedEntry: pendingEntry,
+}) => {
   const entry = await decideEntry(manager, pendingEntry, 'reject');
   const otherSite = await org.createSite();
   const colleague = await org.createEmployee();
