@@ -18,7 +18,7 @@ export function OutsideTeamNotice({
     <Notice
       tone="warning"
       title="People who’ve moved team aren’t included"
-      message={`They worked ${formatHours(workedMin)} here${issueText}. Ask your admin for the whole organisation’s payroll export, which has them.`}
+      message={`They worked ${formatHours(workedMin)} here${issueText}. That’s in their new site’s export, and in your admin’s.`}
     />
   );
 }

@@ -3,6 +3,7 @@ import { filterBySearchText } from '@shiftlark/domain/common';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { ExportButton } from '@/components/analytics/ExportButton';
+import { FormerSitesNotice } from '@/components/analytics/FormerSitesNotice';
 import { RangePicker } from '@/components/analytics/RangePicker';
 import { HOURS_TABLES } from '@/components/analytics/hours-table-items';
 import { HoursSummary } from '@/components/analytics/HoursSummary';
@@ -85,6 +86,7 @@ export function TeamHoursScreen({
         <>
           <RangePicker range={filter} onChange={onFilterChange} />
           <LoadProgress progress={progress} />
+          <FormerSitesNotice workedMin={report?.formerSitesMin ?? 0} />
         </>
       }
     >
