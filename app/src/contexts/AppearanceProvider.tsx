@@ -5,13 +5,13 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import {
   appearanceStore,
   restoreAppearance,
 } from '@/services/settings/appearance';
-import { darkTheme, lightTheme, ThemeContext } from '@/theme';
+import { darkTheme, FontScaleContext, lightTheme, ThemeContext } from '@/theme';
 import { createPaperTheme } from '@/theme/paper-theme';
 import { PaperIcon } from '@/theme/PaperIcon';
 import { useAdapters } from './AdaptersProvider';
@@ -24,6 +24,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
     appearanceStore.subscribe,
     appearanceStore.getState,
   );
+  const { fontScale } = useWindowDimensions();
   const systemScheme = useColorScheme();
   const theme =
     (appearance === 'system' ? systemScheme : appearance) === 'dark'
@@ -41,7 +42,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        {children}
+        <FontScaleContext value={fontScale}>{children}</FontScaleContext>
       </PaperProvider>
     </ThemeContext>
   );

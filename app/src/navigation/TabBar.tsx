@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {state.routes.map(({ key, name, params }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'secondary';
-        const badgeCount = badgeCounts?.[name];
+        const badgeCount = badgeCounts?.[name] ?? 0;
         return (
           <Touchable
             key={key}
@@ -57,7 +57,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[styles.indicator, isSelected && styles.selectedIndicator]}
             >
               <Icon icon={TAB_ICONS[name] ?? Menu} color={color} size={22} />
-              <Badge count={badgeCount} style={styles.badge} />
+              <Badge
+                count={badgeCount}
+                style={[styles.badge, badgeCount > 9 && styles.wideBadge]}
+              />
             </View>
             <Text
               variant="caption"
@@ -89,5 +92,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: radii.group,
   },
   selectedIndicator: { backgroundColor: tones.primary.tint },
-  badge: { position: 'absolute', top: -4, left: 31 },
+  badge: { position: 'absolute', top: -4, right: 3 },
+  wideBadge: { right: -6 },
 }));

@@ -24,5 +24,7 @@ test.each([
   ['shiftlark://shifts/..%2Fusers', null],
   ['shiftlark://shifts/%E0%A4%A', null],
 ])('parses %s', (url, expectedLink) => {
-  expect(parseDeepLink(url, PATHS_BY_SCREEN)).toEqual(expectedLink);
+  expect(parseDeepLink(url, { screens: PATHS_BY_SCREEN })).toEqual(
+    expectedLink,
+  );
 });

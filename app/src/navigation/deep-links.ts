@@ -9,14 +9,17 @@ function isValidParam([key, value]: [string, unknown]): boolean {
   return !key.endsWith('Id') || idSchema.isValidSync(value);
 }
 
-/** Returns `null` if `url` matches none of `pathsByScreen` or has a malformed param. */
+/**
+ * Returns `null` if `url` matches no path of `config` or has a malformed param.
+ * React Navigation caches the compiled paths by the identity of `config`.
+ */
 export function parseDeepLink(
   url: string,
-  pathsByScreen: Record<string, string>,
+  config: { screens: Record<string, string> },
 ): AppLink | null {
   const path = url.replace(/^(https?:\/\/[^/]*|[\w+.-]+:\/\/)/, '');
   try {
-    const route = getStateFromPath(path, { screens: pathsByScreen })?.routes[0];
+    const route = getStateFromPath(path, config)?.routes[0];
     if (!route || !Object.entries(route.params ?? {}).every(isValidParam))
       return null;
     return { screen: route.name as ScreenName, params: route.params };

@@ -1,18 +1,19 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
-import { useStore } from '@/hooks/common';
 import { navigateToLink, openLink, pendingLinkStore } from '@/services/common';
 import { parseDeepLink } from './deep-links';
 import { screenEntries, type ScreenMap } from './screen-registry';
 
-const PATHS_BY_SCREEN = Object.fromEntries(
-  screenEntries.flatMap(([name, { path }]) =>
-    path ? [[name, path] as const] : [],
+const LINK_CONFIG = {
+  screens: Object.fromEntries(
+    screenEntries.flatMap(([name, { path }]) =>
+      path ? [[name, path] as const] : [],
+    ),
   ),
-);
+};
 
 function openUrl(url: string | null): void {
-  const link = url && parseDeepLink(url, PATHS_BY_SCREEN);
+  const link = url && parseDeepLink(url, LINK_CONFIG);
   if (link) openLink(link);
 }
 
@@ -26,10 +27,15 @@ export function useDeepLinkListener(): void {
 
 /** Opens the pending link as soon as `canNavigate` is true. */
 export function usePendingLink(screens: ScreenMap, canNavigate: boolean): void {
-  const link = useStore(pendingLinkStore);
   useEffect(() => {
-    if (!link || !canNavigate) return;
-    pendingLinkStore.setState(null);
-    if (screens.has(link.screen)) navigateToLink(link);
-  }, [link, canNavigate, screens]);
+    if (!canNavigate) return;
+    function openPendingLink() {
+      const link = pendingLinkStore.getState();
+      if (!link) return;
+      pendingLinkStore.setState(null);
+      if (screens.has(link.screen)) navigateToLink(link);
+    }
+    openPendingLink();
+    return pendingLinkStore.subscribe(openPendingLink);
+  }, [canNavigate, screens]);
 }

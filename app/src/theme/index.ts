@@ -1,4 +1,5 @@
 export * from './large-text';
 export * from './themed-styles';
 export * from './tokens';
+export * from './tone-styles';
 export * from './typography';

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { lightTheme, type Theme } from './tokens';
 
 export const ThemeContext = createContext(lightTheme);
@@ -25,5 +25,23 @@ export function createThemedStyles<
   }
   return function useStyles() {
     return getStyles(useTheme());
+  };
+}
+
+/** Returns a getter of one shared style per argument list, since an inline style is converted or compared at each render. */
+export function memoizeStyle<
+  Arguments extends unknown[],
+  Style extends TextStyle,
+>(
+  buildStyle: (...values: Arguments) => Style,
+): (...values: Arguments) => Style {
+  const stylesByKey = new Map<string, Style>();
+  return (...values) => {
+    const key = values.join();
+    const style =
+      stylesByKey.get(key) ??
+      StyleSheet.create({ style: buildStyle(...values) }).style;
+    stylesByKey.set(key, style);
+    return style;
   };
 }

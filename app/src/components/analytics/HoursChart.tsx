@@ -12,7 +12,7 @@ import {
   createThemedStyles,
   MAX_CONTROL_FONT_SCALE,
   spacing,
-  useTheme,
+  useAccentStyles,
 } from '@/theme';
 import { HOURS_STATUSES } from './hours-statuses';
 
@@ -33,7 +33,7 @@ function formatAxisLabel(
 /** Each period's worked hours, stacked by status, in front of its scheduled hours. */
 export function HoursChart({ series }: { series: HoursSeries }) {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const accentStyles = useAccentStyles();
   const { unit, periods } = series;
   const peakMin = Math.max(
     1,
@@ -77,15 +77,18 @@ export function HoursChart({ series }: { series: HoursSeries }) {
               ]}
             />
             <View style={styles.workedBar}>
-              {HOURS_STATUSES.map(({ field, tone }) => (
-                <View
-                  key={field}
-                  style={{
-                    height: getHeight(period[field]),
-                    backgroundColor: tones[tone].accent,
-                  }}
-                />
-              ))}
+              {HOURS_STATUSES.map(
+                ({ field, tone }) =>
+                  period[field] > 0 && (
+                    <View
+                      key={field}
+                      style={[
+                        accentStyles[tone],
+                        { height: getHeight(period[field]) },
+                      ]}
+                    />
+                  ),
+              )}
             </View>
           </View>
         ))}

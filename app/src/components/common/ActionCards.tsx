@@ -26,11 +26,10 @@ export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
               key={title}
               onPress={onPress}
               gap={spacing.sm}
-              style={styles.fill}
-              contentStyle={styles.content}
+              style={styles.card}
             >
               <IconTile icon={icon} tone={tone} size={36} isRound />
-              <Text variant="label" style={styles.fill}>
+              <Text variant="label" fill>
                 {title}
               </Text>
             </Card>
@@ -42,8 +41,8 @@ export function ActionCards({ actions }: { actions: ActionCardItem[] }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: {
+  card: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,

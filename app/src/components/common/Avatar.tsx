@@ -1,7 +1,6 @@
 import { sumBy } from '@shiftlark/domain/common';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radii, useTheme, type Tone } from '@/theme';
+import { memoizeStyle, useTintStyles, type Tone } from '@/theme';
 import { Text } from './Text';
 
 const AVATAR_TONES: Tone[] = [
@@ -33,28 +32,25 @@ export const Avatar = memo(function Avatar({
       sumBy(name.split(''), (character) => character.charCodeAt(0)) %
         AVATAR_TONES.length
     ] ?? 'primary';
-  const backgroundColor = useTheme().tones[tone].tint;
   return (
-    <View
+    <Text
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor }]}
+      weight="semibold"
+      color={tone}
+      align="center"
+      allowFontScaling={false}
+      style={[getSizeStyle(size), useTintStyles()[tone]]}
     >
-      <Text
-        weight="semibold"
-        color={tone}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
-      >
-        {getInitials(name)}
-      </Text>
-    </View>
+      {getInitials(name)}
+    </Text>
   );
 });
 
-const styles = StyleSheet.create({
-  avatar: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-});
+const getSizeStyle = memoizeStyle((size: number) => ({
+  width: size,
+  height: size,
+  paddingVertical: size / 4,
+  borderRadius: size / 2,
+  fontSize: size * 0.36,
+  lineHeight: size / 2,
+}));

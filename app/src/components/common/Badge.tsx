@@ -1,4 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 import { createThemedStyles, LARGE_TEXT_FONT_SCALE, radii } from '@/theme';
 import { Text } from './Text';
 
@@ -8,7 +8,7 @@ export function formatBadgeCount(count: number): string {
 
 interface BadgeProps {
   count: number | undefined;
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<TextStyle>;
 }
 
 /** Renders nothing if `count` is 0 or undefined. */
@@ -16,16 +16,16 @@ export function Badge({ count, style }: BadgeProps) {
   const styles = useStyles();
   if (!count) return null;
   return (
-    <View style={[styles.badge, style]}>
-      <Text
-        variant="caption"
-        weight="semibold"
-        color="onFill"
-        maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
-      >
-        {formatBadgeCount(count)}
-      </Text>
-    </View>
+    <Text
+      variant="caption"
+      weight="semibold"
+      color="onFill"
+      align="center"
+      maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+      style={[styles.badge, style]}
+    >
+      {formatBadgeCount(count)}
+    </Text>
   );
 }
 
@@ -34,7 +34,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 20,
     paddingHorizontal: 6,
     paddingVertical: 2,
-    alignItems: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.dangerFill,
   },

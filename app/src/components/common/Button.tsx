@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import {
   ActivityIndicator,
-  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -9,6 +8,7 @@ import { TouchableRipple } from 'react-native-paper';
 import {
   createThemedStyles,
   MAX_CONTROL_FONT_SCALE,
+  memoizeStyle,
   MIN_TOUCH_SIZE,
   radii,
   useIsLargeText,
@@ -63,85 +63,74 @@ export function Button({
   const enabledColor = variant === 'filled' ? 'onFill' : tone;
   const color = isDisabled ? 'secondary' : enabledColor;
   const hexColor = getContentColor(theme, color);
-  const hasBorder = variant === 'outlined';
+  const iconStyle = variant === 'text' ? styles.textIcon : styles.icon;
   return (
-    <View
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => isLoading || onPress()}
+      rippleColor={hexColor + RIPPLE_ALPHA}
       style={[
         styles.button,
-        { backgroundColor },
-        hasBorder && styles.border,
+        styles[size],
+        getBackgroundStyle(backgroundColor),
+        variant === 'outlined' && styles.border,
         fill && (isLargeText ? styles.grow : styles.fill),
         style,
       ]}
     >
-      <TouchableRipple
-        borderless
-        role="button"
-        aria-label={accessibilityLabel}
-        disabled={isDisabled}
-        onPress={() => isLoading || onPress()}
-        rippleColor={hexColor + RIPPLE_ALPHA}
-        style={hasBorder ? styles.rippleInsideBorder : styles.ripple}
-      >
-        <View
-          style={[
-            styles.content,
-            styles[size],
-            hasBorder && styles.insideBorder,
-          ]}
+      <>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={hexColor} style={iconStyle} />
+        ) : (
+          icon && (
+            <Icon
+              icon={icon}
+              color={color}
+              size={size === 'large' ? 22 : 18}
+              style={iconStyle}
+            />
+          )
+        )}
+        <Text
+          weight="semibold"
+          align="center"
+          color={color}
+          selectable={false}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={[styles.label, styles[`${size}Label`]]}
         >
-          {(isLoading || icon) && (
-            <View style={variant === 'text' ? styles.textIcon : styles.icon}>
-              {isLoading ? (
-                <ActivityIndicator aria-hidden color={hexColor} />
-              ) : (
-                icon && (
-                  <Icon
-                    icon={icon}
-                    color={color}
-                    size={size === 'large' ? 22 : 18}
-                  />
-                )
-              )}
-            </View>
-          )}
-          <Text
-            weight="semibold"
-            align="center"
-            color={color}
-            selectable={false}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={[styles.label, styles[`${size}Label`]]}
-          >
-            {label}
-          </Text>
-        </View>
-      </TouchableRipple>
-    </View>
+          {label}
+        </Text>
+      </>
+    </TouchableRipple>
   );
 }
 
+const getBackgroundStyle = memoizeStyle((backgroundColor?: string) => ({
+  backgroundColor,
+}));
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  button: { minWidth: 'auto', borderRadius: radii.control },
-  border: { borderWidth: 1, borderColor: colors.outline },
-  fill: { flex: 1 },
-  grow: { flexGrow: 1 },
-  ripple: { borderRadius: radii.control },
-  rippleInsideBorder: { borderRadius: radii.control - 1 },
-  content: {
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radii.control,
   },
-  insideBorder: { marginVertical: -1 },
+  border: { borderWidth: 1, borderColor: colors.outline },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
   medium: { minHeight: 50, paddingHorizontal: 8 },
   large: { minHeight: 60, paddingHorizontal: 8 },
   icon: { marginLeft: 8 },
   textIcon: { marginLeft: 6 },
   label: {
-    marginVertical: 10,
+    marginVertical: 9,
     marginHorizontal: 8,
     lineHeight: 24,
     flexShrink: 1,

@@ -4,7 +4,7 @@ import {
   createThemedStyles,
   radii,
   spacing,
-  useTheme,
+  useAccentStyles,
   type Tone,
 } from '@/theme';
 import { getLayoutStyle } from './Layout';
@@ -19,8 +19,8 @@ interface CardProps {
   footer?: ReactNode;
   gap?: number;
   testID?: string;
+  /** Applies to the area that holds `children`. */
   style?: StyleProp<ViewStyle>;
-  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -32,47 +32,59 @@ export function Card({
   gap = spacing.sm,
   testID,
   style,
-  contentStyle,
   children,
 }: CardProps) {
   const styles = useStyles();
-  const { tones } = useTheme();
-  const contentStyles = [styles.content, getLayoutStyle(gap), contentStyle];
+  const accentStyles = useAccentStyles();
+  const frameStyle = [styles.frame, tone && styles.frameWithEdge];
+  const edge = tone && <View style={[styles.edge, accentStyles[tone]]} />;
+  // Without a footer, one view is both the frame and the content.
+  const contentProps = {
+    testID: footer ? undefined : testID,
+    style: [
+      !footer && frameStyle,
+      styles.content,
+      tone && styles.besideEdge,
+      getLayoutStyle(gap),
+      style,
+    ],
+    children: (
+      <>
+        {!footer && edge}
+        {children}
+      </>
+    ),
+  };
+  const content = onPress ? (
+    <Touchable
+      {...contentProps}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+    />
+  ) : (
+    <View {...contentProps} />
+  );
+  if (!footer) return content;
   return (
-    <View
-      testID={testID}
-      style={[styles.card, tone && styles.cardWithEdge, style]}
-    >
-      {tone && (
-        <View style={[styles.edge, { backgroundColor: tones[tone].accent }]} />
-      )}
-      {onPress ? (
-        <Touchable
-          aria-label={accessibilityLabel}
-          onPress={() => onPress()}
-          style={contentStyles}
-        >
-          {children}
-        </Touchable>
-      ) : (
-        <View style={contentStyles}>{children}</View>
-      )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    <View testID={testID} style={frameStyle}>
+      {edge}
+      {content}
+      <View style={[styles.footer, tone && styles.besideEdge]}>{footer}</View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    overflow: 'hidden',
+  frame: {
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  cardWithEdge: { borderLeftWidth: 0, paddingLeft: 2 },
+  frameWithEdge: { overflow: 'hidden', borderLeftWidth: 0 },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
-  content: { flexGrow: 1, padding: spacing.card },
+  content: { padding: spacing.card },
+  besideEdge: { paddingLeft: spacing.card + 2 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

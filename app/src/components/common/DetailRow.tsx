@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing, textVariants } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { memoizeStyle, spacing, textVariants, useFontScale } from '@/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text, type ContentColor } from './Text';
@@ -35,6 +35,8 @@ export function DetailRow({ label, value, color }: DetailRowProps) {
   );
 }
 
+const ICON_SIZE = 16;
+
 interface IconTextProps {
   icon: LucideIcon;
   color?: ContentColor;
@@ -47,13 +49,14 @@ export function IconText({
   color = 'secondary',
   children,
 }: IconTextProps) {
-  const lineHeight =
-    textVariants.small.lineHeight * useWindowDimensions().fontScale;
   return (
     <Row gap={6} align="flex-start" style={styles.text}>
-      <View style={[styles.icon, { height: lineHeight }]}>
-        <Icon icon={icon} color={color} size={16} />
-      </View>
+      <Icon
+        icon={icon}
+        color={color}
+        size={ICON_SIZE}
+        style={getIconStyle(useFontScale())}
+      />
       <Text variant="small" color={color} style={styles.text}>
         {children}
       </Text>
@@ -61,9 +64,13 @@ export function IconText({
   );
 }
 
+/** Centres the icon on the first line. */
+const getIconStyle = memoizeStyle((fontScale: number) => ({
+  marginTop: (textVariants.small.lineHeight * fontScale - ICON_SIZE) / 2,
+}));
+
 const styles = StyleSheet.create({
   row: { paddingVertical: 2 },
-  icon: { justifyContent: 'center' },
   label: { maxWidth: '65%' },
   text: { flexShrink: 1 },
 });

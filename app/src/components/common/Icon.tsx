@@ -1,25 +1,33 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radii, useTheme, type Tone } from '@/theme';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  memoizeStyle,
+  radii,
+  useTheme,
+  useTintStyles,
+  type Tone,
+} from '@/theme';
 import { getContentColor, type ContentColor } from './Text';
 
 interface IconProps {
   icon: LucideIcon;
   color?: ContentColor;
   size?: number;
+  style?: ViewStyle;
 }
 
 export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'secondary',
   size = 20,
+  style,
 }: IconProps) {
   return (
     <Glyph
       color={getContentColor(useTheme(), color)}
       size={size}
-      style={styles.glyph}
+      style={[styles.glyph, style]}
     />
   );
 });
@@ -37,25 +45,19 @@ export const IconTile = memo(function IconTile({
   size = 44,
   isRound,
 }: IconTileProps) {
-  const backgroundColor = useTheme().tones[tone].tint;
   return (
-    <View
-      style={[
-        styles.tile,
-        {
-          width: size,
-          height: size,
-          backgroundColor,
-          borderRadius: isRound ? radii.pill : radii.control,
-        },
-      ]}
-    >
+    <View style={[getTileStyle(size, isRound), useTintStyles()[tone]]}>
       <Icon icon={icon} color={tone} size={size / 2} />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  glyph: { flexShrink: 0 },
-  tile: { alignItems: 'center', justifyContent: 'center' },
-});
+const getTileStyle = memoizeStyle((size: number, isRound?: boolean) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: isRound ? radii.pill : radii.control,
+}));
+
+const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });

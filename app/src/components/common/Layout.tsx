@@ -1,21 +1,13 @@
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing } from '@/theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { memoizeStyle, spacing } from '@/theme';
 
-const layoutStylesByKey = new Map<string, ViewStyle>();
-
-/** Returns a shared style, since an inline one is converted or compared at each render. */
-export function getLayoutStyle(
-  gap: number,
-  alignItems?: RowProps['align'],
-  justifyContent?: RowProps['justify'],
-): ViewStyle {
-  const key = `${gap} ${alignItems} ${justifyContent}`;
-  const style =
-    layoutStylesByKey.get(key) ??
-    StyleSheet.create({ layout: { gap, alignItems, justifyContent } }).layout;
-  layoutStylesByKey.set(key, style);
-  return style;
-}
+export const getLayoutStyle = memoizeStyle(
+  (
+    gap: number,
+    alignItems?: RowProps['align'],
+    justifyContent?: RowProps['justify'],
+  ) => ({ gap, alignItems, justifyContent }),
+);
 
 interface ColumnProps extends ViewProps {
   gap?: number;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { radii, spacing, useAccentStyles, type Tone } from '@/theme';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -9,12 +9,10 @@ interface LegendItemProps {
 }
 
 export function LegendItem({ label, tone }: LegendItemProps) {
-  const { tones } = useTheme();
+  const accentStyles = useAccentStyles();
   return (
     <Row gap={spacing.xs}>
-      {tone && (
-        <View style={[styles.dot, { backgroundColor: tones[tone].accent }]} />
-      )}
+      {tone && <View style={[styles.dot, accentStyles[tone]]} />}
       <Text variant="caption" color="secondary">
         {label}
       </Text>

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing, type Tone } from '@/theme';
 import { Badge } from './Badge';
+import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -42,9 +43,10 @@ export function ListGroup({ title, footnote, children }: ListGroupProps) {
       {title ? <ListTitle title={title} /> : null}
       <View style={styles.group}>
         {rows.map((row, index) => (
-          <View key={row.key} style={index > 0 && styles.divider}>
+          <Fragment key={row.key}>
+            {index > 0 && <View style={styles.divider} />}
             {row}
-          </View>
+          </Fragment>
         ))}
       </View>
       {footnote ? (
@@ -121,6 +123,18 @@ export function ListRow({
   );
 }
 
+/** A `ListRow` in its own card, for a virtualised list. */
+export function ListRowCard({
+  edgeTone,
+  ...rowProps
+}: ListRowProps & { edgeTone?: Tone }) {
+  return (
+    <Card tone={edgeTone} style={useStyles().rowCard}>
+      <ListRow {...rowProps} />
+    </Card>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   title: { marginTop: spacing.md, marginHorizontal: spacing.xs },
   footnote: { marginHorizontal: spacing.xs },
@@ -131,7 +145,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  divider: { borderTopWidth: 1, borderTopColor: colors.surfaceVariant },
+  divider: { height: 1, backgroundColor: colors.surfaceVariant },
+  rowCard: { padding: 0, paddingLeft: 0 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

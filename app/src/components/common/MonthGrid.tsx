@@ -16,7 +16,8 @@ import {
   MAX_CONTROL_FONT_SCALE,
   radii,
   spacing,
-  useTheme,
+  useAccentStyles,
+  useTintStyles,
   type Tone,
 } from '@/theme';
 import { Card } from './Card';
@@ -40,6 +41,27 @@ interface MonthGridProps {
   getDayMarks: (date: LocalDate) => DayMarks;
 }
 
+function DayDots({ dots }: { dots: Tone[] }) {
+  const styles = useStyles();
+  const accentStyles = useAccentStyles();
+  if (dots.length > 3)
+    return (
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={dots.every((tone) => tone === dots[0]) ? dots[0] : 'neutral'}
+        allowFontScaling={false}
+        style={styles.dotCount}
+      >
+        {`● ${dots.length}`}
+      </Text>
+    );
+  const dotViews = dots.map((tone, index) => (
+    <View key={index} style={[styles.dot, accentStyles[tone]]} />
+  ));
+  return dots.length > 1 ? <Row gap={3}>{dotViews}</Row> : dotViews;
+}
+
 export function MonthGrid({
   month,
   selectedDate,
@@ -47,7 +69,7 @@ export function MonthGrid({
   getDayMarks,
 }: MonthGridProps) {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const tintStyles = useTintStyles();
   const today = useToday();
   const monthRange = getMonthRange(month);
   const dates = listDates({
@@ -59,7 +81,6 @@ export function MonthGrid({
     if (!isDateInRange(date, monthRange))
       return <View key={date} style={styles.day} />;
     const { dots = [], tint, description } = getDayMarks(date);
-    const hasDotCount = dots.length > 3;
     const isToday = date === today;
     const isSelected = date === selectedDate;
     return (
@@ -76,44 +97,26 @@ export function MonthGrid({
         onPress={() => onSelect(date)}
         style={[
           styles.day,
-          tint && { backgroundColor: tones[tint].tint },
+          tint && tintStyles[tint],
           isSelected && styles.selectedDay,
         ]}
       >
-        <View style={[styles.number, isToday && styles.todayNumber]}>
-          <Text
-            variant="label"
-            color={isToday ? 'onFill' : tint}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {Number(date.slice(8))}
-          </Text>
-        </View>
-        <View style={styles.dots}>
-          {dots.slice(0, hasDotCount ? 1 : undefined).map((tone, index) => (
-            <View
-              key={index}
-              style={[styles.dot, { backgroundColor: tones[tone].accent }]}
-            />
-          ))}
-          {hasDotCount && (
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={dots[0]}
-              allowFontScaling={false}
-              style={styles.dotCount}
-            >
-              {dots.length}
-            </Text>
-          )}
-        </View>
+        <Text
+          variant="label"
+          color={isToday ? 'onFill' : tint}
+          align="center"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={[styles.number, isToday && styles.todayNumber]}
+        >
+          {Number(date.slice(8))}
+        </Text>
+        {dots.length > 0 && <DayDots dots={dots} />}
       </Touchable>
     );
   }
 
   return (
-    <Card gap={0} contentStyle={styles.grid}>
+    <Card gap={0} style={styles.grid}>
       <Row gap={0} aria-hidden>
         {WEEKDAY_NAMES.map((name) => (
           <Text
@@ -143,8 +146,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   day: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     minHeight: 48,
+    paddingTop: 3,
     borderRadius: radii.control,
     borderWidth: 2,
     borderColor: colors.surface,
@@ -152,13 +155,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedDay: { borderColor: colors.primary },
   number: {
     minWidth: 26,
-    minHeight: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: 3,
     borderRadius: radii.pill,
   },
   todayNumber: { backgroundColor: colors.primaryFill },
-  dots: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 12 },
-  dotCount: { fontSize: 11, lineHeight: 12 },
-  dot: { width: 6, height: 6, borderRadius: radii.pill },
+  dotCount: { fontSize: 10, lineHeight: 12 },
+  dot: { width: 6, height: 6, marginTop: 3, borderRadius: radii.pill },
 }));

@@ -5,7 +5,13 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, radii, spacing, useTheme, type Tone } from '@/theme';
+import {
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useTintStyles,
+  type Tone,
+} from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -37,7 +43,7 @@ export function Notice({
   action,
   children,
 }: NoticeProps) {
-  const backgroundColor = useTheme().tones[tone].tint;
+  const tintStyle = useTintStyles()[tone];
   const isAlert = tone === 'danger';
 
   useEffect(() => {
@@ -50,7 +56,7 @@ export function Notice({
   return (
     <Column
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor }]}
+      style={[styles.notice, tintStyle]}
     >
       <Row gap={10} align="flex-start">
         <Icon icon={icon ?? ICONS_BY_TONE[tone] ?? Info} color={tone} />

@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { spacing } from '@/theme';
 import { Avatar } from './Avatar';
-import { ListGroup, ListRow } from './List';
+import { ListRowCard } from './List';
 import { QueryList } from './QueryList';
 import type { QueryState } from './QueryView';
 import { Screen } from './Screen';
@@ -11,7 +11,7 @@ import {
   MAX_OPTION_COUNT_WITHOUT_SEARCH,
   NO_MATCHES_STATE,
 } from './SelectSheet';
-import { SearchField } from './TextInput';
+import { SearchField } from './SearchField';
 
 interface PersonPickerScreenProps<Person> {
   title: string;
@@ -54,13 +54,11 @@ export function PersonPickerScreen<
         gap={spacing.sm}
         empty={searchText.trim() ? NO_MATCHES_STATE : { ...empty, icon: Users }}
         renderItem={(person) => (
-          <ListGroup>
-            <ListRow
-              title={person.name}
-              leading={<Avatar name={person.name} size={36} />}
-              onPress={() => onSelect(person)}
-            />
-          </ListGroup>
+          <ListRowCard
+            title={person.name}
+            leading={<Avatar name={person.name} size={36} />}
+            onPress={() => onSelect(person)}
+          />
         )}
       />
     </Screen>

@@ -1,6 +1,8 @@
 import { getErrorText } from '@shiftlark/api';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import {
+  createContext,
+  use,
   useCallback,
   useDeferredValue,
   type ReactElement,
@@ -11,10 +13,11 @@ import {
   StyleSheet,
   View,
   type ScrollViewProps,
+  type ViewProps,
 } from 'react-native';
 import { useRefresh } from '@/hooks/common';
 import { useNextPage, type PagingState } from '@/hooks/common/useNextPage';
-import { spacing } from '@/theme';
+import { memoizeStyle, spacing } from '@/theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './Layout';
 import { LayoutGate } from './LayoutGate';
@@ -51,6 +54,12 @@ export interface QueryListProps<Item> {
 
 function getItemId(item: unknown): string {
   return (item as { id: string }).id;
+}
+
+const GapContext = createContext(0);
+
+function ListCell({ style, ...props }: ViewProps) {
+  return <View {...props} style={[style, getCellStyle(use(GapContext))]} />;
 }
 
 /** A scroll event that arrives after the list is hidden has the offset 0, which would recycle the visible rows. */
@@ -90,63 +99,67 @@ export function QueryList<Item>({
   );
   // A new function re-renders every row.
   const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<Item>) => (
-      <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-    ),
-    [gap, renderItem],
+    ({ item, index }: ListRenderItemInfo<Item>) => renderItem(item, index),
+    [renderItem],
   );
 
   return (
     <LayoutGate>
-      <FlashList
-        {...refreshProps}
-        data={hasData ? items : undefined}
-        drawDistance={drawDistance}
-        keyExtractor={getKey}
-        getItemType={getItemType}
-        renderItem={renderRow}
-        renderScrollComponent={renderScrollView}
-        overrideProps={OVERRIDE_PROPS}
-        onEndReached={requestNextPage}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        contentContainerStyle={contentPadding}
-        ListHeaderComponent={
-          header || isOutdated ? (
-            <Column style={styles.header}>
-              <OfflineNotice query={query} />
-              {header}
-            </Column>
-          ) : null
-        }
-        ListEmptyComponent={
-          hasData ? (
-            query.hasNextPage ? null : (
-              <EmptyState {...empty} />
-            )
-          ) : (
-            <QueryFallback query={query} />
-          )
-        }
-        ListFooterComponent={
-          <Column>
-            {query.isFetchNextPageError ? (
-              <Notice
-                tone="neutral"
-                message={getErrorText(query.error)}
-                action={{ label: 'Load more', onPress: retryNextPage }}
-              />
+      <GapContext value={gap}>
+        <FlashList
+          {...refreshProps}
+          data={hasData ? items : undefined}
+          drawDistance={drawDistance}
+          keyExtractor={getKey}
+          getItemType={getItemType}
+          renderItem={renderRow}
+          CellRendererComponent={ListCell}
+          renderScrollComponent={renderScrollView}
+          overrideProps={OVERRIDE_PROPS}
+          onEndReached={requestNextPage}
+          onEndReachedThreshold={1}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={contentPadding}
+          ListHeaderComponent={
+            header || isOutdated ? (
+              <Column style={styles.header}>
+                <OfflineNotice query={query} />
+                {header}
+              </Column>
+            ) : null
+          }
+          ListEmptyComponent={
+            hasData ? (
+              query.hasNextPage ? null : (
+                <EmptyState {...empty} />
+              )
             ) : (
-              query.hasNextPage && <Skeleton cardCount={1} />
-            )}
-            {footer}
-          </Column>
-        }
-      />
+              <QueryFallback query={query} />
+            )
+          }
+          ListFooterComponent={
+            <Column>
+              {query.isFetchNextPageError ? (
+                <Notice
+                  tone="neutral"
+                  message={getErrorText(query.error)}
+                  action={{ label: 'Load more', onPress: retryNextPage }}
+                />
+              ) : (
+                query.hasNextPage &&
+                drawDistance > 0 && <Skeleton cardCount={1} />
+              )}
+              {footer}
+            </Column>
+          }
+        />
+      </GapContext>
     </LayoutGate>
   );
 }
+
+const getCellStyle = memoizeStyle((gap: number) => ({ paddingBottom: gap }));
 
 const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -18,12 +18,7 @@ export function Section({ title, detail, action, children }: SectionProps) {
   return (
     <Column style={styles.section}>
       <Row>
-        <Text
-          variant="section"
-          role="heading"
-          aria-level={2}
-          style={styles.title}
-        >
+        <Text variant="section" role="heading" aria-level={2} fill>
           {title}
         </Text>
         {detail ? (
@@ -47,6 +42,5 @@ export function Section({ title, detail, action, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.section - spacing.md },
-  title: { flex: 1 },
   action: { marginVertical: -10, marginRight: -spacing.md },
 });

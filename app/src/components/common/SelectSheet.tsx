@@ -10,7 +10,7 @@ import { BottomSheet } from './BottomSheet';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListGroup, ListRow } from './List';
-import { SearchField } from './TextInput';
+import { SearchField } from './SearchField';
 
 export const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
 export const NO_MATCHES_STATE = {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import { radii, spacing, useTintStyles, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -9,44 +9,43 @@ export interface StatusPillProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
-  style?: StyleProp<ViewStyle>;
+  style?: TextStyle;
 }
 
+/** Its parent must not stretch it: use a `Row`. */
 export const StatusPill = memo(function StatusPill({
   label,
   tone,
   icon,
   style,
 }: StatusPillProps) {
-  const backgroundColor = useTheme().tones[tone].tint;
-  // The outer row stops the pill from stretching in a column.
+  const pillStyle = [styles.pill, useTintStyles()[tone], style];
+  const text = (
+    <Text
+      variant="caption"
+      weight="semibold"
+      color={tone}
+      style={icon ? styles.label : pillStyle}
+    >
+      {label}
+    </Text>
+  );
+  if (!icon) return text;
   return (
-    <View style={[styles.row, style]}>
-      <View style={[styles.pill, { backgroundColor }]}>
-        {icon && <Icon icon={icon} color={tone} size={13} />}
-        <Text
-          variant="caption"
-          weight="semibold"
-          color={tone}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </View>
+    <View style={[styles.row, pillStyle]}>
+      <Icon icon={icon} color={tone} size={13} />
+      {text}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', maxWidth: '100%' },
   pill: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.group,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

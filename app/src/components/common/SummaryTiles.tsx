@@ -33,45 +33,55 @@ export function SummaryTiles({
   const isCompact =
     Math.min(columnCount, tiles.length) > 2 &&
     tiles.some(({ value }) => String(value).length > 6);
+
+  function renderTile({ label, value, tone, icon, onPress }: SummaryTile) {
+    const hasIcon = icon && !isCompact;
+    const valueText = (
+      <Text
+        variant={isCompact ? 'heading' : 'figure'}
+        weight="bold"
+        color={hasIcon ? 'default' : tone}
+        align="center"
+        maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    );
+    return (
+      <Card
+        key={label}
+        testID={`tile-${label}`}
+        onPress={onPress}
+        accessibilityLabel={`${label}: ${value}`}
+        gap={2}
+        style={styles.tile}
+      >
+        {hasIcon ? (
+          <Row gap={6}>
+            <Icon icon={icon} color={tone} size={18} />
+            {valueText}
+          </Row>
+        ) : (
+          valueText
+        )}
+        <Text
+          variant="caption"
+          color="secondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </Card>
+    );
+  }
+
   return (
     <Column gap={spacing.sm}>
       {splitIntoChunks(tiles, columnCount).map((rowTiles, rowIndex) => (
         <Row key={rowIndex} align="stretch">
-          {rowTiles.map(({ label, value, tone, icon, onPress }) => (
-            <Card
-              key={label}
-              testID={`tile-${label}`}
-              onPress={onPress}
-              accessibilityLabel={`${label}: ${value}`}
-              gap={2}
-              style={styles.tile}
-              contentStyle={styles.content}
-            >
-              <Row gap={6}>
-                {icon && !isCompact && (
-                  <Icon icon={icon} color={tone} size={18} />
-                )}
-                <Text
-                  variant={isCompact ? 'heading' : 'figure'}
-                  weight="bold"
-                  color={icon && !isCompact ? 'default' : tone}
-                  align="center"
-                  maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
-                  style={styles.value}
-                >
-                  {value}
-                </Text>
-              </Row>
-              <Text
-                variant="caption"
-                color="secondary"
-                align="center"
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              >
-                {label}
-              </Text>
-            </Card>
-          ))}
+          {rowTiles.map(renderTile)}
         </Row>
       ))}
     </Column>
@@ -79,8 +89,8 @@ export function SummaryTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
-  content: {
+  tile: {
+    flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,

@@ -31,6 +31,8 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Equal-width digits, for times and figures. */
   isTabular?: boolean;
+  /** Sets `flex: 1`. */
+  fill?: boolean;
 }
 
 export function Text({
@@ -39,6 +41,7 @@ export function Text({
   weight,
   align,
   isTabular,
+  fill,
   style,
   ...props
 }: TextProps) {
@@ -55,6 +58,7 @@ export function Text({
         weight && styles[weight],
         align && styles[align],
         isTabular && styles.tabular,
+        fill && styles.fill,
         style,
       ]}
     />
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
   bold: { fontFamily: fonts.bold },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
+  fill: { flex: 1 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

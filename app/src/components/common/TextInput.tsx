@@ -1,12 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, radii, useTheme } from '@/theme';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 
 export const INPUT_HEIGHT = 50;
 const INPUT_PADDING = 14;
@@ -72,44 +69,9 @@ export function TextInput({
   );
 }
 
-interface SearchFieldProps {
-  /** The placeholder and the accessible name. */
-  label: string;
-  value: string;
-  onChange: (value: string) => void;
-}
-
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
-  const { colors } = useTheme();
-  return (
-    <TextInput
-      label={label}
-      placeholder={label}
-      icon={Search}
-      value={value}
-      onChangeText={onChange}
-      autoCorrect={false}
-      autoCapitalize="none"
-      returnKeyType="search"
-      outlineColor={colors.outline}
-      trailing={
-        value ? (
-          <IconButton
-            icon={X}
-            label="Clear"
-            color="secondary"
-            onPress={() => onChange('')}
-          />
-        ) : null
-      }
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.control },
   singleLine: { height: INPUT_HEIGHT },
-
   adornment: {
     position: 'absolute',
     top: 0,

@@ -14,16 +14,18 @@ export function TitleBlock({
   color,
   fill,
 }: TitleBlockProps) {
+  const titleText = (
+    <Text weight="medium" color={color} fill={fill && !description}>
+      {title}
+    </Text>
+  );
+  if (!description) return titleText;
   return (
     <Column gap={2} fill={fill}>
-      <Text weight="medium" color={color}>
-        {title}
+      {titleText}
+      <Text variant="small" color="secondary">
+        {description}
       </Text>
-      {description ? (
-        <Text variant="small" color="secondary">
-          {description}
-        </Text>
-      ) : null}
     </Column>
   );
 }

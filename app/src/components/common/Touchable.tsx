@@ -1,10 +1,11 @@
 import {
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
+export const PRESSED_STYLE = { opacity: 0.6 };
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -16,9 +17,7 @@ export function Touchable({ style, ...props }: TouchableProps) {
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
     />
   );
 }
-
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -35,6 +35,7 @@ export * from './ProgressBar';
 export * from './QueryList';
 export * from './QueryView';
 export * from './Screen';
+export * from './SearchField';
 export * from './Section';
 export * from './SegmentedTabs';
 export * from './SelectSheet';

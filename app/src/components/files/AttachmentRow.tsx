@@ -36,7 +36,7 @@ export function AttachmentRow({
   onRemove,
 }: AttachmentRowProps) {
   return (
-    <Card gap={spacing.xs} contentStyle={styles.row}>
+    <Card gap={spacing.xs} style={styles.row}>
       {file?.previewUri ? (
         <Image
           source={file.previewUri}

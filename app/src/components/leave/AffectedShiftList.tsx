@@ -3,8 +3,14 @@ import type { User } from '@shiftlark/domain/org';
 import { formatShift } from '@shiftlark/domain/rota';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Button, Card, IconText, Section, Text } from '@/components/common';
-import { useSession, useSiteNameGetter } from '@/hooks/common';
+import {
+  useDeferredItems,
+  useSession,
+  useSiteNameGetter,
+} from '@/hooks/common';
 import { openScreen } from '@/services/common';
+
+const FIRST_SCREEN_CARD_COUNT = 4;
 
 export function listManagedShifts(
   { role, siteIds }: User,
@@ -27,6 +33,7 @@ export function AffectedShiftList({
 }: AffectedShiftListProps) {
   const { user, org } = useSession();
   const getSiteName = useSiteNameGetter();
+  const visibleShifts = useDeferredItems(shifts, FIRST_SCREEN_CARD_COUNT);
   if (shifts.length === 0) return null;
   const managedShiftIds = listManagedShifts(user, shifts).map(({ id }) => id);
 
@@ -62,7 +69,7 @@ export function AffectedShiftList({
           : undefined
       }
     >
-      {shifts.map((shift) => (
+      {visibleShifts.map((shift) => (
         <Card
           key={shift.id}
           gap={2}

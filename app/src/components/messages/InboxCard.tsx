@@ -48,7 +48,7 @@ export function InboxCard({
         .filter(Boolean)
         .join(', ')}
       gap={spacing.md}
-      contentStyle={styles.content}
+      style={styles.content}
     >
       {leading}
       <Column gap={2} fill>
@@ -56,7 +56,7 @@ export function InboxCard({
           <Text
             weight={isUnread ? 'bold' : 'medium'}
             numberOfLines={maxLineCount}
-            style={styles.text}
+            fill
           >
             {title}
           </Text>
@@ -67,7 +67,7 @@ export function InboxCard({
             variant="small"
             color={isUnread ? 'default' : 'secondary'}
             numberOfLines={maxLineCount}
-            style={styles.text}
+            fill
           >
             {preview}
           </Text>
@@ -90,7 +90,6 @@ export function InboxCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexDirection: 'row', alignItems: 'flex-start' },
-  text: { flex: 1 },
   caption: { marginTop: spacing.xs },
   badge: { backgroundColor: colors.primaryFill },
   dot: { width: 10, height: 10, marginTop: 5, borderRadius: radii.pill },

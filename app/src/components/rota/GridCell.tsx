@@ -1,75 +1,78 @@
 import { formatShift, type ShiftSummary } from '@shiftlark/domain/rota';
 import { toLocalTime } from '@shiftlark/domain/time';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text, Touchable } from '@/components/common';
+import { useState } from 'react';
+import { PRESSED_STYLE, Text } from '@/components/common';
 import { useTimezone } from '@/hooks/common';
 import {
   createThemedStyles,
-  fonts,
   MIN_TOUCH_SIZE,
   useTheme,
+  useTintStyles,
   type Tone,
 } from '@/theme';
 
 /** Seven columns share the screen's width, which bounds the size of their text. */
 export const MAX_CELL_FONT_SCALE = 1.15;
 
+/** With a basis of 0, a draft's border would widen its column. */
+export const GRID_COLUMN_STYLE = { flexGrow: 1, flexBasis: 8, minWidth: 0 };
+
 interface GridCellProps {
   accessibilityLabel: string;
   /** A cell without a tone is an empty slot. */
   tone?: Tone;
   isDraft?: boolean;
+  /** Makes the cell a column of its row. */
+  fill: boolean;
   onPress?: () => unknown;
-  children: ReactNode;
+  /** One or two lines. */
+  text: string;
 }
 
+/** A single `Text`: a `Touchable` around each of the 50 visible cells would double the grid's views. */
 export function GridCell({
   accessibilityLabel,
   tone,
   isDraft,
+  fill,
   onPress,
-  children,
+  text,
 }: GridCellProps) {
   const styles = useStyles();
-  const { accent, tint } = useTheme().tones[tone ?? 'neutral'];
-  const style = [
-    styles.cell,
-    tone &&
-      (isDraft
-        ? [styles.draft, { borderColor: accent }]
-        : { backgroundColor: tint }),
-  ];
-  const content = (
+  const { tones } = useTheme();
+  const tintStyles = useTintStyles();
+  const [isPressed, setIsPressed] = useState(false);
+  return (
     <Text
-      variant="caption"
-      weight="semibold"
+      role={onPress ? 'button' : 'img'}
+      aria-label={accessibilityLabel}
+      {...(onPress && {
+        onPress: () => onPress(),
+        onPressIn: () => setIsPressed(true),
+        onPressOut: () => setIsPressed(false),
+      })}
+      suppressHighlighting
+      weight={tone ? 'semibold' : 'regular'}
       color={tone ?? 'secondary'}
       align="center"
       maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-      style={tone ? styles.text : styles.emptyText}
+      style={[
+        styles.cell,
+        fill && styles.fill,
+        text.includes('\n') && styles.twoLines,
+        tone ? tintStyles[tone] : styles.empty,
+        tone && isDraft && [styles.draft, { borderColor: tones[tone].accent }],
+        isPressed && PRESSED_STYLE,
+      ]}
     >
-      {children}
+      {text}
     </Text>
-  );
-  return onPress ? (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      style={style}
-    >
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="img" aria-label={accessibilityLabel} style={style}>
-      {content}
-    </View>
   );
 }
 
 interface ShiftCellProps extends Pick<
   GridCellProps,
-  'tone' | 'isDraft' | 'onPress'
+  'tone' | 'isDraft' | 'fill' | 'onPress'
 > {
   shift: ShiftSummary;
   rowName: string;
@@ -88,25 +91,27 @@ export function ShiftCell({
     <GridCell
       {...cellProps}
       accessibilityLabel={`${rowName}, ${formatShift(shift, timezone)}, ${description}`}
-    >
-      {`${toLocalTime(shift.start, timezone)}\n${toLocalTime(shift.end, timezone)}`}
-    </GridCell>
+      text={`${toLocalTime(shift.start, timezone)}\n${toLocalTime(shift.end, timezone)}`}
+    />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: 6,
     borderRadius: 8,
-    backgroundColor: colors.background,
+    fontSize: 13,
+    lineHeight: 32,
+    letterSpacing: -0.2,
   },
+  twoLines: { lineHeight: 16 },
+  fill: GRID_COLUMN_STYLE,
+  empty: { fontSize: 20, backgroundColor: colors.background },
   draft: {
+    paddingVertical: 4.5,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     backgroundColor: colors.surface,
   },
-  text: { fontSize: 13, letterSpacing: -0.2 },
-  emptyText: { fontFamily: fonts.regular, fontSize: 20, lineHeight: 24 },
 }));

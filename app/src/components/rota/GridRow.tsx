@@ -20,7 +20,7 @@ import { Column, Row, Text } from '@/components/common';
 import { useTimezone } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 import { createThemedStyles, spacing } from '@/theme';
-import { GridCell, ShiftCell } from './GridCell';
+import { GRID_COLUMN_STYLE, GridCell, ShiftCell } from './GridCell';
 import { WarningList } from './WarningList';
 
 export const GRID_GAP = 3;
@@ -56,7 +56,7 @@ export const GridRow = memo(function GridRow({
     otherSiteMin > 0 && `${formatDuration(otherSiteMin)} elsewhere`,
   ];
 
-  function renderShift(shift: Shift, date: LocalDate) {
+  function renderShift(shift: Shift, date: LocalDate, fill: boolean) {
     const hasWarning = warnings.some(({ shiftIds }) =>
       shiftIds.includes(shift.id),
     );
@@ -69,6 +69,7 @@ export const GridRow = memo(function GridRow({
         description={shift.status + (hasWarning ? ', warning' : '')}
         tone={hasWarning ? 'warning' : assignmentTone}
         isDraft={shift.status === 'draft'}
+        fill={fill}
         onPress={() => openScreen('ShiftForm', { siteId, date, user, shift })}
       />
     );
@@ -81,15 +82,46 @@ export const GridRow = memo(function GridRow({
     const dayPart = absence && getAbsentDayPart(absence, date);
     return (
       <GridCell
+        key={date}
+        fill
         tone={absence && 'pink'}
         accessibilityLabel={`Add shift: ${user.name}, ${formatDate(date)}${absence ? `, ${ABSENCE_TYPE_LABELS[absence.type]}` : ''}`}
         onPress={() => openScreen('ShiftForm', { siteId, date, user })}
-      >
-        {dayPart
-          ? (absence.kind === 'leave' ? 'Leave' : 'Sick') +
-            DAY_PART_SUFFIXES[dayPart]
-          : '+'}
-      </GridCell>
+        text={
+          dayPart
+            ? (absence.kind === 'leave' ? 'Leave' : 'Sick') +
+              DAY_PART_SUFFIXES[dayPart]
+            : '+'
+        }
+      />
+    );
+  }
+
+  function renderDay(date: LocalDate) {
+    const dayShifts = shiftsByDate.get(date) ?? [];
+    const otherShifts = otherShiftsByDate.get(date) ?? [];
+    const cellCount = dayShifts.length + otherShifts.length;
+    if (cellCount === 0) return renderEmptyCell(date);
+    const fill = cellCount === 1;
+    const cells = [
+      ...dayShifts.map((shift) => renderShift(shift, date, fill)),
+      ...otherShifts.map((shift) => (
+        <ShiftCell
+          key={shift.id}
+          shift={shift}
+          rowName={user.name}
+          description="at another site"
+          tone="neutral"
+          fill={fill}
+        />
+      )),
+    ];
+    return fill ? (
+      cells[0]
+    ) : (
+      <Column key={date} gap={GRID_GAP} style={GRID_COLUMN_STYLE}>
+        {cells}
+      </Column>
     );
   }
 
@@ -100,7 +132,7 @@ export const GridRow = memo(function GridRow({
           variant="label"
           weight="semibold"
           color={user.id ? 'default' : 'violet'}
-          style={styles.name}
+          fill
         >
           {user.name}
         </Text>
@@ -114,23 +146,7 @@ export const GridRow = memo(function GridRow({
         </Text>
       </Row>
       <Row gap={GRID_GAP} align="flex-start">
-        {listDates(getWeekRange(weekStart)).map((date) => (
-          <Column key={date} gap={GRID_GAP} fill>
-            {shiftsByDate.get(date)?.map((shift) => renderShift(shift, date))}
-            {otherShiftsByDate.get(date)?.map((shift) => (
-              <ShiftCell
-                key={shift.id}
-                shift={shift}
-                rowName={user.name}
-                description="at another site"
-                tone="neutral"
-              />
-            ))}
-            {!shiftsByDate.has(date) &&
-              !otherShiftsByDate.has(date) &&
-              renderEmptyCell(date)}
-          </Column>
-        ))}
+        {listDates(getWeekRange(weekStart)).map(renderDay)}
       </Row>
       {warnings.length > 0 && (
         <Column gap={2} style={styles.inset}>
@@ -143,6 +159,9 @@ export const GridRow = memo(function GridRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
+    // Cancels the list's padding, so that the columns align with the day headers.
+    top: -spacing.xs,
+    marginHorizontal: -spacing.screen,
     gap: 6,
     padding: spacing.sm,
     paddingBottom: 10,
@@ -151,6 +170,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   inset: { paddingHorizontal: spacing.xs },
-  name: { flex: 1 },
   total: { maxWidth: '55%' },
 }));

@@ -31,7 +31,7 @@ function PastShiftRow({ shift }: { shift: Shift }) {
   const styles = useStyles();
   return (
     <Card
-      contentStyle={styles.pastShift}
+      style={styles.pastShift}
       onPress={() => openScreen('ShiftDetail', { shiftId: shift.id })}
     >
       <Row justify="space-between" wrap>

@@ -1,6 +1,6 @@
 import type { Shift, SiteWeek } from '@shiftlark/domain/rota';
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { QueryList, Text } from '@/components/common';
 import { useSession } from '@/hooks/common';
 import type { useRotaRows } from '@/hooks/rota/useRotaEditor';
@@ -44,11 +44,7 @@ export function RotaGrid({
         title: 'No staff at this site',
         message: 'Your admin can add them in the employer console.',
       }}
-      renderItem={(row) => (
-        <View style={styles.row}>
-          <GridRow row={row} {...siteWeek} />
-        </View>
-      )}
+      renderItem={(row) => <GridRow row={row} {...siteWeek} />}
       footer={
         query.data && (
           <Text
@@ -67,7 +63,5 @@ export function RotaGrid({
 }
 
 const styles = StyleSheet.create({
-  // Rows span the full width, so that they align with the day headers.
-  row: { top: -spacing.xs, marginHorizontal: -spacing.screen },
   legend: { marginTop: spacing.md },
 });

@@ -117,9 +117,9 @@ export function AttendanceCard({ row, now }: AttendanceCardProps) {
         <Avatar name={row.userName} size={40} />
         <Column gap={0} fill>
           <Row align="flex-start">
-            <Column fill>
-              <Text variant="heading">{row.userName}</Text>
-            </Column>
+            <Text variant="heading" fill>
+              {row.userName}
+            </Text>
             <StatusPill {...pill} />
           </Row>
           <Text variant="small" isTabular>

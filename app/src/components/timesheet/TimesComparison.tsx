@@ -74,11 +74,7 @@ export function TimesComparison({ entry }: { entry: TimesheetEntry }) {
             </Text>
             {times && times.end ? (
               <Text variant="caption" color={color}>
-                {formatDuration(times.workedMin)} of work{'\n'}
-                {times.breakMin > 0
-                  ? formatDuration(times.breakMin)
-                  : 'No'}{' '}
-                break
+                {`${formatDuration(times.workedMin)} of work\n${times.breakMin > 0 ? formatDuration(times.breakMin) : 'No'} break`}
               </Text>
             ) : null}
           </Column>

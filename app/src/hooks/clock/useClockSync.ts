@@ -13,7 +13,7 @@ import { useHome } from '@/hooks/home/useHome';
 import { buildLiveActivityContent } from '@/services/clock/live-activity-content';
 import { retryWithBackoff } from '@/services/clock/retry-with-backoff';
 import { invalidateAreas } from '@/services/common';
-import { useClockState, type DeviceClock } from './useClockState';
+import { useDeferredClockState, type DeviceClock } from './useClockState';
 
 /** For side effects whose failure must not affect clocking. Each runs again on the next change. */
 function runIgnoringFailure(operation: () => Promise<unknown>): void {
@@ -87,7 +87,7 @@ function useLiveActivity({ isLoaded, workPeriod, shifts }: DeviceClock): void {
 
 /** Keeps the device's clock, the server and the Lock Screen consistent while a user is signed in. */
 export function useClockSync(): void {
-  const clock = useClockState();
+  const clock = useDeferredClockState();
   useServerStatus(clock);
   useQueueDelivery(clock);
   useBackgroundDelivery(clock);

@@ -2,6 +2,7 @@ export { useAdapters } from '@/contexts/AdaptersProvider';
 export { useAvailableScreens } from '@/contexts/available-screens';
 export { useApi, useSession } from '@/contexts/SessionProvider';
 export * from './useApiMutation';
+export * from './useDeferredItems';
 export * from './useDeviceState';
 export * from './useFormSubmit';
 export * from './useNow';

@@ -23,6 +23,10 @@ import { useCompliance } from '@/hooks/compliance/useCompliance';
 
 type Filter = ComplianceFindingType | 'all';
 
+function matchesFilter({ findings }: ComplianceRow, filter: Filter): boolean {
+  return filter === 'all' || findings.some(({ type }) => type === filter);
+}
+
 /** Sorts all rows by severity, or returns the rows with a finding of one type, which is moved to the front. */
 function selectRows(
   rows: readonly ComplianceRow[],
@@ -33,7 +37,7 @@ function selectRows(
       first ? FINDING_TYPES.indexOf(first.type) : FINDING_TYPES.length,
     );
   return rows
-    .filter(({ findings }) => findings.some(({ type }) => type === filter))
+    .filter((row) => matchesFilter(row, filter))
     .map(({ user, findings }) => ({
       user,
       findings: sortBy(findings, ({ type }) => Number(type !== filter)),
@@ -57,7 +61,7 @@ export function ComplianceScreen() {
     .map((value) => ({
       value,
       label: value === 'all' ? 'All' : FINDING_APPEARANCES[value].label,
-      count: selectRows(matchingRows, value).length,
+      count: matchingRows.filter((row) => matchesFilter(row, value)).length,
     }))
     .filter(
       ({ value, count }) => count > 0 || value === filter || value === 'all',

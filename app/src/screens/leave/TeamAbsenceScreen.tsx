@@ -9,12 +9,10 @@ import {
 } from '@shiftlark/domain/time';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   Button,
-  Card,
   LegendItem,
-  ListRow,
+  ListRowCard,
   MonthGrid,
   PeriodStepper,
   QueryList,
@@ -102,9 +100,10 @@ export function TeamAbsenceScreen() {
           message: 'Leave and sickness will appear here.',
         }}
         renderItem={(absence) => (
-          <Card tone={getAbsenceTone(absence)} contentStyle={styles.row}>
-            <ListRow {...toAbsenceRow(absence, today)} />
-          </Card>
+          <ListRowCard
+            {...toAbsenceRow(absence, today)}
+            edgeTone={getAbsenceTone(absence)}
+          />
         )}
         header={
           // After a failed load, a calendar without marks would mean that nobody is off.
@@ -153,5 +152,3 @@ export function TeamAbsenceScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ row: { padding: 0 } });

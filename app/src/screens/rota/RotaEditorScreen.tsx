@@ -1,5 +1,6 @@
+import { formatHours } from '@shiftlark/domain/analytics';
 import { sumBy } from '@shiftlark/domain/common';
-import { formatDuration, getWeekStart } from '@shiftlark/domain/time';
+import { getWeekStart } from '@shiftlark/domain/time';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -51,7 +52,7 @@ function SiteRotaEditor({
       actions={
         <>
           {weekMin > 0 && (
-            <StatusPill tone="neutral" label={formatDuration(weekMin)} />
+            <StatusPill tone="neutral" label={formatHours(weekMin)} />
           )}
           <IconButton
             icon={isGrid ? List : LayoutGrid}

@@ -16,25 +16,35 @@ import {
 } from '@/components/common';
 import { ShiftFacts } from '@/components/rota/ShiftFacts';
 import { WarningList } from '@/components/rota/WarningList';
-import { useNow, useSession, useTimezone } from '@/hooks/common';
+import {
+  useDeferredItems,
+  useNow,
+  useSession,
+  useTimezone,
+} from '@/hooks/common';
 import { usePickUpShift } from '@/hooks/rota/useOpenShifts';
 import { useShiftDetail } from '@/hooks/rota/useShifts';
 import { openScreen, type ScreenProps } from '@/services/common';
 
 const COLLEAGUE_PAGE_SIZE = 20;
+const FIRST_SCREEN_ROW_COUNT = 8;
 
 function ColleagueList({
   colleagueShifts,
 }: Pick<ShiftDetail, 'colleagueShifts'>) {
   const timezone = useTimezone();
   const [visibleCount, setVisibleCount] = useState(COLLEAGUE_PAGE_SIZE);
+  const visibleShifts = useDeferredItems(
+    colleagueShifts.slice(0, visibleCount),
+    FIRST_SCREEN_ROW_COUNT,
+  );
   return (
     <Section title="Who else is on">
       {colleagueShifts.length === 0 && (
         <Text color="secondary">Nobody else is on the rota at this time.</Text>
       )}
       <ListGroup>
-        {colleagueShifts.slice(0, visibleCount).map((shift) => (
+        {visibleShifts.map((shift) => (
           <ListRow
             key={shift.id}
             title={shift.userName}
