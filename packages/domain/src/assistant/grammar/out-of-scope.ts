@@ -1,7 +1,8 @@
 import { splitWords } from '../lexicon';
 import { compilePattern } from '../patterns';
 import { OUT_OF_SCOPE_WORDS } from '../vocabulary/word-classes';
-import { skipWords } from './fragments';
+import { AUXILIARY, PERSON, skipWords } from './fragments';
+import { UNSUPPORTED_DETAILS } from './unsupported-details';
 
 const UNSUPPORTED_TOPIC = compilePattern`${splitWords(OUT_OF_SCOPE_WORDS).join('|')}`;
 
@@ -46,6 +47,13 @@ const UNRECOGNISED_HEAD = compilePattern`^(?!.*(DATE|when|left|balance|approv|pe
   |(has|did|does|will) USER OTHER (to )?(his |him )?holiday
 )`;
 
+/** An unrecognised word is the predicate or restricts the subject, so an answer without it would be to another question. */
+const UNRECOGNISED_PREDICATE = compilePattern`
+  ^(${AUXILIARY} )?(${PERSON}|what)( (${AUXILIARY}|not|been))* OTHER (about |at |with )?(the|his|him|my|USER) (rota|incident|timesheet)  # who complained about the rota
+  |(staff|anyone|rota|shift|DATE) (who|that) (has|is|can) (an? )?OTHER$  # anyone on the rota who has a van
+  |^who (work|worked) (the )?OTHER$|(turn|switch) (off|on) (the |his )?OTHER
+`;
+
 const TEAM_SUBJECT = compilePattern`
   who|anyone|everyone|nobody|staff|USER|shift|rota|hours|holiday|sick|absent|timesheet|approval|approve|swap|request
   |document|certificate|compliance|contract|policy|sign|unsigned|unfilled|cover|replace|incident|refusal|refused|reports
@@ -63,6 +71,8 @@ export function isOutOfScope(text: string): boolean {
       FIRST_PERSON_STATEMENT,
       PREMISES,
       UNRECOGNISED_HEAD,
+      UNRECOGNISED_PREDICATE,
+      ...UNSUPPORTED_DETAILS,
     ].some((pattern) => pattern.test(text)) ||
     (text.includes('OTHER') && !TEAM_SUBJECT.test(text))
   );

@@ -83,4 +83,5 @@ export const SYNONYM_TABLE = `
   times: instances occasions occurrences; extra: additional; expected: expecting expect; short: thin;
   list: summarise summarize outline provide identify fetch compare search confirm advise overview rundown;
   owed: owe owing; failed: fail fails; full: fully; happened: happen happens; look: looks looking;
+  stay: stays stayed staying;
 `;

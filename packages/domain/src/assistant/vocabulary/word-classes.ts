@@ -9,7 +9,8 @@ export const DOMAIN_WORDS = `
   putting moving cancelling changing adding removing deleting booking worst unauthorised attendance
   training badge ticket card insurance registration medical self non roll line knock active live hands
   agreed declined rejected denied serve calculate calendar conduct first second third aid worth towards
-  clashes plans planner pattern history position lose borrow
+  clashes plans planner pattern history position lose borrow outside using seen swapped longest
+  leaving likely probably
 `;
 
 export const CHANGE_VERBS = `
@@ -31,6 +32,7 @@ export const OUT_OF_SCOPE_WORDS = `
   takings revenue profit turnover stock invoice invoices appraisal appraisals probation performance
   wrong incorrect broken error crashing login factor calculated explain meaning mean means minimum maximum timer timers notice contracted job jobs tv telly
   template form parcel changed moved cancelled removed deleted added amended edited corrected adjusted
+  reason reasons predict interview notification notifications leavers resigned anniversary agency remote remotely app
 `;
 
 export const FUNCTION_WORDS = `
