@@ -1,6 +1,11 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { groupBy, indexById, removeDuplicates } from '@shiftlark/domain/common';
+import {
+  groupBy,
+  indexById,
+  removeDuplicates,
+  sortBy,
+} from '@shiftlark/domain/common';
 import type { LeaveDates, SicknessDates } from '@shiftlark/domain/leave';
 import { sharesSite } from '@shiftlark/domain/org';
 import { getMonthRange, getMonthStart } from '@shiftlark/domain/time';
@@ -27,6 +32,8 @@ import type { ScheduleUpdate } from './schedule-changes';
 
 /** Below Firestore's limit of 1 MiB for a document. */
 const MAX_CALENDAR_BYTE_COUNT = 900_000;
+/** A commit is limited to 10 MiB, or 4 MiB in the emulator. Open sickness changes every future calendar of its sites. */
+const MAX_TOTAL_BYTE_COUNT = 3_500_000;
 
 type AbsenceCopy = LeaveDates | SicknessDates;
 
@@ -114,7 +121,7 @@ function replaceAbsences(
     ...storedCopies.filter(({ userId }) => !schedulesById.has(userId)),
     ...copies.filter((copy) => sharesSite(copy, calendar)),
   ];
-  const absences = filterAbsenceCopies(
+  return filterAbsenceCopies(
     {
       requests: replaceCopies(
         calendar.absences.requests,
@@ -127,9 +134,26 @@ function replaceAbsences(
     },
     calendar,
   );
-  return Buffer.byteLength(JSON.stringify(absences)) > MAX_CALENDAR_BYTE_COUNT
-    ? null
-    : absences;
+}
+
+/** Drops the absences of the largest `calendars` until the rest fit, so that no size limit can refuse a change of absence. */
+function limitCalendarSizes(
+  calendars: AbsenceCalendarRecord[],
+): AbsenceCalendarRecord[] {
+  const sizedCalendars = calendars.map((calendar) => ({
+    calendar,
+    byteCount: Buffer.byteLength(JSON.stringify(calendar)),
+  }));
+  let totalByteCount = 0;
+  return sortBy(sizedCalendars, ({ byteCount }) => byteCount).map(
+    ({ calendar, byteCount }) => {
+      totalByteCount += byteCount;
+      return byteCount > MAX_CALENDAR_BYTE_COUNT ||
+        totalByteCount > MAX_TOTAL_BYTE_COUNT
+        ? { ...calendar, absences: null }
+        : calendar;
+    },
+  );
 }
 
 export async function writeAbsenceCalendars(
@@ -164,18 +188,17 @@ export async function writeAbsenceCalendars(
       calendars.push(await buildCalendar(context, transaction, changedRequest));
   }
 
-  for (const calendar of calendars) {
-    const reference = context.db.absenceCalendars.doc(calendar.id);
-    const requestIds = [
+  const nextCalendars = calendars.map((calendar) => ({
+    ...calendar,
+    requestIds: [
       ...calendar.requestIds.filter((id) => !previousRequestsById.has(id)),
       ...(requestsByCalendarId.get(calendar.id) ?? []).map(({ id }) => id),
-    ];
-    if (requestIds.length === 0) transaction.delete(reference);
-    else
-      transaction.set(reference, {
-        ...calendar,
-        requestIds,
-        absences: replaceAbsences(calendar, schedules),
-      });
+    ],
+    absences: replaceAbsences(calendar, schedules),
+  }));
+  for (const calendar of limitCalendarSizes(nextCalendars)) {
+    const reference = context.db.absenceCalendars.doc(calendar.id);
+    if (calendar.requestIds.length === 0) transaction.delete(reference);
+    else transaction.set(reference, calendar);
   }
 }

@@ -132,24 +132,33 @@ test('concurrent leave requests each show the other', async () => {
   ).toEqual([[items[1].id], [items[0].id]]);
 });
 
-test('a calendar that outgrows a document blocks no absence and loses no fact', async () => {
-  const team = await createScheduledTeam();
-  const { absenceCalendars } = team.org.db;
-  const report = {
-    userId: 'other',
-    userName: 'x'.repeat(900_000),
-    startDate: '2027-01-01',
-    endDate: null,
-  };
-  for (const { id } of await listRecords(absenceCalendars))
-    await absenceCalendars.doc(id).update({ 'absences.reports': [report] });
-  await reportSickness(team.ben, '2027-01-11');
-  expect(await listRecords(absenceCalendars)).toMatchObject([
-    { absences: null },
-    { absences: null },
-  ]);
-  await team.expectCurrentLists();
-});
+test.each([
+  ['a document', 900_000, 8],
+  ['a transaction', 800_000, 4],
+])(
+  'calendars that outgrow %s block no absence and lose no fact',
+  async (_, byteCount, droppedCount) => {
+    const team = await createScheduledTeam();
+    const { absenceCalendars } = team.org.db;
+    for (const month of [3, 4, 5, 6, 7, 8])
+      await requestLeave(team.amy, `2027-0${month}-10`);
+    const report = {
+      userId: 'other',
+      userName: 'x'.repeat(byteCount),
+      siteIds: [],
+      startDate: '2027-01-01',
+      endDate: null,
+      expectedReturn: null,
+    };
+    for (const { id } of await listRecords(absenceCalendars))
+      await absenceCalendars.doc(id).update({ 'absences.reports': [report] });
+    await reportSickness(team.ben, '2027-01-11');
+    expect(
+      await listRecords(absenceCalendars.where('absences', '==', null)),
+    ).toHaveLength(droppedCount);
+    await team.expectCurrentLists();
+  },
+);
 
 test('the editor lists a leaver until their last shift, if that is after their leaving date', async () => {
   const { manager, amy, siteWeek, updateUser } = await createScheduledTeam();

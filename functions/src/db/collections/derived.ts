@@ -77,7 +77,7 @@ export interface AbsenceCalendarRecord extends DateRange {
   id: string;
   siteIds: string[];
   requestIds: string[];
-  /** `null` if they would exceed the size limit of a document. */
+  /** `null` if they would exceed the size limit of a document or a transaction. */
   absences: AbsenceCopies | null;
 }
 
