@@ -1,4 +1,5 @@
 import { ApiError } from '@shiftlark/api';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { object, string } from 'yup';
 import { useSchemaForm } from '@/hooks/common';
@@ -54,6 +55,16 @@ test('submits the cast values once after a double tap, then closes', async () =>
   });
   expect(onSubmit.mock.calls).toEqual([[{ note: 'Late bus' }]]);
   expect(getRouteName()).toBe('Previous');
+});
+
+test('shows an offline notice, and keeps the input when the connection returns', async () => {
+  await renderForm(jest.fn(), 'Late bus');
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+
+  act(() => onlineManager.setOnline(true));
+  expect(screen.queryByText(/You’re offline/)).toBeNull();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Late bus');
 });
 
 test('keeps the input after a failure, and asks before discarding it', async () => {

@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef } from 'react';
 import {
   useFormState,
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useFormSubmit } from '@/hooks/common';
+import { useFormSubmit, useIsOnline } from '@/hooks/common';
 import { requestConfirmation } from '@/services/common';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -24,6 +25,8 @@ interface FormScreenProps<Values extends FieldValues, Result> extends Omit<
   isSubmitDisabled?: boolean;
   /** Overrides the form's dirty state as the condition for the discard confirmation. */
   hasUnsavedChanges?: boolean;
+  /** Follows the notice that the device is offline. */
+  offlineAdvice?: string;
 }
 
 /** A scrolling form with a fixed submit button, which asks before discarding input. */
@@ -34,10 +37,13 @@ export function FormScreen<Values extends FieldValues, Result>({
   onSuccess,
   isSubmitDisabled,
   hasUnsavedChanges,
+  offlineAdvice = 'You can still fill it in.',
   footer,
+  children,
   ...screenProps
 }: FormScreenProps<Values, Result>) {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { isDirty, errors } = useFormState({ control: form.control });
   const isSaved = useRef(false);
   const { submitForm, isSubmitting, errorText } = useFormSubmit(
@@ -82,6 +88,15 @@ export function FormScreen<Values extends FieldValues, Result>({
           />
         </>
       }
-    />
+    >
+      {!isOnline && (
+        <Notice
+          tone="warning"
+          icon={CloudOff}
+          message={`You’re offline, so this can’t be sent yet. ${offlineAdvice}`}
+        />
+      )}
+      {children}
+    </ScrollScreen>
   );
 }

@@ -103,16 +103,22 @@ export function QueryFallbackScreen({
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
+  /** True if the screen already shows an `OfflineNotice`. */
+  omitsNotice?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the loading, error, offline and loaded states of `query` as siblings in its parent. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  omitsNotice,
+  children,
+}: QueryViewProps<Data>) {
   if (query.data === undefined || isAccessError(query.error))
     return <QueryFallback query={query} />;
   return (
     <>
-      <OfflineNotice query={query} />
+      {!omitsNotice && <OfflineNotice query={query} />}
       {children(query.data)}
     </>
   );

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View, type FlexStyle } from 'react-native';
 import { radii, spacing, useTintStyles, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,7 +9,7 @@ export interface StatusPillProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
-  style?: TextStyle;
+  style?: FlexStyle;
 }
 
 /** Its parent must not stretch it: use a `Row`. */

@@ -19,6 +19,11 @@ interface InboxCardProps {
   onPress: () => void;
 }
 
+/** Inserts word joiners, so that a line never breaks inside `09:00–17:00`. */
+function joinTimeRanges(text: string): string {
+  return text.replace(/(\d–)(?=\d)/g, '$1\u2060');
+}
+
 /** A thread, an announcement or a notification in a list. */
 export function InboxCard({
   leading,
@@ -69,7 +74,7 @@ export function InboxCard({
             numberOfLines={maxLineCount}
             fill
           >
-            {preview}
+            {joinTimeRanges(preview)}
           </Text>
           {unreadCount ? (
             <Badge count={unreadCount} style={styles.badge} />

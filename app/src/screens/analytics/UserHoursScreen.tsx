@@ -12,6 +12,7 @@ import {
   QueryView,
   Screen,
   Section,
+  useIsOutdated,
 } from '@/components/common';
 import { EntryCard } from '@/components/timesheet/EntryCard';
 import { useHoursReport } from '@/hooks/analytics/useHoursReport';
@@ -31,6 +32,7 @@ export function UserHoursScreen({
   const siteName = useSiteName(siteId);
   const { query: reportQuery } = useHoursReport(filter);
   const timesheetQuery = useTimesheet({ startDate, endDate }, userId);
+  const isOutdated = useIsOutdated(timesheetQuery);
   const timesheet = timesheetQuery.data;
   const siteIds = siteId ? [siteId] : user.siteIds;
   const otherSitesMin = sumBy(timesheet?.entries ?? [], (entry) =>
@@ -54,7 +56,7 @@ export function UserHoursScreen({
         header={
           timesheet && (
             <>
-              <QueryView query={reportQuery}>
+              <QueryView query={reportQuery} omitsNotice={isOutdated}>
                 {(report) => <HoursSummary report={report} range={filter} />}
               </QueryView>
               {otherSitesMin > 0 && (

@@ -14,7 +14,7 @@ import {
   FormScreen,
   Notice,
 } from '@/components/common';
-import { useIsOnline, useSchemaForm, useToday, useUuid } from '@/hooks/common';
+import { useSchemaForm, useToday, useUuid } from '@/hooks/common';
 import { useUserLeave } from '@/hooks/leave/useMyLeave';
 import { useReportSickness } from '@/hooks/leave/useSickness';
 import { replaceScreen, type ScreenProps } from '@/services/common';
@@ -34,7 +34,6 @@ export function NewSicknessReportScreen({
 }: ScreenProps<'NewSicknessReport'>) {
   const userId = route.params?.userId;
   const today = useToday();
-  const isOnline = useIsOnline();
   const id = useUuid();
   const { data: leave } = useUserLeave(userId);
   const reportSickness = useReportSickness();
@@ -63,13 +62,10 @@ export function NewSicknessReportScreen({
         reportSickness.mutateAsync({ ...values, id, userId })
       }
       onSuccess={showReport}
+      offlineAdvice={
+        userId ? undefined : 'If your shift is soon, phone your manager.'
+      }
     >
-      {!isOnline && !userId && (
-        <Notice
-          tone="warning"
-          message="You’re offline, so this can’t be sent. If your shift is soon, phone your manager."
-        />
-      )}
       {openReport && (
         <Notice
           tone="warning"

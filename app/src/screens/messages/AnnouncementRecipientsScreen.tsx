@@ -3,8 +3,7 @@ import { useState } from 'react';
 import {
   Avatar,
   Card,
-  ListGroup,
-  ListRow,
+  ListRowCard,
   ProgressBar,
   QueryList,
   Screen,
@@ -77,13 +76,11 @@ export function AnnouncementRecipientsScreen({
               : 'Everyone has read it',
         }}
         renderItem={({ name, readAt }) => (
-          <ListGroup>
-            <ListRow
-              title={name}
-              description={readAt ? formatDayAndTime(readAt) : undefined}
-              leading={<Avatar name={name} size={36} />}
-            />
-          </ListGroup>
+          <ListRowCard
+            title={name}
+            description={readAt ? formatDayAndTime(readAt) : undefined}
+            leading={<Avatar name={name} size={36} />}
+          />
         )}
       />
     </Screen>

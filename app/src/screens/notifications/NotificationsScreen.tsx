@@ -38,7 +38,8 @@ export function NotificationsScreen() {
         />
       }
       toolbar={
-        unreadCount > 0 && (
+        unreadCount > 0 &&
+        !query.isLoadingError && (
           <Row justify="space-between" wrap>
             <Text variant="label" color="secondary">
               {formatBadgeCount(unreadCount)} unread
