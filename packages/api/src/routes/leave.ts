@@ -13,6 +13,7 @@ import {
   sicknessReportSchema,
   workDatesSchema,
   type AffectedShift,
+  type LeaveApprovalRow,
   type LeaveRequest,
   type LeaveRequestDetail,
   type SicknessReport,
@@ -56,7 +57,7 @@ export const leaveRoutes = {
     path: '/leave/approvals',
     role: 'manager',
     input: object({ cursor: cursorSchema }),
-    response: declareResponse<Page<LeaveRequest>>(),
+    response: declareResponse<Page<LeaveApprovalRow>>(),
   },
   listTeamAbsences: {
     method: 'GET',
