@@ -53,6 +53,7 @@ export function PersonPickerScreen<
         items={filterBySearchText(people, searchText, ({ name }) => name)}
         gap={spacing.sm}
         empty={searchText.trim() ? NO_MATCHES_STATE : { ...empty, icon: Users }}
+        initialRowCount={10}
         renderItem={(person) => (
           <ListRowCard
             title={person.name}

@@ -61,6 +61,7 @@ export function DocumentList({ category }: { category: DocumentCategory }) {
       empty={EMPTY_STATES[category]}
       getKey={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
+      initialRowCount={9}
       renderItem={(item) =>
         typeof item === 'string' ? (
           <Section title={item} />

@@ -55,7 +55,7 @@ export function LeaveApprovalList() {
       <QueryList
         query={query}
         items={query.data}
-        renderItem={(request) => (
+        initialRowCount={3} renderItem={(request) => (
           <LeaveApprovalCard
             request={request}
             renderFooter={renderDecisionButtons}

@@ -42,6 +42,7 @@ export const ThreadList = memo(function ThreadList() {
           onPress: () => openScreen('NewThread'),
         },
       }}
+      initialRowCount={8}
       renderItem={(thread) => {
         const { unreadCount } = getParticipant(thread, user.id);
         return (

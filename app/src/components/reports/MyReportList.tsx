@@ -42,6 +42,7 @@ export function MyReportList() {
         title: 'No reports sent',
         message: 'Reports you send appear here, with your manager’s response.',
       }}
+      initialRowCount={4}
       renderItem={(report) => <ReportCard report={report} />}
     />
   );

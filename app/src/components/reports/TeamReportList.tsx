@@ -34,6 +34,7 @@ export function TeamReportList({ kind }: { kind: ReportKind | undefined }) {
           status === 'submitted' ? 'Nothing to review' : `No ${status} reports`,
         message: 'You’re notified when someone at your sites sends a report.',
       }}
+      initialRowCount={5}
       renderItem={(report) => <ReportCard report={report} hasAuthor />}
     />
   );

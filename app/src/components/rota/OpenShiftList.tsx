@@ -21,6 +21,7 @@ export function OpenShiftList() {
         title: 'No open shifts',
         message: 'We’ll let you know when there’s one to pick up.',
       }}
+      initialRowCount={5}
       renderItem={({ shift, blocker, warnings }) => (
         <ShiftCard
           shift={shift}

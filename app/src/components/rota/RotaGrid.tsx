@@ -44,6 +44,7 @@ export function RotaGrid({
         title: 'No staff at this site',
         message: 'Your admin can add them in the employer console.',
       }}
+      initialRowCount={7}
       renderItem={(row) => <GridRow row={row} {...siteWeek} />}
       footer={
         query.data && (

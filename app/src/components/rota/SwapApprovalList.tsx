@@ -35,6 +35,7 @@ export function SwapApprovalList() {
     <QueryList
       query={query}
       items={query.data}
+      initialRowCount={3}
       renderItem={renderSwap}
       empty={{
         ...NOTHING_TO_APPROVE_STATE,

@@ -94,6 +94,7 @@ export function SwapList() {
         title: 'No swaps yet',
         message: 'Open one of your shifts and choose Offer swap.',
       }}
+      initialRowCount={3}
       renderItem={(swap) => (
         <SwapCard
           swap={swap}

@@ -10,6 +10,7 @@ import {
   type Instant,
 } from '@shiftlark/domain/time';
 import type { AttendanceRow } from '@shiftlark/domain/timesheet';
+import { memo } from 'react';
 import {
   Avatar,
   Button,
@@ -74,7 +75,10 @@ function describeRow(
   };
 }
 
-export function AttendanceCard({ row, now }: AttendanceCardProps) {
+export const AttendanceCard = memo(function AttendanceCard({
+  row,
+  now,
+}: AttendanceCardProps) {
   const { user, org, sites } = useSession();
   const { userId, workPeriod, absence } = row;
   const { detail, ...pill } = describeRow(row, now, org.timezone);
@@ -132,4 +136,4 @@ export function AttendanceCard({ row, now }: AttendanceCardProps) {
       </Row>
     </Card>
   );
-}
+});

@@ -16,6 +16,7 @@ export function QueriedEntryList() {
         message:
           'Hours that are waiting for a reply or a finish time appear here.',
       }}
+      initialRowCount={3}
       renderItem={(entry) => <TeamEntryCard entry={entry} tone="danger" />}
     />
   );

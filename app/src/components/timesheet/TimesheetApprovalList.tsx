@@ -33,6 +33,7 @@ export function TimesheetApprovalList() {
           />
         )
       }
+      initialRowCount={3}
       renderItem={(entry) => (
         <TeamEntryCard
           entry={entry}

@@ -66,6 +66,7 @@ export function PayrollExportScreen({
             </>
           )
         }
+        initialRowCount={4}
         renderItem={(issue) => <PayrollIssueCard issue={issue} />}
         empty={hasRows ? NO_ISSUES_STATE : NO_ROWS_STATE}
       />

@@ -114,6 +114,7 @@ export function TeamHoursScreen({
             </>
           )
         }
+        initialRowCount={3}
         renderItem={(item, index) => (
           <HoursTableRow
             item={item}

@@ -75,6 +75,7 @@ export function UserHoursScreen({
             </>
           )
         }
+        initialRowCount={3}
         renderItem={(entry) => (
           <EntryCard
             entry={entry}

@@ -99,6 +99,7 @@ export function TeamAbsenceScreen() {
           title: 'Nobody is off',
           message: 'Leave and sickness will appear here.',
         }}
+        initialRowCount={3}
         renderItem={(absence) => (
           <ListRowCard
             {...toAbsenceRow(absence, today)}

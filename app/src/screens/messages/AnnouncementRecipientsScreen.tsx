@@ -75,6 +75,7 @@ export function AnnouncementRecipientsScreen({
               ? 'Nobody has read it yet'
               : 'Everyone has read it',
         }}
+        initialRowCount={9}
         renderItem={({ name, readAt }) => (
           <ListRowCard
             title={name}

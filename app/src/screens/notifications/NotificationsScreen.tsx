@@ -64,6 +64,7 @@ export function NotificationsScreen() {
           title: 'No notifications yet',
           message: 'New shifts, decisions and reminders will appear here.',
         }}
+        initialRowCount={8}
         renderItem={({
           id,
           category,

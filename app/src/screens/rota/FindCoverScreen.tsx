@@ -122,6 +122,7 @@ export function FindCoverScreen({
         }
         gap={spacing.sm}
         getKey={({ user }) => user.id}
+        initialRowCount={8}
         renderItem={renderCandidate}
         empty={{
           icon: Users,

@@ -115,6 +115,7 @@ export function TimesheetScreen() {
           message:
             'Clocked hours appear here. If any are missing, tap + to add them.',
         }}
+        initialRowCount={5}
         renderItem={(entry) => (
           <EntryCard
             entry={entry}
