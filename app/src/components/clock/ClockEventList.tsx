@@ -1,100 +1,17 @@
-import { getErrorText } from '@shiftlark/api';
-import {
-  diffMinutes,
-  toInstant,
-  toLocalDate,
-  type Instant,
-  type LocalDate,
-} from '@shiftlark/domain/time';
-import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  IconTile,
-  ListGroup,
-  ListRow,
-  Notice,
-  Section,
-  StatusPill,
-  Text,
-} from '@/components/common';
-import { EVENT_LABELS } from '@/components/timesheet/entry-labels';
+import { toInstant, toLocalDate, type LocalDate } from '@shiftlark/domain/time';
+import { memo, useMemo, useState } from 'react';
+import { Button, ListGroup, Section, Text } from '@/components/common';
 import type { DeviceClock } from '@/hooks/clock/useClockState';
-import {
-  useIsOnline,
-  useTimestampFormat,
-  useTimezone,
-  useToday,
-} from '@/hooks/common';
+import { useIsOnline, useTimezone, useToday } from '@/hooks/common';
 import {
   selectCorrectionTimes,
   selectVisibleEvents,
-  type ListedClockEvent,
 } from '@/services/clock/clock-selectors';
 import { openScreen } from '@/services/common';
-import { spacing } from '@/theme';
-import { CLOCK_ACTIONS, SYNC_STATE_PILLS } from './clock-presentation';
+import { ClockEventRow } from './ClockEventRow';
 
-/** A shorter delay is ordinary request latency across a minute boundary. */
-const MIN_REPORTED_DELAY_MINUTES = 2;
-
-interface ClockEventRowProps {
-  event: ListedClockEvent;
-  /** With `clockOutAt`, prefills the correction of a rejected event. */
-  clockInAt?: Instant;
-  clockOutAt?: Instant;
-}
-
-const ClockEventRow = memo(function ClockEventRow({
-  event,
-  ...correctionTimes
-}: ClockEventRowProps) {
-  const timezone = useTimezone();
-  const { formatRecentTime } = useTimestampFormat();
-  const { icon, tone } = CLOCK_ACTIONS[event.type];
-  const isDelayed =
-    event.syncState !== 'queued' &&
-    diffMinutes(event.at, event.receivedAt) >= MIN_REPORTED_DELAY_MINUTES;
-  return (
-    <View testID="clock-event">
-      <ListRow
-        title={EVENT_LABELS[event.type]}
-        description={`${formatRecentTime(event.at)}${isDelayed ? ` · arrived ${formatRecentTime(event.receivedAt)}` : ''}`}
-        leading={
-          <IconTile
-            icon={icon}
-            tone={event.syncState === 'rejected' ? 'neutral' : tone}
-            size={36}
-            isRound
-          />
-        }
-        trailing={<StatusPill {...SYNC_STATE_PILLS[event.syncState]} />}
-      />
-      {event.syncState === 'rejected' && (
-        <View style={styles.rejection}>
-          <Notice
-            tone="danger"
-            message={getErrorText({
-              code: event.rejectReason,
-              details: event.rejectDetails,
-            })}
-            action={{
-              label: 'Correct it',
-              onPress: () =>
-                openScreen('ProposeEntry', {
-                  siteId: event.siteId,
-                  date: toLocalDate(
-                    correctionTimes.clockInAt ?? event.at,
-                    timezone,
-                  ),
-                  ...correctionTimes,
-                }),
-            }}
-          />
-        </View>
-      )}
-    </View>
-  );
-});
+/** A shift with two breaks. Each tap moves every row, so their number bounds its response time. */
+const COLLAPSED_EVENT_COUNT = 6;
 
 const EventListHeading = memo(function EventListHeading({
   title,
@@ -124,6 +41,7 @@ export function ClockEventList({
   const timezone = useTimezone();
   const today = useToday();
   const isOnline = useIsOnline();
+  const [isExpanded, setIsExpanded] = useState(false);
   const midnight = useMemo(
     () => toInstant({ date: today, time: '00:00', timezone }),
     [today, timezone],
@@ -135,6 +53,20 @@ export function ClockEventList({
       : midnight,
   );
   const lastClockIn = events.findLast(({ type }) => type === 'in');
+  const rows = events.flatMap((event, index) => {
+    const isRejected = event.syncState === 'rejected';
+    return isExpanded ||
+      isRejected ||
+      index >= events.length - COLLAPSED_EVENT_COUNT ? (
+      <ClockEventRow
+        key={event.id}
+        event={event}
+        {...(isRejected && selectCorrectionTimes(events, index))}
+      />
+    ) : (
+      []
+    );
+  });
   return (
     <>
       <EventListHeading
@@ -153,21 +85,16 @@ export function ClockEventList({
             : undefined
         }
       >
-        {events
-          .map((event, index) => (
-            <ClockEventRow
-              key={event.id}
-              event={event}
-              {...(event.syncState === 'rejected' &&
-                selectCorrectionTimes(events, index))}
-            />
-          ))
-          .reverse()}
+        {rows.reverse()}
       </ListGroup>
+      {rows.length < events.length && (
+        <Button
+          variant="text"
+          size="small"
+          label={`Show ${events.length - rows.length} earlier`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rejection: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-});
