@@ -45,3 +45,18 @@ test('a manager clears the findings of an employee with a reminder and two check
   await pressButton('Back');
   await expect(page.getByText('1 of 2 people up to date')).toBeVisible();
 });
+
+test('a manager of two sites filters Compliance by site', async ({ page }) => {
+  const org = await createOrg();
+  const employee = await org.createEmployee({ name: 'Łucja Nowak' });
+  const otherSite = await org.createSite({ name: 'Quay Lodge' });
+  const siteIds = [...employee.siteIds, otherSite.id];
+  await signIn(page, await org.createManager({ siteIds }));
+
+  await openMenuItem(page, 'Compliance');
+  await expect(page.getByText(employee.name)).toBeVisible();
+  await page.getByRole('button', { name: 'Site: All my sites' }).click();
+  await page.getByRole('button', { name: otherSite.name }).click();
+  await expect(page.getByText('0 of 1 person up to date')).toBeVisible();
+  await expect(page.getByText(employee.name)).toBeHidden();
+});

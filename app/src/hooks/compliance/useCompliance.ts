@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useApi, useApiMutation } from '@/hooks/common';
 import { DOCUMENT_AREAS, useCacheDocument } from '../documents/useDocuments';
 
-export function useCompliance() {
+export function useCompliance(siteId: string | undefined) {
   const api = useApi();
   return useQuery({
-    queryKey: ['compliance', 'team'],
-    queryFn: () => api.listCompliance(),
+    queryKey: ['compliance', 'team', siteId],
+    queryFn: () => api.listCompliance({ siteId }),
   });
 }
 

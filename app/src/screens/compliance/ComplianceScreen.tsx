@@ -16,6 +16,8 @@ import {
   QueryList,
   Screen,
   SearchField,
+  SiteSelect,
+  Text,
 } from '@/components/common';
 import { ComplianceCard } from '@/components/compliance/ComplianceCard';
 import { FINDING_APPEARANCES } from '@/components/compliance/finding-appearances';
@@ -45,7 +47,8 @@ function selectRows(
 }
 
 export function ComplianceScreen() {
-  const query = useCompliance();
+  const [siteId, setSiteId] = useState<string>();
+  const query = useCompliance(siteId);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const rows = query.data ?? [];
@@ -70,10 +73,7 @@ export function ComplianceScreen() {
   return (
     <Screen
       title="Compliance"
-      subtitle={
-        query.data &&
-        `${compliantCount} of ${formatCount(rows.length, 'person', 'people')} up to date`
-      }
+      subtitle={<SiteSelect value={siteId} onSelect={setSiteId} />}
       toolbar={
         <>
           <SearchField
@@ -93,9 +93,17 @@ export function ComplianceScreen() {
       }
     >
       <QueryList
-        key={filter}
+        key={`${siteId} ${filter}`}
         query={query}
         items={selectRows(matchingRows, filter)}
+        header={
+          query.data && (
+            <Text
+              variant="small"
+              color="secondary"
+            >{`${compliantCount} of ${formatCount(rows.length, 'person', 'people')} up to date`}</Text>
+          )
+        }
         getKey={({ user }) => user.id}
         renderItem={(row) => <ComplianceCard {...row} />}
         empty={
