@@ -83,7 +83,7 @@ export function VirtualList<Item>({
         .map((item, index) => (
           <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
         )),
-    [items, initialRowCount, getKey, rowStyle, renderItem],
+    [items, initialRowCount, getKey, renderItem],
   );
   const recycledItems = useMemo(
     () => items.slice(initialRowCount),

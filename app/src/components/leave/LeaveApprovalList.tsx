@@ -55,7 +55,8 @@ export function LeaveApprovalList() {
       <QueryList
         query={query}
         items={query.data}
-        initialRowCount={3} renderItem={(request) => (
+        initialRowCount={3}
+        renderItem={(request) => (
           <LeaveApprovalCard
             request={request}
             renderFooter={renderDecisionButtons}

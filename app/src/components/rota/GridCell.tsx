@@ -44,6 +44,7 @@ export function GridCell({
   const [isPressed, setIsPressed] = useState(false);
   return (
     <Text
+      accessible
       role={onPress ? 'button' : 'img'}
       aria-label={accessibilityLabel}
       {...(onPress && {
