@@ -55,16 +55,14 @@ export function ClockEventList({
   const lastClockIn = events.findLast(({ type }) => type === 'in');
   const rows = events.flatMap((event, index) => {
     const isRejected = event.syncState === 'rejected';
-    return isExpanded ||
-      isRejected ||
-      index >= events.length - COLLAPSED_EVENT_COUNT ? (
+    const isRecent = index >= events.length - COLLAPSED_EVENT_COUNT;
+    if (!isExpanded && !isRejected && !isRecent) return [];
+    return (
       <ClockEventRow
         key={event.id}
         event={event}
         {...(isRejected && selectCorrectionTimes(events, index))}
       />
-    ) : (
-      []
     );
   });
   return (

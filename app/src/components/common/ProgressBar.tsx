@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, useTheme, type Tone } from '@/theme';
+import { createThemedStyles, radii, useAccentStyles, type Tone } from '@/theme';
 
 interface ProgressBarProps {
   /** The accessible name. */
@@ -15,7 +15,7 @@ export function ProgressBar({
   tone = 'primary',
 }: ProgressBarProps) {
   const styles = useStyles();
-  const backgroundColor = useTheme().tones[tone].accent;
+  const accentStyle = useAccentStyles()[tone];
   const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
   return (
     <View
@@ -27,7 +27,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor }]} />
+      <View style={[styles.track, accentStyle, { width: `${percent}%` }]} />
     </View>
   );
 }

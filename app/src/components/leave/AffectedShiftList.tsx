@@ -10,7 +10,7 @@ import {
 } from '@/hooks/common';
 import { openScreen } from '@/services/common';
 
-const FIRST_SCREEN_CARD_COUNT = 4;
+const INITIAL_CARD_COUNT = 4;
 
 export function listManagedShifts(
   { role, siteIds }: User,
@@ -33,7 +33,7 @@ export function AffectedShiftList({
 }: AffectedShiftListProps) {
   const { user, org } = useSession();
   const getSiteName = useSiteNameGetter();
-  const visibleShifts = useDeferredItems(shifts, FIRST_SCREEN_CARD_COUNT);
+  const visibleShifts = useDeferredItems(shifts, INITIAL_CARD_COUNT);
   if (shifts.length === 0) return null;
   const managedShiftIds = listManagedShifts(user, shifts).map(({ id }) => id);
 

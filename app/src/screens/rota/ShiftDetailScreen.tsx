@@ -27,7 +27,7 @@ import { useShiftDetail } from '@/hooks/rota/useShifts';
 import { openScreen, type ScreenProps } from '@/services/common';
 
 const COLLEAGUE_PAGE_SIZE = 20;
-const FIRST_SCREEN_ROW_COUNT = 8;
+const INITIAL_ROW_COUNT = 8;
 
 function ColleagueList({
   colleagueShifts,
@@ -36,7 +36,7 @@ function ColleagueList({
   const [visibleCount, setVisibleCount] = useState(COLLEAGUE_PAGE_SIZE);
   const visibleShifts = useDeferredItems(
     colleagueShifts.slice(0, visibleCount),
-    FIRST_SCREEN_ROW_COUNT,
+    INITIAL_ROW_COUNT,
   );
   return (
     <Section title="Who else is on">
